@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+export const errorBody = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorBody>;
+
+/** The answer of a route that has nothing to tell. */
+export const done = z.object({ ok: z.literal(true) });
+export const DONE = { ok: true } as const;
+
+const cursor = z.string().max(1000).optional();
+const limit = z.coerce.number().int().min(1).max(1000);
+
+export const pageQuery = z.object({ cursor, limit: limit.default(30) });
+export type PageQuery = z.infer<typeof pageQuery>;
+
+/** For lists that the phone fetches whole, to sort or search them: most towns then need one request. */
+export const wholeListQuery = z.object({ cursor, limit: limit.default(200) });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const page = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });

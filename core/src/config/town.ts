@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { fileUrl } from '../files/api';
+import { isTimeZone } from '../time/days';
+import { day, language, latitude, line, longitude, says } from '../validation/fields';
+
+export const town = z.object({
+  /** Empty until the town is set up. */
+  name: z.string(),
+  timeZone: z.string().refine(isTimeZone),
+  /** The town hall. */
+  lat: latitude.nullable(),
+  lng: longitude.nullable(),
+  /** The language of mail to staff and officials. */
+  language,
+  crestUrl: z.string().nullable(),
+  colour: z.string().regex(/^#[\dA-F]{6}$/i),
+  /** How long personal data stays in closed messages and reports. */
+  retentionMonths: z.number().int().min(1).max(120),
+  /** Weekdays (Monday is 1) and dates that are not working days at the town hall. */
+  closedWeekdays: z.array(z.number().int().min(1).max(7)).max(6),
+  closedDays: z.array(day).max(400),
+  setUp: z.boolean(),
+});
+export type Town = z.infer<typeof town>;
+
+export const townChanges = town
+  .extend({
+    name: line(1, 80),
+    timeZone: line(1, 64).refine(
+      isTimeZone,
+      says({
+        en: 'Pick a time zone, such as Europe/Paris.',
+        fr: 'Choisissez un fuseau horaire, par exemple Europe/Paris.',
+      }),
+    ),
+    lat: latitude,
+    lng: longitude,
+    crestUrl: fileUrl.nullable(),
+  })
+  .partial();
+export type TownChanges = z.infer<typeof townChanges>;
