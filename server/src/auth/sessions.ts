@@ -1,0 +1,36 @@
+import type { Role, User } from '@belfry/core/auth/api';
+import { after, DAY } from '@belfry/core/time/days';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { hash, newToken } from '../secrets';
+
+const LIFETIME: Record<Role, number> = { parent: 90 * DAY, staff: 14 * DAY };
+
+export async function openSession({ db, now }: Context, userId: string): Promise<string> {
+  const token = newToken();
+  await db.run(`insert into sessions (token_hash, user_id, created_at) values ($1, $2, $3)`, [
+    hash(token),
+    userId,
+    now,
+  ]);
+  return token;
+}
+
+/** Read on every request, so that a role taken away is gone at once. */
+export async function findSessionUser({ db, now }: Context, token: string): Promise<User | null> {
+  const user = await db.first<User & { signedInAt: string }>(
+    `select users.id, email, display_name, role, users.created_at, sessions.created_at as signed_in_at
+     from sessions join users on users.id = user_id where token_hash = $1`,
+    [hash(token)],
+  );
+  return user && now < after(user.signedInAt, LIFETIME[user.role]) ? user : null;
+}
+
+export const deleteSession = (db: Db, token: string): Promise<number> =>
+  db.run(`delete from sessions where token_hash = $1`, [hash(token)]);
+
+export const deleteSessionsOf = (db: Db, userId: string): Promise<number> =>
+  db.run(`delete from sessions where user_id = $1`, [userId]);
+
+export const deleteExpiredSessions = ({ db, now }: Context): Promise<number> =>
+  db.run(`delete from sessions where created_at < $1`, [after(now, -LIFETIME.parent)]);

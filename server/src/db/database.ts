@@ -1,0 +1,101 @@
+import pg from 'pg';
+import type { Logger } from '../log';
+import { createCache, type Cache } from './cache';
+import { listenForChanges, watchChanges } from './changes';
+
+type Values = readonly unknown[];
+
+/**
+ * Plain SQL, on the pool or inside a transaction. Rows come back with camelCase keys, timestamps as
+ * ISO text, dates as YYYY-MM-DD and counts as numbers, which is how the API carries them.
+ */
+export interface Db {
+  rows<Row>(sql: string, values?: Values): Promise<Row[]>;
+  /** The first row, if any. */
+  first<Row>(sql: string, values?: Values): Promise<Row | undefined>;
+  /** The row of a statement that always gives one. */
+  one<Row>(sql: string, values?: Values): Promise<Row>;
+  /** How many rows the statement touched. */
+  run(sql: string, values?: Values): Promise<number>;
+  /** Inside a transaction, this joins it. */
+  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+}
+
+export interface Database extends Db {
+  pool: pg.Pool;
+  cache: Cache;
+  close(): Promise<void>;
+}
+
+const types = new pg.TypeOverrides();
+const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+const camelCase = (name: string): string =>
+  name.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase());
+
+function queriesOn(client: pg.Pool | pg.PoolClient, transaction: Db['transaction']): Db {
+  const query = (text: string, values: Values = []): Promise<pg.QueryArrayResult<unknown[]>> =>
+    client.query({ text, values: [...values], rowMode: 'array' });
+  const rows = async <Row>(sql: string, values?: Values): Promise<Row[]> => {
+    const result = await query(sql, values);
+    const keys = result.fields.map((field) => camelCase(field.name));
+    return result.rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
+  };
+  return {
+    rows,
+    transaction,
+    first: async <Row>(sql: string, values?: Values) => (await rows<Row>(sql, values))[0],
+    run: async (sql, values) => (await query(sql, values)).rowCount ?? 0,
+    async one<Row>(sql: string, values?: Values) {
+      const [row] = await rows<Row>(sql, values);
+      if (!row) throw new Error('The statement returned no row.');
+      return row;
+    },
+  };
+}
+
+async function transact<Result>(pool: pg.Pool, work: (db: Db) => Promise<Result>): Promise<Result> {
+  const client = await pool.connect();
+  const db: Db = queriesOn(client, (inner) => inner(db));
+  let broken = false;
+  try {
+    await client.query('begin');
+    const result = await work(db);
+    // After a failed statement that `work` swallowed, PostgreSQL answers a commit with a silent rollback.
+    const { command } = await client.query('commit');
+    if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}
+
+export function openDatabase(connectionString: string, log: Logger): Database {
+  const cache = createCache();
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // A connection hears of its own changes before its commit returns, so a process never serves what it has just outdated.
+    onConnect: (client) => listenForChanges(client, cache),
+  });
+  // Without these two listeners, a connection that PostgreSQL closes would end the process.
+  pool.on('error', (err) => log.debug({ err }, 'idle database connection dropped'));
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+  const stopWatching = watchChanges(connectionString, cache, log);
+  return {
+    ...queriesOn(pool, (work) => transact(pool, work)),
+    pool,
+    cache,
+    async close() {
+      await Promise.all([stopWatching(), pool.end()]);
+    },
+  };
+}

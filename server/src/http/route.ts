@@ -1,0 +1,52 @@
+import type { Endpoint, ResponseOf, Validated } from '@belfry/core/api/endpoint';
+import type { User } from '@belfry/core/auth/api';
+import type { Language } from '@belfry/core/i18n/language';
+import type { Context } from '../context';
+import type { Limit } from './limits';
+
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
+/** A request that has passed its route's guards, typed from its endpoint. */
+export interface Call<E extends Endpoint> extends Context {
+  params: Validated<E, 'params'>;
+  query: Validated<E, 'query'>;
+  body: Validated<E, 'body'>;
+  file: E extends { upload: object } ? Upload : undefined;
+  user: E['access'] extends 'user' | 'staff' ? User : User | null;
+  /** Derived from X-Device-Id by a one-way hash: the secret itself is never stored. */
+  deviceId: E['access'] extends 'device' ? string : string | null;
+  language: Language;
+  appVersion: string | null;
+  /** The caller's IPv4 address or IPv6 /64, for rate limits only. */
+  network: () => string;
+  /** For a route without a `body` that reads the request as it came, such as a signed webhook. */
+  request: Request;
+}
+
+export type Answer<E extends Endpoint> = E['response'] extends 'download' ? Response : ResponseOf<E>;
+
+export interface RouteOptions<E extends Endpoint> {
+  /** Each limit with whom it counts, the narrowest first, so that one flooder does not use up a shared allowance. */
+  limits?(call: Call<E>): readonly (readonly [Limit, string])[];
+  /**
+   * For a read that is the same for every caller with that language: the tables that it comes from.
+   * The answer is kept, with an ETag, until one of them changes or the clock reaches the next second.
+   */
+  cachedFrom?: readonly string[];
+  /** A write runs in one transaction, unless this is false. */
+  transaction?: false;
+}
+
+export interface Route<E extends Endpoint = Endpoint> extends RouteOptions<E> {
+  endpoint: E;
+  handler(call: Call<E>): Promise<Answer<E>> | Answer<E>;
+}
+
+export const route = <E extends Endpoint>(
+  endpoint: E,
+  handler: Route<E>['handler'],
+  options: RouteOptions<E> = {},
+): Route => ({ endpoint, handler, ...options }) as unknown as Route;

@@ -1,0 +1,131 @@
+import { worksInEveryState, type Endpoint } from '@belfry/core/api/endpoint';
+import { requireAccess, requireAvailable } from '@belfry/core/api/guards';
+import { MINUTE } from '@belfry/core/time/days';
+import type { Handler, Context as HonoContext } from 'hono';
+import { findSessionUser } from '../auth/sessions';
+import { availabilityIn, inTransaction, openContext, type Runtime } from '../context';
+import { prepareSharedAnswer, privateAnswer, sendSharedAnswer } from './answers';
+import { bearerTokenOf, deviceIdOf, networkOf } from './caller';
+import { languageOf, refuse, toRefusal } from './errors';
+import { findResult, requestHashOf, saveResult } from './idempotency';
+import { readInput } from './input';
+import type { Limit, Limiter } from './limits';
+import type { Call, Route } from './route';
+
+/** For residents' writes that name no limit of their own. */
+const writesPerNetwork: Limit = { name: 'writes', most: 1200, per: MINUTE };
+
+type Caller = Omit<Call<Endpoint>, 'params' | 'query' | 'body' | 'file'>;
+
+async function identify(runtime: Runtime, http: HonoContext): Promise<Caller> {
+  const context = await openContext(runtime);
+  const token = bearerTokenOf(http.req.header('authorization'));
+  return Object.assign(context, {
+    user: token ? await findSessionUser(context, token) : null,
+    deviceId: deviceIdOf(http.req.header('x-device-id')),
+    language: languageOf(http) ?? context.town.language,
+    appVersion: http.req.header('x-app-version')?.slice(0, 20) ?? null,
+    network: () => networkOf(http, runtime.settings.TRUSTED_PROXY_HOPS),
+    request: http.req.raw,
+  });
+}
+
+function requireFeature({ feature }: Endpoint, caller: Caller, http: HonoContext): void {
+  const key = (feature === '{feature}' ? http.req.param('feature') : feature) ?? '';
+  requireAvailable(
+    availabilityIn(caller, key, caller.user?.role, caller.appVersion),
+    caller.features.find((setting) => setting.key === key)?.pauseReason,
+  );
+}
+
+/** Parsing the result drops whatever the endpoint does not declare, so no stray column can leak. */
+async function resultOf({ endpoint, handler }: Route, call: Call<Endpoint>): Promise<unknown> {
+  const result: unknown = await handler(call);
+  return endpoint.response === 'download' ? result : endpoint.response.parse(result);
+}
+
+async function perform(
+  route: Route,
+  caller: Caller,
+  http: HonoContext,
+  limiter: Limiter,
+  requestHash?: string,
+): Promise<Response> {
+  const { endpoint, cachedFrom } = route;
+  if (!worksInEveryState(endpoint)) requireFeature(endpoint, caller, http);
+  const call = Object.assign(caller, await readInput(endpoint, http.req)) as Call<Endpoint>;
+  const writes = endpoint.method !== 'get';
+
+  for (const [limit, whom] of route.limits?.(call) ?? []) await limiter(limit, whom);
+  if (writes && !route.limits && endpoint.access !== 'staff') await limiter(writesPerNetwork, call.network());
+
+  if (cachedFrom) {
+    const key = `${call.revision} ${call.language} ${http.req.path} ${JSON.stringify(call.query)}`;
+    const second = Math.floor(call.now.getTime() / 1000);
+    const answer = call.cache.get(
+      key,
+      cachedFrom,
+      () => resultOf(route, call).then(prepareSharedAnswer),
+      second,
+    );
+    return sendSharedAnswer(await answer, http.req);
+  }
+
+  const run = async (within: Call<Endpoint>): Promise<unknown> => {
+    const result = await resultOf(route, within);
+    if (requestHash) await saveResult(within, requestHash, result);
+    return result;
+  };
+  const result = await (writes && route.transaction !== false ? inTransaction(call, run) : run(call));
+  return endpoint.response === 'download' ? (result as Response) : privateAnswer(result);
+}
+
+async function answer(
+  route: Route,
+  runtime: Runtime,
+  http: HonoContext,
+  limiter: Limiter,
+): Promise<Response> {
+  const { access } = route.endpoint;
+  const caller = await identify(runtime, http);
+  requireAccess(access, caller.user?.role ?? null, caller.deviceId !== null);
+
+  // A public route's result is never kept: that of signing in holds a session token.
+  // What a device sends stays the device's, even when someone signs in between two tries.
+  const requestHash =
+    access === 'public'
+      ? undefined
+      : requestHashOf(http.req, caller.deviceId, access === 'device' ? undefined : caller.user?.id);
+  if (!requestHash) return perform(route, caller, http, limiter);
+
+  const earlier = await findResult(caller.db, requestHash);
+  if (earlier) return privateAnswer(earlier.result);
+  try {
+    return await perform(route, caller, http, limiter, requestHash);
+  } catch (error) {
+    const twin = await findResult(caller.db, requestHash);
+    if (!twin) throw error;
+    return privateAnswer(twin.result);
+  }
+}
+
+/** Takes a request through its route's guards: access, replay, feature, validation and limits, in that order. */
+export function serveRoute(route: Route, runtime: Runtime, limiter: Limiter): Handler {
+  // The pattern is logged and never the URL, which can hold a token or a search.
+  const name = `${route.endpoint.method.toUpperCase()} ${route.endpoint.path}`;
+  const level = route.endpoint.method === 'get' ? 'debug' : 'info';
+  return async (http) => {
+    const startedAt = performance.now();
+    const response = await answer(route, runtime, http, limiter).catch((err: unknown) => {
+      const refusal = toRefusal(err);
+      if (refusal !== err)
+        runtime.log[refusal.status >= 500 ? 'error' : 'warn']({ err, route: name }, 'request failed');
+      return refuse(http, refusal);
+    });
+    runtime.log[level](
+      { route: name, status: response.status, ms: Math.round(performance.now() - startedAt) },
+      'request',
+    );
+    return response;
+  };
+}

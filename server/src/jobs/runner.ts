@@ -1,0 +1,49 @@
+import { EventEmitter } from 'node:events';
+import { parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { openContext, type Runtime } from '../context';
+import { capBackOff, HEARTBEAT_EVERY, recordHeartbeat, releaseAbandonedJobs } from './recovery';
+import { workerLogger } from './workerLogger';
+
+/** Runs every module's jobs in this process, and returns how to stop once those under way are done. */
+export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> {
+  const { db, log, settings } = runtime;
+  const jobs = runtime.modules.flatMap((module) => module.jobs ?? []);
+  const taskList: TaskList = Object.fromEntries(
+    jobs.map((job) => [
+      job.name,
+      async (payload: unknown) => job.run(await openContext(runtime), payload as never),
+    ]),
+  );
+
+  let runnerId = '';
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => (runnerId = workerPool.id));
+
+  const runner = await run({
+    connectionString: settings.DATABASE_URL,
+    concurrency: 4,
+    maxPoolSize: 4,
+    noHandleSignals: true,
+    logger: workerLogger(log),
+    events,
+    taskList,
+    parsedCronItems: parseCronItems(
+      jobs.flatMap(({ name, schedule }) =>
+        schedule ? [{ task: name, match: schedule, options: { maxAttempts: 3, jobKey: name } }] : [],
+      ),
+    ),
+  });
+
+  const recover = (): Promise<void> =>
+    recordHeartbeat(db, runnerId)
+      .then(() => releaseAbandonedJobs(db))
+      .then(() => capBackOff(db))
+      .catch((err: unknown) => log.warn({ err }, 'job recovery failed'));
+  let recovering = recover();
+  const timer = setInterval(() => (recovering = recover()), HEARTBEAT_EVERY);
+
+  return async () => {
+    clearInterval(timer);
+    await Promise.all([recovering, runner.stop()]);
+  };
+}
