@@ -1,0 +1,74 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { radius, TOUCH_TARGET } from '@/constants/layout';
+import { typography } from '@/constants/typography';
+import { themedStyles, useColours } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+
+export interface InputProps extends TextInputProps {
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A bare text box. In a form, use TextField, which adds the label and the error. */
+export function Input({ invalid, style, ...rest }: InputProps): ReactNode {
+  const styles = useInputStyles();
+  return (
+    <TextInput
+      aria-invalid={invalid}
+      placeholderTextColor={useColours().muted}
+      style={[styles.box, styles.text, rest.multiline && styles.tall, invalid && styles.invalid, style]}
+      {...rest}
+    />
+  );
+}
+
+export function SearchBox({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: string;
+  onChange(value: string): void;
+}): ReactNode {
+  const styles = useInputStyles();
+  return (
+    <View style={styles.search}>
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        maxLength={200}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        clearButtonMode="while-editing"
+        style={styles.searchBox}
+      />
+      <View style={styles.lens}>
+        <Icon name="search-outline" colour="muted" />
+      </View>
+    </View>
+  );
+}
+
+export const useInputStyles = themedStyles((colours) => ({
+  box: {
+    minHeight: TOUCH_TARGET + 2,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.surface,
+  },
+  text: { ...typography.body, color: colours.text },
+  tall: { minHeight: 132, textAlignVertical: 'top' },
+  invalid: { borderColor: colours.bad },
+  search: { justifyContent: 'center' },
+  searchBox: { borderRadius: radius.large, paddingLeft: 44 },
+  lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
+}));

@@ -1,0 +1,78 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useContext, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTown } from '@/hooks/useConfig';
+import { themedStyles } from '@/hooks/useTheme';
+import { Stack } from './Layout';
+import { ScreenHeader, ScreenKind, useColumnStyle, type HeaderProps } from './ScreenHeader';
+
+/** The padding of whatever scrolls in a screen. It ends clear of the home bar. */
+export function useContentStyle(): object[] {
+  const { bottom } = useSafeAreaInsets();
+  return [useColumnStyle(), { paddingTop: 16, paddingBottom: 24 + bottom }];
+}
+
+export function Scroller({ children }: { children: ReactNode }): ReactNode {
+  return (
+    // A page of text alone has nothing else that a keyboard could scroll it by.
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      contentContainerStyle={useContentStyle()}
+    >
+      <Stack>{children}</Stack>
+    </ScrollView>
+  );
+}
+
+function useDocumentTitle(title: string): void {
+  const town = useTown().name || 'Belfry';
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = title && title !== town ? `${title} · ${town}` : town;
+    }, [title, town]),
+  );
+}
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** False when the child scrolls by itself (a QueryList) or fills the screen (a map). */
+  scroll?: boolean;
+  /** In place of the usual header. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Screen({ children, scroll = true, header, footer, ...headerProps }: Props): ReactNode {
+  const styles = useStyles();
+  const column = useColumnStyle();
+  const isPage = useContext(ScreenKind) === 'page';
+  const { bottom } = useSafeAreaInsets();
+  useDocumentTitle(headerProps.title);
+  return (
+    <View style={[styles.fill, isPage && styles.page]}>
+      {header ?? <ScreenHeader {...headerProps} />}
+      <View style={styles.fill}>{scroll ? <Scroller>{children}</Scroller> : children}</View>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: 12 + bottom }]}>
+          <Stack gap={8} style={column}>
+            {footer}
+          </Stack>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  page: { backgroundColor: colours.page },
+  footer: {
+    paddingTop: 12,
+    backgroundColor: colours.surface,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
+}));

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { createContext, useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { COLUMN_WIDTH, GUTTER, radius, TOUCH_TARGET } from '@/constants/layout';
+import { commonStrings } from '@/constants/strings';
+import { useStrings } from '@/hooks/useStrings';
+import { themedStyles } from '@/hooks/useTheme';
+import { useTextScale } from '@/hooks/useWindow';
+import { IconButton } from './Button';
+import { Inline, Stack } from './Layout';
+import { Heading, Text } from './Text';
+
+/** A screen is a `page` of its own, or one `pane` beside the console's sidebar. */
+export const ScreenKind = createContext<'page' | 'pane'>('page');
+
+/** The side margins and width that a screen's header, content and footer share. */
+export const useColumnStyle = (): object => useStyles()[useContext(ScreenKind)];
+
+/** The white card at the top of a page. */
+export function HeaderCard({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const kind = useContext(ScreenKind);
+  return (
+    <View style={kind === 'page' ? styles.card : styles.flat}>
+      <Inline style={[styles[kind], styles.row]}>{children}</Inline>
+    </View>
+  );
+}
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Where Back leads when the screen was opened from a link. False for no Back; a pane has one only with `backInPane`. */
+  back?: string | false;
+  backInPane?: boolean;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, back = '/', backInPane, actions }: HeaderProps): ReactNode {
+  const styles = useStyles();
+  const t = useStrings(commonStrings);
+  const isPage = useContext(ScreenKind) === 'page';
+  const flexBasis = (isPage ? 120 : 180) * useTextScale();
+  return (
+    <HeaderCard>
+      {back && (isPage || backInPane) ? (
+        <IconButton
+          icon="arrow-back"
+          label={t('back')}
+          style={styles.back}
+          onPress={() => (isPage && router.canGoBack() ? router.back() : router.replace(back))}
+        />
+      ) : null}
+      <Inline grow wrap>
+        <Stack gap={2} style={[styles.titles, { flexBasis }]}>
+          <Heading level={1} variant={isPage ? 'header' : 'title'}>
+            {title}
+          </Heading>
+          {subtitle ? (
+            <Text variant="caption" colour="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {actions && <Inline wrap>{actions}</Inline>}
+      </Inline>
+    </HeaderCard>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  page: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
+  pane: { width: '100%', maxWidth: 1000, paddingHorizontal: 24 },
+  card: {
+    zIndex: 1,
+    paddingVertical: 10,
+    backgroundColor: colours.surface,
+    borderBottomLeftRadius: radius.large,
+    borderBottomRightRadius: radius.large,
+    boxShadow: `0 1px 2px ${colours.border}`,
+  },
+  flat: { paddingTop: 20 },
+  row: { minHeight: TOUCH_TARGET },
+  back: { marginLeft: -10, marginRight: -4 },
+  titles: { flexGrow: 1, flexShrink: 1 },
+}));

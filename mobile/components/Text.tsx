@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import type { ColourName } from '@/constants/theme';
+import { typography, type TextVariant } from '@/constants/typography';
+import { useColours } from '@/hooks/useTheme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  colour?: ColourName;
+  centred?: boolean;
+  /** Takes the room that is left in a row. */
+  grow?: boolean;
+}
+
+export function Text({ variant = 'body', colour = 'text', centred, grow, style, ...rest }: Props): ReactNode {
+  const color = useColours()[colour];
+  return (
+    <NativeText
+      style={[faces[variant], { color }, centred && styles.centred, grow && styles.grow, style]}
+      {...rest}
+    />
+  );
+}
+
+/** A section's title. The screen's own is level 1. */
+export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 | 3 }): ReactNode {
+  return <Text role="heading" aria-level={level} variant="strong" {...rest} />;
+}
+
+const faces = StyleSheet.create(typography);
+const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });

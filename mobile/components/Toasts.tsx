@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { radius } from '@/constants/layout';
+import { useColours } from '@/hooks/useTheme';
+import { Banner } from './Banner';
+
+export function Toasts(): ReactNode {
+  const boxShadow = `0 6px 20px -8px ${useColours().scrim}`;
+  const render = ({ text1, type, isVisible }: ToastConfigParams<unknown>): ReactNode =>
+    isVisible && text1 ? (
+      <View style={[styles.toast, { boxShadow }]}>
+        <Banner tone={type === 'error' ? 'bad' : 'good'} text={text1} />
+      </View>
+    ) : null;
+  // It lies over the header, whose buttons stay within reach.
+  return (
+    <View style={styles.layer}>
+      <Toast
+        config={{ success: render, error: render }}
+        swipeable={false}
+        topOffset={useSafeAreaInsets().top + 8}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: '68%',
+    maxWidth: 380,
+    pointerEvents: 'none',
+  },
+  toast: { width: '100%', borderRadius: radius.medium, pointerEvents: 'none' },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useController, type ControllerRenderProps, type FieldValues, type Path } from 'react-hook-form';
+import { commonStrings } from '@/constants/strings';
+import type { ApiForm } from '@/hooks/useApiForm';
+import { useStrings } from '@/hooks/useStrings';
+import { Inline, Stack } from '../Layout';
+import { Text } from '../Text';
+
+/** What every field of the form kit takes. */
+export interface FieldProps<Values extends FieldValues> {
+  form: ApiForm<Values>;
+  name: Path<Values>;
+  label: string;
+  hint?: string | null;
+  optional?: boolean;
+}
+
+interface Frame {
+  label: string;
+  hint?: string | null;
+  error?: string;
+}
+
+/** Binds a field to its form: `field` has the value and `onChange`; `frame` goes to `Field`. */
+export function useField<Values extends FieldValues>({
+  form,
+  name,
+  label,
+  hint,
+  optional,
+}: FieldProps<Values>): {
+  field: ControllerRenderProps<Values, Path<Values>>;
+  frame: Frame;
+} {
+  const t = useStrings(commonStrings);
+  const { field, fieldState } = useController({ control: form.control, name });
+  const error = fieldState.error?.message ?? fieldState.error?.root?.message;
+  return { field, frame: { label: optional ? t('optional', { label }) : label, hint, error } };
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({
+  label,
+  hint,
+  error,
+  aside,
+  children,
+}: Frame & { aside?: string; children: ReactNode }): ReactNode {
+  return (
+    <Stack gap={6}>
+      <Text variant="label" colour="neutral">
+        {label}
+      </Text>
+      {children}
+      {error || hint || aside ? (
+        <Inline>
+          <Text
+            key={error}
+            grow
+            variant="caption"
+            colour={error ? 'bad' : 'muted'}
+            role={error ? 'alert' : undefined}
+          >
+            {error ?? hint}
+          </Text>
+          {aside ? (
+            <Text variant="caption" colour="muted">
+              {aside}
+            </Text>
+          ) : null}
+        </Inline>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,50 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { ScreenKind } from '@/components/ScreenHeader';
+import { SectionContext } from '@/components/staff/section';
+import { useIsWide } from '@/hooks/useWindow';
+import { useUnsavedDrafts } from '@/store/draftStore';
+import { MenuScreen } from './MenuScreen';
+import { Sidebar } from './Sidebar';
+import { grouped, useMenu } from './useMenu';
+
+/** Staff drafts live in memory, so the browser asks before it closes on one. */
+function useWarningBeforeClose(): void {
+  const unsaved = useUnsavedDrafts(({ drafts }) => Object.values(drafts).some(Boolean));
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !unsaved) return;
+    const warn = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [unsaved]);
+}
+
+export function Console(): ReactNode {
+  const [key, ...path] = [useLocalSearchParams<{ path?: string[] }>().path ?? []].flat();
+  const menu = useMenu(key);
+  const wide = useIsWide();
+  useWarningBeforeClose();
+
+  const entry = menu.find((candidate) => candidate.key === key);
+  if (!entry)
+    return wide ? (
+      <Redirect href={`/staff/${grouped(menu)[0]?.entries[0]?.key}`} />
+    ) : (
+      <MenuScreen menu={menu} />
+    );
+  return (
+    <View style={styles.console}>
+      {wide && <Sidebar menu={menu} openKey={entry.key} />}
+      <View style={styles.section}>
+        <ScreenKind value={wide ? 'pane' : 'page'}>
+          <SectionContext value={{ ...entry, path }}>
+            <entry.Screen key={entry.key} />
+          </SectionContext>
+        </ScreenKind>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ console: { flex: 1, flexDirection: 'row' }, section: { flex: 1 } });

@@ -1,0 +1,3 @@
+import type { Extension } from '@/registry/extension';
+
+export const eventsExtension: Extension = {};

@@ -1,0 +1,3 @@
+import type { StaffSection } from '@/components/staff/section';
+
+export const placesSections: StaffSection[] = [];

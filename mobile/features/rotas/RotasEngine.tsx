@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { EngineScreenProps } from '@/registry/extension';
+
+export default function RotasEngine(_props: EngineScreenProps): ReactNode {
+  return null;
+}

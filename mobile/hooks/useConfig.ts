@@ -1,0 +1,73 @@
+import type { Config, FeatureConfig } from '@belfry/core/config/api';
+import { availabilityOf, type Availability } from '@belfry/core/config/availability';
+import type { Town } from '@belfry/core/config/town';
+import { formatsFor, type Formats } from '@belfry/core/time/formats';
+import { createContext, useContext, useMemo } from 'react';
+import { iconNamed, type IconName } from '@/components/Icon';
+import { APP_VERSION } from '@/constants/app';
+import { useConfigStore } from '@/store/configStore';
+import { useLanguage } from '@/store/languageStore';
+import { useSessionStore, useUser } from '@/store/sessionStore';
+
+export const ConfigContext = createContext<{ config: Config; now: Date } | null>(null);
+
+function useProvided(): { config: Config; now: Date } {
+  const provided = useContext(ConfigContext);
+  if (!provided) throw new Error('This screen needs a ConfigProvider above it.');
+  return provided;
+}
+
+export const useConfig = (): Config => useProvided().config;
+
+export const useTown = (): Town => useConfig().town;
+
+/** Dates and numbers in the reader's language and the town's time zone. */
+export function useFormats(): Formats {
+  const language = useLanguage();
+  const { timeZone } = useTown();
+  return useMemo(() => formatsFor(language, timeZone), [language, timeZone]);
+}
+
+/** A feature as this viewer gets it right now. */
+export interface Feature {
+  key: string;
+  /** The town's name for it, in the reader's language. */
+  label: string;
+  icon: IconName;
+  availability: Availability;
+  setting: FeatureConfig | undefined;
+}
+
+/** Every feature, in the town's order, whether it is available or not. */
+export function useFeatures(): Feature[] {
+  const { config, now } = useProvided();
+  const language = useLanguage();
+  const role = useUser()?.role ?? null;
+  return useMemo(
+    () =>
+      config.features.map((setting) => ({
+        key: setting.key,
+        label: setting.names[language],
+        icon: iconNamed(setting.icon),
+        availability: availabilityOf(setting, { now, role, appVersion: APP_VERSION }),
+        setting,
+      })),
+    [config, language, now, role],
+  );
+}
+
+export const useFeature = (key: string): Feature =>
+  useFeatures().find((feature) => feature.key === key) ?? {
+    key,
+    label: '',
+    icon: iconNamed(''),
+    availability: 'off',
+    setting: undefined,
+  };
+
+/** For code outside components: the queue, reminders, push. */
+export const currentAvailability = (key: string): Availability =>
+  availabilityOf(
+    useConfigStore.getState().config?.features.find((feature) => feature.key === key),
+    { now: new Date(), role: useSessionStore.getState().session?.user.role ?? null, appVersion: APP_VERSION },
+  );

@@ -1,0 +1,17 @@
+/** What an entry point hands to the app. */
+export interface Services {
+  /** The server's address, without a trailing slash. */
+  serverUrl: string;
+  reportCrash(error: Error): void;
+}
+
+let provided: Services | undefined;
+
+export function provideServices(given: Services): void {
+  provided = given;
+}
+
+export function services(): Services {
+  if (!provided) throw new Error('The app was not started through mount().');
+  return provided;
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+
+export type SavedStore<State> = UseBoundStore<StoreApi<State>> & {
+  /** Resolves once storage has been read. A change made before then would overwrite what is stored. */
+  loaded: Promise<void>;
+};
+
+const loading: Promise<void>[] = [];
+
+/** The app waits for this at start. A store that loads with a later screen waits for its own `loaded`. */
+export const storesLoaded = (): Promise<unknown> => Promise.all(loading);
+
+/** State that is written to the device at each change. A new shape needs a new `version` and a migration. */
+export function savedStore<State extends object>(
+  name: string,
+  initial: State,
+  storage: StateStorage = AsyncStorage,
+): SavedStore<State> {
+  let markLoaded = (): void => undefined;
+  const loaded = new Promise<void>((resolve) => (markLoaded = resolve));
+  loading.push(loaded);
+  const store = create<State>()(
+    persist(() => initial, {
+      name: `belfry.${name}`,
+      version: 1,
+      storage: createJSONStorage(() => storage),
+      onRehydrateStorage: () => markLoaded,
+    }),
+  );
+  return Object.assign(store, { loaded });
+}
