@@ -1,0 +1,3 @@
+import { exportApp } from '../scripts/expo';
+
+await exportApp('dev/app', ['--platform', 'web']);

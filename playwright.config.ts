@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/testing/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './dev/testing/setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    actionTimeout: 10_000,
+    screenshot: 'only-on-failure',
+  },
+});
