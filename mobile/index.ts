@@ -1,9 +1,18 @@
 import { Platform } from 'react-native';
 import { mount } from './mount';
 import { createCrashReporter } from './services/bugsnag';
+import { createMapSurface } from './services/googleMaps';
 
 mount({
   // The server serves the web app itself; a phone build is told its address.
   serverUrl: Platform.OS === 'web' ? window.location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
   reportCrash: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_KEY),
+  mapSurface: createMapSurface(
+    Platform.select({
+      ios: process.env.EXPO_PUBLIC_MAPS_IOS_KEY,
+      android: process.env.EXPO_PUBLIC_MAPS_ANDROID_KEY,
+      web: process.env.EXPO_PUBLIC_MAPS_WEB_KEY,
+    }),
+    process.env.EXPO_PUBLIC_MAPS_WEB_MAP_ID,
+  ),
 });

@@ -1,7 +1,9 @@
+import { onDemand } from '@/components/onDemand';
 import { mount } from '@/mount';
 import { serverUrl } from './serverUrl';
 
 mount({
   serverUrl,
   reportCrash: console.error,
+  mapSurface: onDemand(async () => (await import('./map/DrawnMap')).DrawnMap),
 });

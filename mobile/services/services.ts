@@ -1,8 +1,12 @@
+import type { MapSurface } from '@/components/map/surface';
+
 /** What an entry point hands to the app. */
 export interface Services {
   /** The server's address, without a trailing slash. */
   serverUrl: string;
   reportCrash(error: Error): void;
+  /** None when the town has no maps key. */
+  mapSurface?: MapSurface;
 }
 
 let provided: Services | undefined;
