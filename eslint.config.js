@@ -59,7 +59,7 @@ export default defineConfig([
   },
   // Only Metro inlines the environment.
   {
-    ignores: ['mobile/**', 'dev/app/**'],
+    ignores: ['mobile/**', 'dev/app/**', '!mobile/*.config.*'],
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },

@@ -30,6 +30,19 @@ const environment = z.object({
   IMAP_URL: address(/^imaps?$/, 'imaps://user:password@mail.town.example').optional(),
   PUSH_RELAY_URL: address(/^https?$/, 'http://localhost:8088').optional(),
   TRUSTED_PROXY_HOPS: z.coerce.number('must be a whole number').int().min(0).max(10).default(0),
+  EXPO_PUBLIC_MAPS_WEB_KEY: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^\w{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle id')
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be like fr.town.app')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .regex(/^([\dA-F:]{95},?)+$/, 'must be SHA-256 fingerprints (AB:CD:…), separated by commas')
+    .optional(),
 });
 
 export type Settings = z.infer<typeof environment>;
