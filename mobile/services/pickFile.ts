@@ -1,26 +1,41 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 import type { LocalFile } from './localFile';
 
 const UNKNOWN_TYPE = 'application/octet-stream';
 
-/** Null when the picker is closed. The system's photo picker needs no permission. */
-export async function pickPicture(): Promise<LocalFile | null> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    quality: 0.85,
-    // JPEG in place of HEIC, which the server cannot read.
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
+const pictureOptions: ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 0.85,
+  // JPEG in place of HEIC, which the server cannot read.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+function pictureIn({ assets }: ImagePickerResult): LocalFile | null {
   const asset = assets?.[0];
   if (!asset) return null;
   return {
     uri: asset.uri,
     name: asset.fileName ?? 'photo.jpg',
-    mediaType: asset.mimeType ?? UNKNOWN_TYPE,
+    mediaType: asset.mimeType ?? 'image/jpeg',
     size: asset.fileSize ?? 0,
   };
 }
+
+/** Null when the picker is closed. The system's photo picker needs no permission. */
+export const pickPicture = (): Promise<LocalFile | null> =>
+  launchImageLibraryAsync(pictureOptions).then(pictureIn);
+
+export const allowCamera = async (): Promise<boolean> => (await requestCameraPermissionsAsync()).granted;
+
+export const takePicture = (): Promise<LocalFile | null> => launchCameraAsync(pictureOptions).then(pictureIn);
 
 export async function pickDocument(mediaTypes: string[]): Promise<LocalFile | null> {
   const asset = (await getDocumentAsync({ type: mediaTypes, base64: false })).assets?.[0];

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
@@ -29,5 +30,8 @@ export function savedStore<State extends object>(
       onRehydrateStorage: () => markLoaded,
     }),
   );
+  // A browser's tabs share the storage, and one that did not follow would write over what another has queued.
+  if (Platform.OS === 'web')
+    window.addEventListener('storage', ({ key }) => key === `belfry.${name}` && store.persist.rehydrate());
   return Object.assign(store, { loaded });
 }

@@ -9,6 +9,7 @@ import { useStrings } from '@/hooks/useStrings';
 import { extensions } from '@/registry/extensions';
 import { useConfigSync } from '@/services/config.service';
 import { watchConnection } from '@/services/network';
+import { runOutbox } from '@/services/outbox/flush';
 import { queryClient } from '@/services/queryClient';
 import { savedQueries } from '@/services/savedQueries';
 import { useSessionSync } from '@/services/session.service';
@@ -26,6 +27,7 @@ function Town(): ReactNode {
   const config = useConfigStore((state) => state.config);
   const sync = useConfigSync();
   useSessionSync();
+  useEffect(runOutbox, []);
 
   if (config) {
     return (

@@ -1,0 +1,57 @@
+import { MEGABYTE } from '@belfry/core/files/api';
+import { Platform } from 'react-native';
+import { ApiError } from '@/services/apiError';
+import type { LocalFile } from '@/services/localFile';
+import { outboxStrings } from '@/services/outbox/strings';
+import { allowCamera, pickDocument, pickPicture, takePicture } from '@/services/pickFile';
+import type { IconName } from '../Icon';
+
+const PDF = 'application/pdf';
+const PHOTOS = ['image/jpeg', 'image/png', 'image/webp'];
+
+export interface FileLimits {
+  /** A larger photo is compressed to this size. */
+  photoBytes?: number;
+  /** PDFs are taken only when this is given. A larger one is refused. */
+  pdfBytes?: number;
+}
+
+export interface Source {
+  label: 'takePhoto' | 'addPhoto' | 'addPdf' | 'addPhotoOrPdf';
+  icon: IconName;
+  pick(): Promise<LocalFile | null>;
+}
+
+export const isPdf = (file: Pick<LocalFile, 'mediaType'>): boolean => file.mediaType === PDF;
+
+async function photograph(): Promise<LocalFile | null> {
+  if (!(await allowCamera())) throw new ApiError('refused', outboxStrings()('cameraRefused'));
+  return takePicture();
+}
+
+const camera: Source = { label: 'takePhoto', icon: 'camera-outline', pick: photograph };
+const library: Source = { label: 'addPhoto', icon: 'image-outline', pick: pickPicture };
+const pdfs: Source = { label: 'addPdf', icon: 'attach-outline', pick: () => pickDocument([PDF]) };
+const anyFile: Source = { ...pdfs, label: 'addPhotoOrPdf', pick: () => pickDocument([...PHOTOS, PDF]) };
+
+/** A browser's own dialog offers the camera, the photos and the files at once. */
+export function sourcesFor({ pdfBytes }: FileLimits): Source[] {
+  if (Platform.OS === 'web') return [pdfBytes ? anyFile : library];
+  return pdfBytes ? [camera, library, pdfs] : [camera, library];
+}
+
+export const loadShrinker = (): Promise<typeof import('@/services/outbox/shrinkPhoto')> =>
+  import('@/services/outbox/shrinkPhoto');
+
+/** The file within its limit, or an ApiError that says why it cannot be. */
+export async function fitFile(file: LocalFile, { photoBytes, pdfBytes }: FileLimits): Promise<LocalFile> {
+  const t = outboxStrings();
+  const accepted = isPdf(file) ? pdfBytes !== undefined : file.mediaType.startsWith('image/');
+  if (!accepted) throw new ApiError('refused', t('notAccepted', { name: file.name }));
+  const limit = isPdf(file) ? pdfBytes : photoBytes;
+  // Some photo pickers report no size.
+  if (!limit || (file.size <= limit && (file.size > 0 || isPdf(file)))) return file;
+  const shrunk = !isPdf(file) && (await (await loadShrinker()).shrinkPhoto(file, limit));
+  if (!shrunk) throw new ApiError('refused', t('tooLarge', { name: file.name, size: limit / MEGABYTE }));
+  return shrunk;
+}
