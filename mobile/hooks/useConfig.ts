@@ -66,8 +66,8 @@ export const useFeature = (key: string): Feature =>
   };
 
 /** For code outside components: the queue, reminders, push. */
-export const currentAvailability = (key: string): Availability =>
+export const currentAvailability = (key: string, now = new Date()): Availability =>
   availabilityOf(
     useConfigStore.getState().config?.features.find((feature) => feature.key === key),
-    { now: new Date(), role: useSessionStore.getState().session?.user.role ?? null, appVersion: APP_VERSION },
+    { now, role: useSessionStore.getState().session?.user.role ?? null, appVersion: APP_VERSION },
   );

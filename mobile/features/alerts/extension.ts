@@ -1,3 +1,9 @@
 import type { Extension } from '@/registry/extension';
+import { useReminderSchedule } from '@/services/notifications/reminders';
 
-export const alertsExtension: Extension = {};
+function Background(): null {
+  useReminderSchedule();
+  return null;
+}
+
+export const alertsExtension: Extension = { Background };
