@@ -57,7 +57,13 @@ export async function exchange<Data>(config: AxiosRequestConfig): Promise<Data> 
   }
 }
 
-export type RequestInput<E extends Endpoint> = RequestParts<E, LocalFile> & { signal?: AbortSignal };
+/** Told what share of a file has been sent, from 0 to 1. */
+type OnProgress = (share: number) => void;
+
+export type RequestInput<E extends Endpoint> = RequestParts<E, LocalFile> & {
+  signal?: AbortSignal;
+  onProgress?: OnProgress;
+};
 
 /** The input may be left out when the endpoint requires none. */
 export type InputArgs<E extends Endpoint, Rest extends unknown[] = []> =
@@ -70,11 +76,12 @@ export interface LooseInput {
   file?: LocalFile;
   idempotencyKey?: string;
   signal?: AbortSignal;
+  onProgress?: OnProgress;
 }
 
 /** `request` without its checks on the input, for code that is generic over endpoints. */
 export async function send<E extends Endpoint>(endpoint: E, input: LooseInput = {}): Promise<ResponseOf<E>> {
-  const { params, query, body, file, idempotencyKey, signal } = input;
+  const { params, query, body, file, idempotencyKey, signal, onProgress } = input;
   const data = await exchange({
     method: endpoint.method,
     url: API_PREFIX + pathOf(endpoint, params),
@@ -83,6 +90,7 @@ export async function send<E extends Endpoint>(endpoint: E, input: LooseInput = 
     headers: { 'Idempotency-Key': idempotencyKey, ...(file && { 'Content-Type': 'multipart/form-data' }) },
     timeout: file ? TRANSFER_TIMEOUT : TIMEOUT,
     signal,
+    onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
   });
   // A Wi-Fi's login page answers 200 too, so the shape is checked before anything is believed or kept.
   const answer = endpoint.response === 'download' ? undefined : endpoint.response.safeParse(data);

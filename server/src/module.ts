@@ -4,6 +4,8 @@ import type { Localized } from '@belfry/core/i18n/language';
 import type { AdminCommand } from './admin/command';
 import type { Context, Runtime } from './context';
 import type { Route } from './http/route';
+import type { Exporter } from './imports/exporter';
+import type { Importer } from './imports/importer';
 import type { Job } from './jobs/job';
 
 /** What the catalogue tells staff about a feature before they switch it on or off. */
@@ -23,6 +25,8 @@ export interface ServerModule {
   routes?: readonly Route[];
   jobs?: readonly Job[];
   commands?: readonly AdminCommand[];
+  importers?: readonly Importer[];
+  exporters?: readonly Exporter[];
   readiness?(context: Context): Promise<ByFeature<FeatureReadiness>>;
   /** How many items wait for staff: the console's badges. */
   workload?(context: Context): Promise<ByFeature<number>>;

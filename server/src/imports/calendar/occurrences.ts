@@ -1,0 +1,113 @@
+import { Refusal } from '@belfry/core/api/refusal';
+import { IMPORT_MAX_ROWS } from '@belfry/core/imports/staffApi';
+import { DAY, dayOf, millis, type Day } from '@belfry/core/time/days';
+import { instant } from '@belfry/core/validation/fields';
+import { objectionTo } from '../cells/positions';
+import { badFile, emptyFile } from '../files/refusals';
+import { LeftOut, readEach, type Session } from '../session';
+import { blocksIn, detailsOf, parseBlock, type Details } from './events';
+import { except, scheduleOf, type Schedule } from './schedule';
+import { momentReader, type Moment } from './times';
+
+/** One time that an event takes place. */
+export interface Occurrence extends Details {
+  line: number;
+  /** With `uid`, it names this occurrence even after a move: when it was first planned. Null unless the event repeats. */
+  recurrenceId: string | null;
+  allDay: boolean;
+  /** The town's day on which it starts. */
+  day: Day;
+  /** An all-day event runs from the town's midnight to the midnight after its last day. */
+  startsAt: string;
+  endsAt: string;
+}
+
+interface Entry extends Schedule {
+  line: number;
+  details: Details;
+  cancelled: boolean;
+}
+
+const unreadable = new LeftOut({
+  en: 'This event cannot be read. Check its dates and its repeat rule.',
+  fr: 'Cet événement est illisible. Vérifiez ses dates et sa règle de répétition.',
+});
+
+/** The end of next year: a town plans by calendar years, and imports each new one. */
+const horizonOf = ({ now, town }: Session): Day =>
+  `${Number(dayOf(now, town.timeZone).slice(0, 4)) + 1}-12-31`;
+
+function readEntries(calendar: string, session: Session): Promise<Entry[]> {
+  const blocks = blocksIn(calendar, 'VEVENT');
+  if (blocks.length === 0) throw emptyFile();
+  const readMoment = momentReader(calendar, session.town.timeZone);
+  const horizon = millis(horizonOf(session)) + DAY - 1000;
+  const most = session.formats.number(IMPORT_MAX_ROWS);
+  let count = 0;
+  return readEach(blocks, session, (block) => {
+    try {
+      const event = parseBlock(block);
+      const schedule = scheduleOf(event, readMoment, horizon);
+      count += schedule.starts.length;
+      if (count > IMPORT_MAX_ROWS) {
+        throw badFile({
+          en: `With their repeats, these events come to more than ${most} dates.`,
+          fr: `Avec leurs répétitions, ces événements dépassent ${most} dates.`,
+        });
+      }
+      const cancelled = /^cancelled$/i.test(String(event.getFirstPropertyValue('status')));
+      return { ...schedule, details: detailsOf(event), cancelled };
+    } catch (thrown) {
+      throw thrown instanceof LeftOut || thrown instanceof Refusal ? thrown : unreadable;
+    }
+  });
+}
+
+function instantOf({ wall, zone }: Moment, later = 0): string {
+  const text =
+    instant.safeParse(new Date(wall + later).toJSON()).success &&
+    new Date(zone.instantOf(wall + later)).toJSON();
+  if (!text) throw unreadable;
+  return text;
+}
+
+function occurrencesOf(entry: Entry, replaced: readonly Moment[], { town, warn }: Session): Occurrence[] {
+  const { line, details, starts, duration, replaces, repeats } = entry;
+  if (entry.cancelled)
+    throw new LeftOut({ en: 'It is marked as cancelled.', fr: 'Il est marqué comme annulé.' });
+  const objection = details.position && objectionTo(details.position, town);
+  if (objection) warn(line, objection);
+  return (replaces ? starts : except(starts, replaced)).map((start) => {
+    const startsAt = instantOf(start);
+    return {
+      ...details,
+      position: objection ? null : details.position,
+      line,
+      recurrenceId: replaces ? instantOf(replaces) : repeats ? startsAt : null,
+      allDay: start.isDate,
+      day: dayOf(startsAt, town.timeZone),
+      startsAt,
+      endsAt: instantOf(start, duration),
+    };
+  });
+}
+
+/** Every occurrence from each event's first to the horizon, with exceptions and moved dates applied. */
+export async function readOccurrences(calendar: string, session: Session): Promise<Occurrence[]> {
+  const entries = await readEntries(calendar, session);
+  if (entries.some((entry) => entry.cutShort)) {
+    const horizon = session.formats.day(horizonOf(session));
+    session.note({
+      en: `Repeating dates are imported up to ${horizon}. Import the file again next year for later ones.`,
+      fr: `Les dates qui se répètent sont importées jusqu’au ${horizon}. Réimportez le fichier l’an prochain pour les suivantes.`,
+    });
+  }
+  const replaced = new Map<string, Moment[]>();
+  for (const { details, replaces } of entries) {
+    if (replaces && !replaced.get(details.uid)?.push(replaces)) replaced.set(details.uid, [replaces]);
+  }
+  const read = await readEach(entries, session, (entry) => ({
+    occurrences: occurrencesOf(entry, replaced.get(entry.details.uid) ?? [], session),
+  }));
+  return read.flatMap(({ occurrences }) => occurrences);
+}

@@ -1,0 +1,65 @@
+import { fold } from '@belfry/core/text/search';
+import { addDays, clockTimeOf, dayOf, type ClockTime, type Day } from '@belfry/core/time/days';
+import { day as validDay } from '@belfry/core/validation/fields';
+
+export const dateOrders = ['day-first', 'month-first'] as const;
+export type DateOrder = (typeof dateOrders)[number];
+
+const MONTHS = 'jan fe[bv] mar a[pv]r ma[iy] jun|juin jul|juil aug|aou sep oct nov dec'
+  .split(' ')
+  .map((start) => new RegExp(`^(?:${start})`));
+const WEEKDAY =
+  /^(?:(?:lun|mer|jeu|ven|sam|dim|mon|tue|wed|thu|fri|sat|sun)[a-z]*|mardi|mar(?=\.? \d+(?:er)?[ /][a-z\d]+\.?[ /]))[.,]? /;
+const TIME_OF_DAY = /(?:t|,? (?:a |at )?)\d{1,2}[:h].*$/;
+/** Spreadsheets count days from here. Five digits reach from 1927 to 2173. */
+const SERIAL_ORIGIN = '1899-12-30';
+
+/** A two-digit year is from 1970 to 2069. */
+function dayFrom(year = '', month = '', date = ''): Day | undefined {
+  const fullYear = year.length === 2 ? (year < '70' ? '20' : '19') + year : year;
+  return validDay.safeParse(`${fullYear}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`).data;
+}
+
+/** A moment with its offset from UTC, as open-data portals write it, falls on the town's day and not on its own. */
+const momentIn = (text: string): string | undefined =>
+  /^\d{4}-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:\d\d)$/.test(text) && Date.parse(text) ? text : undefined;
+
+/** 2024-01-31, 31/01/24, 31.01.2024 08:30, "mercredi 31 janvier 2024", "Jan 31st, 2024", 20240131 or 45322. */
+export function readDay(text: string, order: DateOrder, timeZone: string): Day | undefined {
+  if (momentIn(text)) return validDay.safeParse(dayOf(text, timeZone)).data;
+  const date = fold(text).replace(WEEKDAY, '').replace(TIME_OF_DAY, '');
+  if (/^\d{5}(?:[.,]\d+)?$/.test(date)) return addDays(SERIAL_ORIGIN, parseInt(date));
+  if (/^\d{8}$/.test(date)) return dayFrom(date.slice(0, 4), date.slice(4, 6), date.slice(6));
+
+  const parts = date.replace(/(?<=\d)(?:er|st|nd|rd|th)\b|\b(?:le|of)\b/g, '').match(/\d+|[a-z]+/g) ?? [];
+  if (parts.length !== 3) return undefined;
+  const [first = '', second, third] = parts.filter((part) => /\d/.test(part));
+  if (third === undefined) {
+    const month = String(MONTHS.findIndex((name) => parts.some((part) => name.test(part))) + 1);
+    return first.length === 4 ? dayFrom(first, month, second) : dayFrom(second, month, first);
+  }
+  if (first.length === 4) return dayFrom(first, second, third);
+  return order === 'day-first' ? dayFrom(third, second, first) : dayFrom(third, first, second);
+}
+
+/** The order that most of a column's dates demand, and else the index of the first that could be either. */
+export function dateOrderOf(texts: readonly string[]): { order?: DateOrder; doubtfulAt?: number } {
+  let dayFirstLead = 0;
+  let doubtful: string | undefined;
+  for (const text of new Set(texts)) {
+    const [dayFirst, monthFirst] = dateOrders.map((order) => readDay(text, order, 'UTC'));
+    if (dayFirst && monthFirst && dayFirst !== monthFirst) doubtful ??= text;
+    dayFirstLead += Number(Boolean(dayFirst)) - Number(Boolean(monthFirst));
+  }
+  if (dayFirstLead !== 0) return { order: dayFirstLead > 0 ? 'day-first' : 'month-first' };
+  return { doubtfulAt: doubtful === undefined ? undefined : texts.indexOf(doubtful) };
+}
+
+/** 8:30, 08:30:00, 8h30, 8 h or 8:30 pm, alone or after a date. */
+export function readTime(text: string, timeZone: string): ClockTime | undefined {
+  if (momentIn(text)) return clockTimeOf(text, timeZone);
+  const [, hours, minutes = '00', half] =
+    /(?:^|[ t])(\d{1,2})(?: ?[:h] ?([0-5]\d)?(?::[\d.]+)?|(?= ?[ap]m)) ?([ap]m)?$/.exec(fold(text)) ?? [];
+  const hour = half ? (Number(hours) % 12) + (half === 'pm' ? 12 : 0) : Number(hours);
+  return hour < 24 ? `${String(hour).padStart(2, '0')}:${minutes}` : undefined;
+}

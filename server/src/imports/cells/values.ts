@@ -1,0 +1,28 @@
+import { email, phone, webAddress } from '@belfry/core/validation/fields';
+import { keyword } from './text';
+
+const YES = new Set(['yes', 'y', 'true', 't', 'oui', 'o', 'vrai', 'x', '1']);
+const NO = new Set(['no', 'n', 'false', 'f', 'non', 'faux', '0']);
+
+export function readBoolean(text: string): boolean | undefined {
+  const word = keyword(text.replace(/[.,]0+$/, ''));
+  return YES.has(word) || (NO.has(word) ? false : undefined);
+}
+
+/** The first of the numbers in a cell. A spreadsheet drops the 0 of 0467022160, which is put back. */
+export function readPhone(text: string): string | undefined {
+  const [first = ''] = text
+    .normalize('NFKC')
+    .replace(/^t[eé]l[a-zé]*[ .:]*/i, '')
+    .split(/[/;]|, | ou | or | \(\D/);
+  return phone.safeParse(first.trim().replace(/^([1-9]\d{8})(?:[.,]0)?$/, '0$1')).data;
+}
+
+/** The first of the addresses in a cell, also from "Name <name@example.org>". */
+export const readEmail = (text: string): string | undefined =>
+  email.safeParse(/<([^<>]+)>/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '').split(/;|, | \/ /)[0]).data;
+
+export const readWebAddress = (text: string): string | undefined =>
+  webAddress.safeParse(
+    /^[\w-]+(?:\.[\w-]+)+(?<!\.pdf|\.docx?)(?:\/|$)/i.test(text) ? `https://${text}` : text,
+  ).data;

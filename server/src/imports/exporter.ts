@@ -1,0 +1,58 @@
+import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
+import type { Language, Localized } from '@belfry/core/i18n/language';
+import Papa from 'papaparse';
+import type { Context } from '../context';
+import { guardText } from './cells/text';
+
+export type Cell = string | number | boolean | readonly string[] | null | undefined;
+export type ExportContext = Context & { language: Language };
+
+export interface Exporter {
+  feature: FeatureKey;
+  /** For a feature with several lists. */
+  kind?: string;
+  csv(context: ExportContext): Promise<string>;
+}
+
+/** What a spreadsheet set to each language expects. */
+const conventions = {
+  en: { delimiter: ',', decimalMark: '.', yes: 'yes', no: 'no' },
+  fr: { delimiter: ';', decimalMark: ',', yes: 'oui', no: 'non' },
+};
+
+export function writeCsv(rows: readonly (readonly Cell[])[], language: Language): string {
+  const { delimiter, decimalMark, yes, no } = conventions[language];
+  const write = (cell: Cell): string => {
+    if (typeof cell === 'number') return String(cell).replace('.', decimalMark);
+    if (typeof cell === 'boolean') return cell ? yes : no;
+    return guardText([cell ?? ''].flat().join('; '));
+  };
+  const csv = Papa.unparse(
+    rows.map((row) => row.map(write)),
+    // LibreOffice splits on commas, semicolons and tabs alike.
+    { delimiter, quotes: (text: string) => /[,;\t]/.test(text) },
+  );
+  // Without the byte-order mark, Excel does not take the file for UTF-8.
+  return `\uFEFF${csv}\r\n`;
+}
+
+/** Given its importer's columns, the export imports back. */
+export function csvExporter<Key extends string>({
+  columns,
+  rows,
+  ...list
+}: Omit<Exporter, 'csv'> & {
+  columns: Record<Key, { label: Localized }>;
+  /** A column that the rows lack is left out of the file. */
+  rows(context: ExportContext): Promise<readonly Partial<Record<NoInfer<Key>, Cell>>[]>;
+}): Exporter {
+  return {
+    ...list,
+    async csv(context) {
+      const items = await rows(context);
+      const keys = (Object.keys(columns) as Key[]).filter((key) => key in (items[0] ?? columns));
+      const header = keys.map((key) => columns[key].label[context.language]);
+      return writeCsv([header, ...items.map((item) => keys.map((key) => item[key]))], context.language);
+    },
+  };
+}

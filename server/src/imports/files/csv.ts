@@ -1,0 +1,46 @@
+import Papa from 'papaparse';
+import { badFile, tooManyRows } from './refusals';
+import { isFilled, MOST_ROWS, type Sheet, type SheetRow } from './sheet';
+
+const DELIMITERS = [';', '\t', ',', '|', '; ', ', '];
+const SAMPLE_LENGTH = 100_000;
+
+/** How many of the first rows this delimiter cuts cleanly into the same number of cells. */
+function agreement(sample: string, delimiter: string): number {
+  const rowsByWidth = new Map<number, number>();
+  for (const cells of Papa.parse<string[]>(sample, { delimiter }).data) {
+    if (cells.length > 1 && !cells.some((cell) => cell.startsWith(' "')))
+      rowsByWidth.set(cells.length, (rowsByWidth.get(cells.length) ?? 0) + 1);
+  }
+  return Math.max(0, ...rowsByWidth.values());
+}
+
+/** Papa Parse's own guess is misled by a title above the table, and by decimal commas. */
+function delimiterOf(text: string): string | undefined {
+  const scores = DELIMITERS.map((delimiter) => agreement(text.slice(0, SAMPLE_LENGTH), delimiter));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+export function readCsv(text: string): Sheet {
+  const rows: SheetRow[] = [];
+  let line = 1;
+  let offset = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: delimiterOf(text),
+    newline: '\n',
+    step({ data: cells, errors, meta }) {
+      const lineBreaks = text.slice(offset, meta.cursor).split('\n').length - 1;
+      // The open quotation mark has swallowed the rows below it.
+      if (errors.length > 0 && lineBreaks > 1) {
+        throw badFile({
+          en: `Line ${line} opens a quotation mark (") and does not close it properly. Correct it and try again.`,
+          fr: `La ligne ${line} ouvre un guillemet (") sans bien le refermer. Corrigez-la, puis réessayez.`,
+        });
+      }
+      if (cells.some(isFilled) && rows.push({ line, cells }) > MOST_ROWS) throw tooManyRows();
+      line += lineBreaks;
+      offset = meta.cursor;
+    },
+  });
+  return { name: '', rows };
+}

@@ -1,0 +1,129 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { invalidField, Refusal } from '@belfry/core/api/refusal';
+import type { Language, Localized } from '@belfry/core/i18n/language';
+import type { ImportOptions, ImportReport } from '@belfry/core/imports/staffApi';
+import { fold } from '@belfry/core/text/search';
+import { formatsFor, type Formats } from '@belfry/core/time/formats';
+import type { Context } from '../context';
+import type { Lined } from './identity';
+
+interface Asking {
+  key: string;
+  text: Localized;
+  choices: readonly { value: string; label: string }[];
+  /** The answer unless the clerk gives another. */
+  suggested?: string;
+}
+
+/** One run of an import: its context, the clerk's choices, and the report that it fills. */
+export interface Session extends Context {
+  language: Language;
+  formats: Formats;
+  options: ImportOptions;
+  report: ImportReport;
+  /** The value of the clerk's choice. With one choice nobody is asked; with no answer yet, the run stops here. */
+  ask(question: Asking): string;
+  warn(line: number, text: Localized): void;
+  leaveOut(line: number, text: Localized): void;
+  /** Something to know about the file as a whole. */
+  note(text: Localized): void;
+}
+
+/** The run cannot go on until the clerk answers a question or picks a column. A preview shows what is wanted. */
+export class Undecided extends Refusal {
+  constructor(
+    text: Localized,
+    readonly line = 1,
+  ) {
+    super(400, 'import_undecided', text);
+  }
+}
+
+/** Throw it while reading a row or an event. It is no Error, whose stack would cost more than reading the row. */
+export class LeftOut {
+  constructor(readonly text: Localized) {}
+}
+
+const CHOICES_NAMED = 12;
+
+function ask({ options, report, language }: Session, { key, text, choices, suggested }: Asking): string {
+  const given = options.answers[key];
+  const chosen = choices.find(({ value, label }) => given === value || fold(given ?? '\0') === fold(label));
+  const named = choices.slice(0, CHOICES_NAMED).map(({ label }) => label);
+  const list = `(${key}: ${named.join(' | ')}${choices.length > named.length ? ' | …' : ''})`;
+  const withChoices = { en: `${text.en} ${list}`, fr: `${text.fr} ${list}` };
+  if (given !== undefined && !chosen) throw invalidField('answers', withChoices);
+  if (choices.length <= 1) return choices[0]?.value ?? '';
+
+  const answer = chosen?.value ?? suggested ?? null;
+  if (!report.questions.some((asked) => asked.key === key))
+    report.questions.push({ key, text: text[language], choices: [...choices], answer });
+  if (answer === null) throw new Undecided(withChoices);
+  return answer;
+}
+
+export function openSession(context: Context, language: Language, options: ImportOptions): Session {
+  const counts = { created: 0, updated: 0, leftOut: 0 };
+  const report: ImportReport = {
+    ...counts,
+    problems: [],
+    samples: [],
+    notes: [],
+    questions: [],
+    columns: [],
+    fields: [],
+  };
+  const session: Session = {
+    ...context,
+    language,
+    formats: formatsFor(language, context.town.timeZone),
+    options,
+    report,
+    ask: (question) => ask(session, question),
+    warn: (line, text) => void report.problems.push({ line, message: text[language], leftOut: false }),
+    leaveOut(line, text) {
+      report.leftOut += 1;
+      report.problems.push({ line, message: text[language], leftOut: true });
+    },
+    note: (text) => void report.notes.push(text[language]),
+  };
+  return session;
+}
+
+const BATCH = 2000;
+
+/** Residents' requests are served between two batches. */
+export async function inBatches<Item>(
+  items: readonly Item[],
+  work: (batch: Item[]) => unknown,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH) {
+    await work(items.slice(start, start + BATCH));
+    await breathe();
+  }
+}
+
+/** Reads each row or event. One that gives null is passed over; one that throws `LeftOut` is reported. */
+export async function readEach<Source extends { line: number }, Item extends object>(
+  sources: readonly Source[],
+  session: Session,
+  read: (source: Source) => Item | null,
+): Promise<Lined<Item>[]> {
+  const { problems } = session.report;
+  const items: Lined<Item>[] = [];
+  await inBatches(sources, (batch) => {
+    for (const source of batch) {
+      const problemsBefore = problems.length;
+      try {
+        const item = read(source);
+        if (item) items.push({ ...item, line: source.line });
+      } catch (thrown) {
+        if (!(thrown instanceof LeftOut)) throw thrown;
+        // Its lesser problems no longer matter.
+        problems.length = problemsBefore;
+        session.leaveOut(source.line, thrown.text);
+      }
+    }
+  });
+  return items;
+}

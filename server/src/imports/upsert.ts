@@ -1,0 +1,27 @@
+import type { Db } from '../db/database';
+import { inBatches } from './session';
+
+const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/**
+ * Inserts or updates thousands of rows a statement. Only `fields` are written, each to the column of the same
+ * name, so a status that is not among them stays as it was set.
+ */
+export function upsertById<Item extends { id: string }>(
+  db: Db,
+  table: string,
+  fields: readonly (keyof Item & string)[],
+  items: readonly Item[],
+): Promise<void> {
+  const columns = fields.map(snakeCase);
+  const recordOf = (item: Item): object =>
+    Object.fromEntries([['id', item.id], ...fields.map((field, index) => [columns[index], item[field]])]);
+  return inBatches(items, (batch) =>
+    db.run(
+      `insert into ${table} (id, ${columns.join()})
+       select id, ${columns.join()} from jsonb_populate_recordset(null::${table}, $1)
+       on conflict (id) do update set ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+      [JSON.stringify(batch.map(recordOf))],
+    ),
+  );
+}
