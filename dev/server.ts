@@ -8,6 +8,8 @@ import { runServer } from '@belfry/server/server';
 import { readSettings } from '@belfry/server/settings';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
+import { createFakeProcessor, type FakeProcessor } from './payments/fakeProcessor';
+import { webhookUrlOf } from './payments/webhookUrl';
 
 export const devSettings = {
   APP_SECRET: 'for-development-only-0123456789abcdef',
@@ -27,6 +29,7 @@ interface DevServerOptions {
 
 export interface DevServer {
   runtime: Runtime;
+  payments: FakeProcessor;
   stop(): Promise<void>;
 }
 
@@ -44,12 +47,14 @@ export async function startDevServer({
   const settings = readSettings({ ...devSettings, ...options.settings });
   /** The stand-ins' own routes, under /dev. */
   const standIns = new Hono();
+  const payments = createFakeProcessor(webhookUrlOf(server));
+  standIns.route('/payments', payments.routes);
 
   const dependencies = {
     db: openDatabase(settings.DATABASE_URL, log),
     mailer: createSmtpMailer(settings),
     push: null,
-    payments: null,
+    payments,
     clock,
     settings,
     log,
@@ -58,5 +63,5 @@ export async function startDevServer({
     api: forAnyOrigin(createApp(dependencies)),
     web: forAnyOrigin(new Hono().route('/dev', standIns).route('/', web)),
   };
-  return { runtime: runtimeOf(dependencies), stop: await runServer(server, sites, dependencies) };
+  return { runtime: runtimeOf(dependencies), payments, stop: await runServer(server, sites, dependencies) };
 }

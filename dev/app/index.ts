@@ -6,4 +6,5 @@ mount({
   serverUrl,
   reportCrash: console.error,
   mapSurface: onDemand(async () => (await import('./map/DrawnMap')).DrawnMap),
+  paymentSheet: onDemand(async () => (await import('./FakePaymentSheet')).FakePaymentSheet),
 });

@@ -1,4 +1,5 @@
 import type { MapSurface } from '@/components/map/surface';
+import type { PaymentSheet } from './paymentSheet';
 
 /** What an entry point hands to the app. */
 export interface Services {
@@ -7,6 +8,8 @@ export interface Services {
   reportCrash(error: Error): void;
   /** None when the town has no maps key. */
   mapSurface?: MapSurface;
+  /** None until the town chooses a card processor. */
+  paymentSheet?: PaymentSheet;
 }
 
 let provided: Services | undefined;
