@@ -1,24 +1,9 @@
-import { cp, readFile, rm } from 'node:fs/promises';
-import { build } from 'esbuild';
-import { exportApp, fromRoot } from './expo';
-
-const { dependencies } = JSON.parse(await readFile(fromRoot('server/package.json'), 'utf8')) as {
-  dependencies: Record<string, string>;
-};
+import { rm } from 'node:fs/promises';
+import { buildServer } from './buildServer';
+import { buildWeb } from './buildWeb';
+import { fromRoot } from './expo';
 
 await rm(fromRoot('server/dist'), { recursive: true, force: true });
-await build({
-  entryPoints: ['main', 'admin'].map((name) => fromRoot(`server/src/${name}.ts`)),
-  outdir: fromRoot('server/dist/bin'),
-  bundle: true,
-  splitting: true,
-  sourcemap: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: Object.keys(dependencies).filter((name) => name !== '@belfry/core'),
-});
-await cp(fromRoot('server/migrations'), fromRoot('server/dist/migrations'), { recursive: true });
-await exportApp('mobile', ['--platform', 'web']);
-await cp(fromRoot('mobile/dist'), fromRoot('server/dist/web'), { recursive: true });
+await buildServer(fromRoot('server/dist'));
+await buildWeb(fromRoot('server/dist/web'));
 console.log('Built server/dist.');
