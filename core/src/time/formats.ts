@@ -8,6 +8,8 @@ const dateStyles = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   /** Monday 4 January */
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Monday 4 January 2027 */
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -1,3 +1,18 @@
+import { recurringJob } from '../jobs/job';
 import type { ServerModule } from '../module';
+import { countPending, deleteOldRejected, eraseIdeasOf } from './queries';
+import { ideasRoutes } from './routes';
 
-export const ideasModule: ServerModule = {};
+export const ideasModule: ServerModule = {
+  routes: ideasRoutes,
+  jobs: [recurringJob('delete-rejected-ideas', '41 2 * * *', deleteOldRejected)],
+  async readiness({ db }) {
+    const waiting = await countPending(db);
+    const openWork = waiting
+      ? [{ en: `Ideas waiting for review: ${waiting}`, fr: `Idées à examiner : ${waiting}` }]
+      : [];
+    return { ideas: { contentCount: null, openWork } };
+  },
+  workload: async ({ db }) => ({ ideas: await countPending(db) }),
+  eraseDevice: eraseIdeasOf,
+};

@@ -1,3 +1,27 @@
+import { listProcedures } from '@belfry/core/procedures/api';
+import { procedureResource } from '@belfry/core/procedures/staffApi';
+import { resourceRoutes } from '../http/resource';
+import { route } from '../http/route';
 import type { ServerModule } from '../module';
+import {
+  countProcedures,
+  deleteProcedure,
+  findProcedure,
+  insertProcedure,
+  selectProcedures,
+  updateProcedure,
+} from './queries';
 
-export const proceduresModule: ServerModule = {};
+export const proceduresModule: ServerModule = {
+  routes: [
+    route(listProcedures, ({ db, query }) => selectProcedures(db, query), { cachedFrom: ['procedures'] }),
+    ...resourceRoutes(procedureResource, {
+      list: ({ db, query }) => selectProcedures(db, query),
+      find: ({ db, params }) => findProcedure(db, params.id),
+      create: ({ db, body }) => insertProcedure(db, body),
+      update: ({ db, params, body }) => updateProcedure(db, params.id, body),
+      remove: ({ db, params }) => deleteProcedure(db, params.id),
+    }),
+  ],
+  readiness: async ({ db }) => ({ procedures: await countProcedures(db) }),
+};

@@ -1,3 +1,30 @@
-import type { ServerModule } from '../module';
+import { requestsKeys } from '@belfry/core/requests/features';
+import type { Db } from '../db/database';
+import type { ByFeature, ServerModule } from '../module';
+import { anonymiseClosed, eraseRequestsOf } from './erasure';
+import { countWork, type Counts } from './queries';
+import { residentRoutes, staffRoutes } from './routes';
 
-export const requestsModule: ServerModule = {};
+async function byFeature<Value>(db: Db, describe: (counts: Counts) => Value): Promise<ByFeature<Value>> {
+  const entries = requestsKeys.map(async (key) => [key, describe(await countWork(db, key))] as const);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+export const requestsModule: ServerModule = {
+  routes: [...residentRoutes, ...staffRoutes],
+  jobs: [anonymiseClosed],
+  readiness: ({ db }) =>
+    byFeature(db, ({ offers, waiting }) => ({
+      contentCount: offers,
+      openWork: waiting
+        ? [
+            {
+              en: `Requests waiting for an answer: ${waiting}`,
+              fr: `Demandes en attente de réponse : ${waiting}`,
+            },
+          ]
+        : [],
+    })),
+  workload: ({ db }) => byFeature(db, ({ waiting }) => waiting),
+  eraseDevice: eraseRequestsOf,
+};

@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { defineRequests, requesterData } from '../manifest';
 
-export const rooms = defineFeature({
+export const rooms = defineRequests({
   key: 'rooms',
   engine: 'requests',
   group: 'townHall',
@@ -12,6 +12,15 @@ export const rooms = defineFeature({
   },
   selection: 'village',
   sinceAppVersion: '1.0.0',
-  personalData: [],
+  personalData: requesterData,
   permissions: ['notifications'],
+  kind: 'hire',
+  refPrefix: 'H',
+  texts: {
+    offers: { en: 'Halls', fr: 'Salles' },
+    noOffers: { en: 'No halls for hire yet', fr: 'Aucune salle à louer pour l’instant' },
+    addOffer: { en: 'Add a hall', fr: 'Ajouter une salle' },
+    ask: { en: 'Ask for this hall', fr: 'Demander cette salle' },
+    instructions: { en: 'Conditions', fr: 'Conditions' },
+  },
 });
