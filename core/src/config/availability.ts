@@ -58,3 +58,6 @@ export const isUsable = (available: Availability): boolean => available === 'on'
 
 /** Whether it has a tile. */
 export const isListed = (available: Availability): boolean => isUsable(available) || available === 'paused';
+
+/** Whether residents have it, even if only as a paused tile. */
+export const isEnabled = (available: Availability): boolean => available === 'on' || available === 'paused';

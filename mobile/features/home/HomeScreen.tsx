@@ -1,17 +1,29 @@
-import { isListed } from '@belfry/core/config/availability';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Row } from '@/components/Row';
+import { Banner } from '@/components/Banner';
+import { HomeContent } from '@/components/home/HomeContent';
+import { HomeHeader } from '@/components/home/HomeHeader';
 import { Screen } from '@/components/Screen';
-import { useFeatures, useTown } from '@/hooks/useConfig';
+import { useTown } from '@/hooks/useConfig';
+import { useHomeLayout } from '@/hooks/useHomeLayout';
+import { useStrings } from '@/hooks/useStrings';
+import { useUser } from '@/store/sessionStore';
+import { homeScreenStrings } from './strings';
+
+function NotSetUp(): ReactNode {
+  const t = useStrings(homeScreenStrings);
+  if (useUser()?.role !== 'staff') return <Banner text={t('notSetUp')} />;
+  return (
+    <Banner text={t('notSetUpStaff')} action={{ label: t('setUp'), onPress: () => router.push('/staff') }} />
+  );
+}
 
 export function HomeScreen(): ReactNode {
-  const features = useFeatures().filter((feature) => isListed(feature.availability));
+  const { name, setUp } = useTown();
   return (
-    <Screen title={useTown().name || 'Belfry'} back={false}>
-      {features.map(({ key, label, icon }) => (
-        <Row key={key} icon={icon} title={label} onPress={() => router.push(`/${key}`)} />
-      ))}
+    <Screen title={name} header={<HomeHeader />}>
+      {!setUp && <NotSetUp />}
+      <HomeContent layout={useHomeLayout()} />
     </Screen>
   );
 }

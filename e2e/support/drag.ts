@@ -1,0 +1,9 @@
+/** Drags one row of a DragList by its handle, to where another row is. */
+export async function dragRow(page, name, onto) {
+  const boxOf = (row) => page.getByRole('group', { name: row, exact: true }).boundingBox();
+  await page.getByRole('group', { name, exact: true }).hover({ position: { x: 22, y: 28 } });
+  const [from, to] = [await boxOf(name), await boxOf(onto)];
+  await page.mouse.down();
+  await page.mouse.move(from.x + 22, to.y + 28, { steps: 20 });
+  await page.mouse.up();
+}
