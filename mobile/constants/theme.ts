@@ -59,7 +59,7 @@ export function paletteFor(scheme: 'light' | 'dark', colour: string): Palette {
   return {
     ...base,
     actionTint,
-    action: readableOn(actionTint, colour),
+    action: [actionTint, base.neutralTint].reduce((shade, ground) => readableOn(ground, shade), colour),
     heroStart,
     heroEnd: mix(heroStart, '#000000', 0.3),
   };

@@ -17,6 +17,7 @@ import { refreshAll } from '@/services/queryClient';
 import { newUuid } from '@/services/uuid';
 import { currentLanguage } from '@/store/languageStore';
 import { readDraft, useDraft, writeDraft, type DraftPlace } from './useDraft';
+import { useKeepOpen } from './useKeepOpen';
 
 export interface ApiForm<Values extends FieldValues> extends UseFormReturn<Values, unknown, unknown> {
   submit(): void;
@@ -92,7 +93,8 @@ export function useApiForm<Schema extends z.ZodType<unknown, FieldValues>>(
     if (draft) writeDraft(draft, undefined);
   }
 
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isSubmitting, isDirty } = form.formState;
+  useKeepOpen(isDirty);
   const invalid: string | null =
     Object.keys(errors).length > 0 ? get(errors, 'form.message', commonStrings()('correct')) : null;
   return { ...form, submit, sending: isSubmitting, problem: refusal ?? invalid, hasDraft, discardDraft };

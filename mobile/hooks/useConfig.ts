@@ -9,9 +9,16 @@ import { useConfigStore } from '@/store/configStore';
 import { useLanguage } from '@/store/languageStore';
 import { useSessionStore, useUser } from '@/store/sessionStore';
 
-export const ConfigContext = createContext<{ config: Config; now: Date } | null>(null);
+interface Provided {
+  config: Config;
+  now: Date;
+  /** Shows what residents get, whoever is signed in. */
+  asResident?: boolean;
+}
 
-function useProvided(): { config: Config; now: Date } {
+export const ConfigContext = createContext<Provided | null>(null);
+
+function useProvided(): Provided {
   const provided = useContext(ConfigContext);
   if (!provided) throw new Error('This screen needs a ConfigProvider above it.');
   return provided;
@@ -40,9 +47,10 @@ export interface Feature {
 
 /** Every feature, in the town's order, whether it is available or not. */
 export function useFeatures(): Feature[] {
-  const { config, now } = useProvided();
+  const { config, now, asResident } = useProvided();
   const language = useLanguage();
-  const role = useUser()?.role ?? null;
+  const user = useUser();
+  const role = user && !asResident ? user.role : null;
   return useMemo(
     () =>
       config.features.map((setting) => ({

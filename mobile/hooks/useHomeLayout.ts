@@ -20,6 +20,7 @@ export function changeLayout(change: (layout: HomeLayout) => HomeLayout): void {
 export function useHomeLayout(): HomeLayout {
   const features = useFeatures();
   const stored = useLayoutStore();
-  useEffect(() => changeLayout((merged) => merged), [stored, features]);
+  const unsaved = stored === NO_LAYOUT;
+  useEffect(() => changeLayout((merged) => merged), [features, unsaved]);
   return useMemo(() => mergeLayout(stored, features), [stored, features]);
 }

@@ -5,6 +5,7 @@ import {
   type RequestParts,
   type ResponseOf,
 } from '@belfry/core/api/endpoint';
+import { getConfig } from '@belfry/core/config/api';
 import { create, isCancel, type AxiosRequestConfig } from 'axios';
 import { APP_VERSION } from '@/constants/app';
 import { deviceSecret } from '@/store/deviceStore';
@@ -13,6 +14,7 @@ import { useSessionStore } from '@/store/sessionStore';
 import { toApiError } from './apiError';
 import { formWith, type LocalFile } from './localFile';
 import { reportReachable } from './network';
+import { queryClient } from './queryClient';
 import { services } from './services';
 
 const TIMEOUT = 15_000;
@@ -53,6 +55,9 @@ export async function exchange<Data>(config: AxiosRequestConfig): Promise<Data> 
     if (error.status === 401 && session && session.token === useSessionStore.getState().session?.token) {
       useSessionStore.setState({ session: null, expired: true });
     }
+    // The server knows of a change to the features that this app has not seen yet.
+    if (error.code?.startsWith('feature_'))
+      void queryClient.invalidateQueries({ queryKey: [getConfig.path] });
     throw error;
   }
 }

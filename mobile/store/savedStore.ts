@@ -8,7 +8,9 @@ export type SavedStore<State> = UseBoundStore<StoreApi<State>> & {
   loaded: Promise<void>;
 };
 
+const PREFIX = 'belfry.';
 const loading: Promise<void>[] = [];
+const resets = new Map<string, () => unknown>();
 
 /** The app waits for this at start. A store that loads with a later screen waits for its own `loaded`. */
 export const storesLoaded = (): Promise<unknown> => Promise.all(loading);
@@ -24,7 +26,7 @@ export function savedStore<State extends object>(
   loading.push(loaded);
   const store = create<State>()(
     persist(() => initial, {
-      name: `belfry.${name}`,
+      name: PREFIX + name,
       version: 1,
       storage: createJSONStorage(() => storage),
       onRehydrateStorage: () => markLoaded,
@@ -32,6 +34,16 @@ export function savedStore<State extends object>(
   );
   // A browser's tabs share the storage, and one that did not follow would write over what another has queued.
   if (Platform.OS === 'web')
-    window.addEventListener('storage', ({ key }) => key === `belfry.${name}` && store.persist.rehydrate());
+    window.addEventListener('storage', ({ key }) => key === PREFIX + name && store.persist.rehydrate());
+  resets.set(name, () => store.setState(initial, true));
   return Object.assign(store, { loaded });
+}
+
+/** Returns every store but these to its initial state, also those whose screens have not been loaded. */
+export async function resetSavedStores(kept: readonly string[]): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter(
+    (key) => key.startsWith(PREFIX) && !kept.includes(key.slice(PREFIX.length)),
+  );
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  for (const [name, reset] of resets) if (!kept.includes(name)) reset();
 }

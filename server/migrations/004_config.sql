@@ -6,7 +6,8 @@ create table config_revisions (
   -- Keeps the crest's file for as long as a revision can be restored.
   crest_id uuid generated always as (file_id(town ->> 'crestUrl')) stored references files,
   author_id uuid references users on delete set null,
-  published_at timestamptz not null
+  published_at timestamptz not null,
+  restored_from integer references config_revisions
 );
 call watch_table('config_revisions');
 
@@ -16,4 +17,18 @@ insert into config_revisions (revision, town, features, published_at) values (
     "colour": "#0B6FB8", "retentionMonths": 24, "closedWeekdays": [6, 7], "closedDays": [], "setUp": false}',
   '{}',
   now()
+);
+
+-- Here and not on the clerk's device, which holds no staff data.
+create table config_drafts (
+  user_id uuid primary key references users on delete cascade,
+  draft jsonb not null,
+  crest_id uuid generated always as (file_id(draft #>> '{town,crestUrl}')) stored references files
+);
+
+create table feature_opens (
+  day date,
+  feature text,
+  opens integer not null,
+  primary key (day, feature)
 );

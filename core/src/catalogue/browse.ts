@@ -1,5 +1,5 @@
 import type { FeatureSetting } from '../config/featureSetting';
-import { writtenLink } from '../config/links';
+import { shortLink } from '../config/links';
 import type { Language, Localized } from '../i18n/language';
 import { matchesSearch } from '../text/search';
 import { isFeatureKey, manifestOf } from './catalogue';
@@ -12,9 +12,7 @@ const groupOf = ({ key }: FeatureSetting): Localized =>
 
 /** What residents get from a feature, or where a link tile leads. */
 export const summaryOf = ({ key, url }: FeatureSetting, language: Language): string =>
-  isFeatureKey(key)
-    ? manifestOf(key).summary[language]
-    : writtenLink(url ?? '').replace(/^https:\/\/([^/?#]+).*/, '$1');
+  isFeatureKey(key) ? manifestOf(key).summary[language] : shortLink(url ?? '');
 
 /** A renamed feature is still found by its usual name. */
 const wordsOf = (setting: FeatureSetting, language: Language): string[] => [

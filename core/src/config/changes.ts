@@ -1,20 +1,118 @@
-import { stateAt } from './availability';
-import { resolveSettings, type FeatureOverrides } from './featureSetting';
-import type { FeatureChange } from './staffApi';
+import { z } from 'zod';
+import { tileKey } from './api';
+import { choicesOf, featureChange, type FeatureChange } from './choices';
+import { departuresFrom, isSame } from './compare';
+import { defaultSettingOf, settingIn, type FeatureSetting } from './featureSetting';
+import { isLinkKey } from './links';
+import { remainderOf, statesAhead, unscheduled } from './schedule';
+import { townChanges, type Town } from './town';
 
-function applyChange(overrides: FeatureOverrides, change: FeatureChange, now: Date): FeatureOverrides {
-  const current = resolveSettings(overrides).find((setting) => setting.key === change.key);
-  if (!current) return overrides;
-  const stateBefore = stateAt(current.schedule, now);
-  // A new state starts a new schedule; dates alone move the one in place.
-  const base = change.state ? { state: change.state, startsAt: null, endsAt: null } : current.schedule;
-  const { startsAt = base.startsAt, endsAt = base.endsAt, pauseReason = current.pauseReason } = change;
-  const schedule = { state: base.state, stateBefore, startsAt, endsAt };
-  return { ...overrides, [change.key]: { ...overrides[change.key], schedule, pauseReason } };
+/** All that one revision holds. */
+export interface Setup {
+  town: Town;
+  features: readonly FeatureSetting[];
 }
 
-export const applyChanges = (
-  overrides: FeatureOverrides,
-  changes: readonly FeatureChange[],
-  now: Date,
-): FeatureOverrides => changes.reduce((result, change) => applyChange(result, change, now), overrides);
+const edits = z.object({
+  changes: z.array(featureChange).max(200),
+  /** These keys take, in this order, the places that they hold between them. */
+  order: z.array(tileKey).max(200).optional(),
+  town: townChanges.optional(),
+});
+export type Edits = z.infer<typeof edits>;
+
+/** Edits, and the revision that their author had in front of them. */
+export const draft = edits.extend({ revision: z.number().int().min(0) });
+export type Draft = z.infer<typeof draft>;
+
+/** A reason goes with its pause, so that it never shows on the next one. */
+const withoutOldPause = (setting: FeatureSetting, now: Date): FeatureSetting =>
+  statesAhead(setting.schedule, now).includes('paused')
+    ? setting
+    : { ...setting, pauseReason: null, pauseLink: null };
+
+/** A setting without the dates and reasons that are past. */
+export const asOf = (setting: FeatureSetting, now: Date): FeatureSetting =>
+  withoutOldPause({ ...setting, schedule: remainderOf(setting.schedule, now) }, now);
+
+function changed(setting: FeatureSetting, change: FeatureChange, now: Date): FeatureSetting {
+  const current = asOf(setting, now);
+  // A new state starts a new schedule; dates alone move the one in place.
+  const choices = {
+    ...choicesOf(current),
+    ...(change.state && unscheduled(change.state)),
+    ...departuresFrom({}, change),
+  };
+  const { state, startsAt, endsAt } = choices;
+  const result = {
+    ...current,
+    names: { ...current.names, ...change.names },
+    icon: choices.icon,
+    schedule: { state, stateBefore: current.schedule.stateBefore, startsAt, endsAt },
+    pauseReason: choices.pauseReason || null,
+    pauseLink: choices.pauseLink || null,
+    url: choices.url || null,
+    options: { ...current.options, ...change.options },
+  };
+  return withoutOldPause(result, now);
+}
+
+function applyChange(features: Setup['features'], change: FeatureChange, now: Date): Setup['features'] {
+  const { key } = change;
+  if (change.removed && isLinkKey(key)) return features.filter((setting) => setting.key !== key);
+  if (settingIn(features, key))
+    return features.map((setting) => (setting.key === key ? changed(setting, change, now) : setting));
+  // Without an address, this is an edit to a link tile that has since been removed.
+  return change.url && change.names ? [...features, changed(defaultSettingOf(key), change, now)] : features;
+}
+
+function reorder(features: Setup['features'], order: readonly string[]): FeatureSetting[] {
+  const moving = [...new Set(order)].flatMap((key) => settingIn(features, key) ?? []);
+  return features
+    .map((setting) => (order.includes(setting.key) && moving.shift()) || setting)
+    .map((setting, defaultOrder) => ({ ...setting, defaultOrder }));
+}
+
+export function applyEdits(setup: Setup, { changes, order = [], town: details }: Edits, now: Date): Setup {
+  const town = { ...setup.town, ...details };
+  const features = changes.reduce((result, change) => applyChange(result, change, now), setup.features);
+  return { town: { ...town, setUp: town.name !== '' }, features: reorder(features, order) };
+}
+
+function changeBetween(before: FeatureSetting, after: FeatureSetting, now: Date): FeatureChange[] {
+  const [old, wanted] = [choicesOf(asOf(before, now)), choicesOf(asOf(after, now))];
+  if (isSame(old, wanted)) return [];
+  const { key, state, startsAt, endsAt } = wanted;
+  const departures = departuresFrom(old, wanted);
+  return [
+    {
+      key,
+      ...departures,
+      ...(departures.state && { state, startsAt, endsAt }),
+      ...(departures.names && { names: departuresFrom(old.names, wanted.names) }),
+      ...(departures.options && {
+        options: departuresFrom(old.options, wanted.options) as typeof wanted.options,
+      }),
+    },
+  ];
+}
+
+const keysOf = ({ features }: Setup): string[] => features.map(({ key }) => key);
+
+/** The fewest edits that lead from one to the other. Applied after a colleague's, they leave the rest of theirs alone. */
+export function editsBetween(before: Setup, after: Setup, now: Date): Edits {
+  const changes = [
+    ...after.features.flatMap((setting) =>
+      changeBetween(settingIn(before.features, setting.key) ?? defaultSettingOf(setting.key), setting, now),
+    ),
+    ...keysOf(before)
+      .filter((key) => !settingIn(after.features, key))
+      .map((key) => ({ key, removed: true as const })),
+  ];
+  const town = departuresFrom(before.town, { ...after.town, setUp: undefined }) as Edits['town'];
+  return {
+    changes,
+    ...(!isSame(keysOf(applyEdits(before, { changes }, now)), keysOf(after)) && { order: keysOf(after) }),
+    ...(!isSame(town, {}) && { town }),
+  };
+}

@@ -12,3 +12,6 @@ export const isPhoneLink = (url: string): boolean => url.startsWith('tel:');
 /** A link as people write it: a site's address, or a phone number. */
 export const writtenLink = (url: string): string =>
   isPhoneLink(url) ? url.slice('tel:'.length).replace(/-/g, ' ') : url;
+
+/** The site's name alone, or the phone number. */
+export const shortLink = (url: string): string => writtenLink(url).replace(/^https:\/\/([^/?#]+).*/, '$1');

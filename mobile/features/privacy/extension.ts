@@ -1,3 +1,4 @@
 import type { Extension } from '@/registry/extension';
+import { PrivacySection } from './PrivacySection';
 
-export const privacyExtension: Extension = {};
+export const privacyExtension: Extension = { SettingsSection: PrivacySection };

@@ -1,13 +1,13 @@
 import { isUsable } from '@belfry/core/config/availability';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { commonStrings } from '@/constants/strings';
+import { useCallback, useState, type ReactNode } from 'react';
+import { Stack } from '@/components/Layout';
 import { useFeature } from '@/hooks/useConfig';
-import { useStrings } from '@/hooks/useStrings';
-import { shellStrings } from './strings';
+import { HoldOpen } from '@/hooks/useKeepOpen';
+import { ClosedScreen } from './gate/ClosedScreen';
+import { StateBar } from './gate/StateBar';
+import { useVisit } from './gate/useVisit';
 
+/** Shows a feature's screen while it is available, and otherwise says why not. */
 export function FeatureGate({
   featureKey,
   children,
@@ -15,19 +15,20 @@ export function FeatureGate({
   featureKey: string;
   children: ReactNode;
 }): ReactNode {
-  const t = useStrings(shellStrings);
-  const common = useStrings(commonStrings);
-  const { availability, label, icon, setting } = useFeature(featureKey);
-  if (isUsable(availability)) return children;
-  const paused = availability === 'paused';
+  const feature = useFeature(featureKey);
+  const usable = isUsable(feature.availability);
+  const [holds, setHolds] = useState(0);
+  const hold = useCallback(() => {
+    setHolds((count) => count + 1);
+    return () => setHolds((count) => count - 1);
+  }, []);
+  useVisit(featureKey, usable);
+
+  if (!usable && holds === 0) return <ClosedScreen feature={feature} />;
   return (
-    <Screen title={label}>
-      <EmptyState
-        icon={icon}
-        title={t(paused ? 'pausedTitle' : 'offTitle')}
-        hint={paused ? setting?.pauseReason : t('offHint')}
-        action={{ label: common('goHome'), onPress: () => router.dismissTo('/') }}
-      />
-    </Screen>
+    <Stack gap={0} grow>
+      <StateBar feature={feature} />
+      <HoldOpen value={hold}>{children}</HoldOpen>
+    </Stack>
   );
 }

@@ -1,46 +1,77 @@
-import { Refusal } from '@belfry/core/api/refusal';
-import { getConfig, toFeatureConfig } from '@belfry/core/config/api';
-import { applyChanges } from '@belfry/core/config/changes';
-import { getWorkload, listFeatures, publishFeatures, updateTown } from '@belfry/core/config/staffApi';
+import { DONE } from '@belfry/core/api/shapes';
+import { countOpen, getConfig, toFeatureConfig, type Config } from '@belfry/core/config/api';
+import { residentView } from '@belfry/core/config/residentView';
+import {
+  getDraft,
+  getWorkload,
+  listFeatures,
+  listInsights,
+  listRevisions,
+  listTimeZones,
+  publishFeatures,
+  restoreRevision,
+  saveDraft,
+  updateTown,
+} from '@belfry/core/config/staffApi';
+import type { Language } from '@belfry/core/i18n/language';
+import { MINUTE } from '@belfry/core/time/days';
+import type { Context } from '../context';
+import type { Limit } from '../http/limits';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
-import { publishRevision } from './revisions';
+import { deletePublishedDraft, findDraft, keepDraft } from './drafts';
+import { restore, selectHistory } from './history';
+import { addOpen, askModules, readInsights } from './insights';
+import { publishEdits } from './publish';
 
-const staleRevision = (): Refusal =>
-  new Refusal(409, 'stale_revision', {
-    en: 'A colleague published first. Nothing was overwritten.',
-    fr: 'Un collègue a publié avant vous. Rien n’a été écrasé.',
-  });
+// Counted apart from other writes, so that a crowd opening the news never holds back a report.
+const opensPerNetwork: Limit = { name: 'opens', most: 600, per: MINUTE };
+
+const configOf = ({ revision, town, features, now, language }: Context & { language: Language }): Config => ({
+  revision,
+  town,
+  features: features.map((feature) => toFeatureConfig(feature, now, language)),
+});
 
 export const configModule: ServerModule = {
   routes: [
     route(
       getConfig,
-      ({ revision, town, features, now, language }) => ({
-        revision,
-        town,
-        features: features.map((feature) => toFeatureConfig(feature, now, language)),
-      }),
+      (call) =>
+        call.user?.role === 'staff' ? configOf(call) : residentView(configOf(call), call.now, call.language),
       { cachedFrom: ['config_revisions'] },
     ),
-    route(listFeatures, ({ revision, features, now, language }) => ({
-      revision,
-      items: features.map((feature) => toFeatureConfig(feature, now, language)),
+    route(
+      countOpen,
+      async (call) => {
+        if (call.user?.role !== 'staff') await addOpen(call, call.params.feature);
+        return DONE;
+      },
+      { limits: ({ network }) => [[opensPerNetwork, network()]], transaction: false },
+    ),
+    route(listFeatures, (call) => {
+      const { features, ...rest } = configOf(call);
+      return { ...rest, items: features, nextCursor: null };
+    }),
+    route(publishFeatures, async (call) => {
+      await deletePublishedDraft(call.db, call.user.id, call.body);
+      return publishEdits(call, call.body, call.body.revision);
+    }),
+    route(updateTown, async (call) => (await publishEdits(call, { changes: [], town: call.body })).town),
+    route(getDraft, async ({ db, user }) => (await findDraft(db, user.id)) ?? { draft: null }),
+    route(saveDraft, async ({ db, user, body }) => {
+      await keepDraft(db, user.id, body);
+      return DONE;
+    }),
+    route(listRevisions, selectHistory),
+    route(restoreRevision, restore),
+    route(listInsights, async (call) => ({
+      items: await readInsights(call, call.language),
       nextCursor: null,
     })),
-    route(publishFeatures, (call) =>
-      publishRevision(call, (latest) => {
-        if (latest.revision !== call.body.revision) throw staleRevision();
-        return { features: applyChanges(latest.features, call.body.changes, call.now) };
-      }),
-    ),
-    route(updateTown, async (call) => {
-      const { town } = await publishRevision(call, (latest) => ({ town: { ...latest.town, ...call.body } }));
-      return town;
-    }),
-    route(getWorkload, async (call) => {
-      const counts = await Promise.all(call.modules.map((module) => module.workload?.(call)));
-      return { waiting: Object.fromEntries(counts.flatMap((count) => Object.entries(count ?? {}))) };
-    }),
+    route(listTimeZones, () => ({ items: Intl.supportedValuesOf('timeZone'), nextCursor: null })),
+    route(getWorkload, async (call) => ({
+      waiting: await askModules(call, (module) => module.workload?.(call)),
+    })),
   ],
 };

@@ -59,7 +59,8 @@ async function perform(
   for (const [limit, whom] of route.limits?.(call) ?? []) await limiter(limit, whom);
   if (writes && !route.limits && endpoint.access !== 'staff') await limiter(writesPerNetwork, call.network());
 
-  if (cachedFrom) {
+  // Staff also get what is in preview, which must reach neither the shared cache nor their browser's.
+  if (cachedFrom && call.user?.role !== 'staff') {
     const key = `${call.revision} ${call.language} ${http.req.path} ${JSON.stringify(call.query)}`;
     const second = Math.floor(call.now.getTime() / 1000);
     const answer = call.cache.get(

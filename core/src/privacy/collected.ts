@@ -1,0 +1,40 @@
+import type { FeatureManifest, Permission } from '../catalogue/manifest';
+import type { Localized } from '../i18n/language';
+
+/** What the app collects whichever features are on. Each feature declares the rest in its manifest. */
+export const alwaysCollected: FeatureManifest['personalData'] = [
+  {
+    what: { en: 'A random number for this device', fr: 'Un numéro aléatoire propre à cet appareil' },
+    why: {
+      en: 'To show you, and nobody else, what you sent. Opening a service only adds one to a daily total.',
+      fr: 'Pour vous montrer, à vous seul, ce que vous avez envoyé. Ouvrir un service ajoute seulement un à un total quotidien.',
+    },
+  },
+  {
+    what: {
+      en: 'This device’s notification address, language and topics',
+      fr: 'L’adresse de notification de cet appareil, sa langue et ses thèmes',
+    },
+    why: { en: 'To send you the alerts that you chose.', fr: 'Pour vous envoyer les alertes choisies.' },
+  },
+  {
+    what: { en: 'Your e-mail address, if you sign in', fr: 'Votre adresse e-mail, si vous vous connectez' },
+    why: {
+      en: 'To send your code and keep your account.',
+      fr: 'Pour vous envoyer votre code et tenir votre compte.',
+    },
+  },
+  {
+    what: { en: 'Diagnostics, if the app crashes', fr: 'Des diagnostics, si l’application plante' },
+    why: {
+      en: 'To mend the fault. They go to Bugsnag, without anything that you wrote.',
+      fr: 'Pour corriger la panne. Ils sont transmis à Bugsnag, sans rien de ce que vous avez écrit.',
+    },
+  },
+];
+
+export const permissionNames: Record<Permission, Localized> = {
+  location: { en: 'Location', fr: 'Position' },
+  photos: { en: 'Camera and photos', fr: 'Appareil photo et photos' },
+  notifications: { en: 'Notifications', fr: 'Notifications' },
+};

@@ -1,0 +1,36 @@
+import { defineStrings } from '@/services/i18n';
+
+export const gateStrings = defineStrings('gate', {
+  en: {
+    back: 'Back on {{day}} at {{time}}',
+    call: 'Call {{number}}',
+    offBar: 'This service has just been switched off. What you typed is still here, but cannot be sent.',
+    offHint: 'The town does not offer it at the moment.',
+    offTitle: 'This service is not available',
+    opens: 'Opens on {{day}} at {{time}}',
+    outdatedBar: 'Update the app to go on using this service.',
+    outdatedHint: 'It came out after the version that you have.',
+    outdatedTitle: 'Update the app to use this service',
+    pausedBar: 'This service is paused. What you typed is still here.',
+    pausedHint: 'The town hall will bring it back as soon as it can.',
+    pausedTitle: 'This service is paused',
+    previewBar: 'Staff preview: residents cannot see this yet.',
+    visit: 'Go to {{site}}',
+  },
+  fr: {
+    back: 'De retour le {{day}} à {{time}}',
+    call: 'Appeler le {{number}}',
+    offBar: 'Ce service vient d’être désactivé. Votre saisie est toujours là, mais ne peut pas être envoyée.',
+    offHint: 'La commune ne le propose pas pour le moment.',
+    offTitle: 'Ce service n’est pas disponible',
+    opens: 'Ouverture le {{day}} à {{time}}',
+    outdatedBar: 'Mettez l’application à jour pour continuer à utiliser ce service.',
+    outdatedHint: 'Il est plus récent que votre version.',
+    outdatedTitle: 'Mettez l’application à jour pour utiliser ce service',
+    pausedBar: 'Ce service est en pause. Votre saisie est toujours là.',
+    pausedHint: 'La mairie le rétablira dès que possible.',
+    pausedTitle: 'Ce service est en pause',
+    previewBar: 'Aperçu des agents : les habitants ne le voient pas encore.',
+    visit: 'Aller sur {{site}}',
+  },
+});
