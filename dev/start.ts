@@ -42,7 +42,7 @@ await runProgram(async () => {
     // Mailed links lead to the server, which in production serves the app too.
     web: new Hono().get('*', (http) => http.redirect(http.req.url.replace(/^https?:\/\/[^/]+/, appUrl))),
   });
-  mailboxServer.on('request', getRequestListener(createMailboxPage(mailbox).fetch));
+  mailboxServer.on('request', getRequestListener(createMailboxPage(mailbox, runtime).fetch));
   await createAccount(runtime, 'staff');
   if (values.demo) await fillIfEmpty(runtime);
   await metro.ready();

@@ -19,6 +19,8 @@ export const DEMO_TOWN = {
 export interface Demo {
   staff: Client;
   parent: Client;
+  /** Only for what the API cannot do, such as giving an item a past. */
+  db: Runtime['db'];
   /** A new device each time. */
   guest(): Client;
   /** The day so many days from today. */
@@ -36,6 +38,7 @@ export async function openDemo(runtime: Runtime, serverUrl: string): Promise<Dem
   const day = (offset: number): Day => addDays(dayOf(runtime.clock(), DEMO_TOWN.timeZone), offset);
   return {
     staff,
+    db: runtime.db,
     parent: await signedIn('parent'),
     guest: () => createClient(serverUrl),
     day,

@@ -78,7 +78,7 @@ export const heldMail = z.object({
   conversationId: id,
   ref: z.string(),
   /** `revoked`: it used a reply address that has been withdrawn. `token`: a private link was left in it. */
-  reason: z.enum(['unexpected_sender', 'token', 'revoked']),
+  reason: z.enum(['unexpected_sender', 'token', 'revoked', 'too_many']),
   from: z.string(),
   /** Whose words it becomes when released. */
   author: z.enum(['resident', 'official']),

@@ -69,6 +69,15 @@ export const staffOfficials = staffResource({
 
 const read = { access: 'staff', feature: 'officials', method: 'get' } as const;
 
+export const orderOfficials = endpoint({
+  ...read,
+  method: 'put',
+  path: '/staff/official-order',
+  summary: "Set the council's order. An empty list goes back to the order of the roles.",
+  body: z.object({ ids: z.array(id).max(999) }),
+  response: done,
+});
+
 export const officialChange = z.object({
   id,
   field: z.enum(['email', 'handling', 'active']),

@@ -51,7 +51,10 @@ interface QueueOptions<Payload> {
   /** The id of what the mail is about, by which `cancelMail` finds it. */
   about?: string;
   /** Runs once the mail server has accepted the mail, or once it never will. */
-  onOutcome?: { job: Job<NoInfer<Payload> & { outcome: MailOutcome }>; payload: Payload };
+  onOutcome?: {
+    job: Pick<Job, 'name'> & Partial<Job<NoInfer<Payload> & { outcome: MailOutcome }>>;
+    payload: Payload;
+  };
 }
 
 /** Queues a mail in the caller's transaction. It is tried for five days, and kept only until it has left. */

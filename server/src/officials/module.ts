@@ -1,3 +1,51 @@
+import type { Localized } from '@belfry/core/i18n/language';
 import type { ServerModule } from '../module';
+import { recordDelivery } from './conversations/delivery';
+import { anonymiseOldMessages, eraseDevice } from './conversations/erase';
+import { councilExporter, councilImporter } from './directory/councilFile';
+import { directoryRoutes } from './directory/routes';
+import { actionRoutes } from './inbox/actions';
+import { figureRoutes } from './inbox/figures';
+import { countInbox } from './inbox/queries';
+import { readingRoutes } from './inbox/reading';
+import { savedAnswerRoutes } from './inbox/savedAnswers';
+import { receiveMailCommand } from './incoming/command';
+import { startMailReader } from './incoming/imap';
+import { sortStoredMail } from './incoming/receive';
+import { remindOfficials } from './letters/reminders';
+import { answerLinkRoutes } from './links/answerLinks';
+import { residentLinkRoutes } from './links/residentLinks';
+import { residentRoutes } from './resident/routes';
+import { announceMessage } from './resident/send';
 
-export const officialsModule: ServerModule = {};
+const unanswered = (count: number): Localized =>
+  count === 1
+    ? { en: '1 message is still unanswered', fr: '1 message est encore sans réponse' }
+    : { en: `${count} messages are still unanswered`, fr: `${count} messages sont encore sans réponse` };
+
+export const officialsModule: ServerModule = {
+  routes: [
+    ...directoryRoutes,
+    ...residentRoutes,
+    ...residentLinkRoutes,
+    ...answerLinkRoutes,
+    ...readingRoutes,
+    ...actionRoutes,
+    ...savedAnswerRoutes,
+    ...figureRoutes,
+  ],
+  jobs: [announceMessage, recordDelivery, sortStoredMail, remindOfficials, anonymiseOldMessages],
+  commands: [receiveMailCommand],
+  importers: [councilImporter],
+  exporters: [councilExporter],
+  start: startMailReader,
+  eraseDevice,
+  workload: async (context) => ({ officials: await countInbox(context, { view: 'to_answer' }) }),
+  async readiness({ db }) {
+    const { contentCount, waiting } = await db.one<{ contentCount: number; waiting: number }>(
+      `select (select count(*) from officials where active) as content_count,
+              (select count(*) from conversations where waiting) as waiting`,
+    );
+    return { officials: { contentCount, openWork: waiting > 0 ? [unanswered(waiting)] : [] } };
+  },
+};

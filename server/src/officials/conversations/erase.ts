@@ -1,0 +1,77 @@
+import { after, DAY } from '@belfry/core/time/days';
+import { inTransaction, type Context } from '../../context';
+import { recurringJob } from '../../jobs/job';
+import { revokeParticipants } from '../letters/participants';
+import { lockConversation } from './store';
+import { close } from './transfer';
+
+const BATCH = 500;
+const WAIT_FOR_CONSENT = 30 * DAY;
+
+/** Leaves only what the figures count: the reference, the official, the dates and the trail. */
+export async function eraseConversations({ db, now }: Context, ids: readonly string[]): Promise<void> {
+  await db.run(`select from conversations where id = any($1) order by id for no key update`, [ids]);
+  await revokeParticipants(db, ids, ['resident', 'official']);
+  await db.run(
+    `with forgotten as (update participants set email = '' where conversation_id = any($1) returning id),
+     letters as (delete from sent_letters where participant_id in (select id from forgotten)),
+     mails as (delete from incoming_mail where participant_id in (select id from forgotten)),
+     drafts as (delete from conversation_drafts where conversation_id = any($1)),
+     proposals as (delete from handovers where conversation_id = any($1))
+     delete from conversation_entries where conversation_id = any($1)`,
+    [ids],
+  );
+  // Last, because it rebuilds the search words from what is left.
+  await db.run(
+    `with emptied as (
+       update conversations set
+         erased = true, status = 'closed', version = version + 1, awaits_rating = false, subject = '',
+         reply_email = '', sender_name = null, device_id = null, other_devices = null, code_hash = null,
+         reader_email = null
+       where id = any($1) and not erased returning id
+     )
+     insert into conversation_trail (conversation_id, kind, created_at) select id, 'erased', $2 from emptied`,
+    [ids, now],
+  );
+}
+
+const selectIds = async ({ db }: Context, condition: string, values: unknown[]): Promise<string[]> =>
+  (await db.rows<{ id: string }>(`select id from conversations where ${condition}`, values)).map(
+    ({ id }) => id,
+  );
+
+/** A device that only opened a conversation by its link may be a shared one, so it merely loses sight of it. */
+export const eraseDevice = (context: Context, deviceId: string): Promise<void> =>
+  inTransaction(context, async (within) => {
+    await eraseConversations(within, await selectIds(within, `device_id = $1`, [deviceId]));
+    await within.db.run(
+      `update conversations set other_devices = array_remove(other_devices, $1) where other_devices @> array[$1::uuid]`,
+      [deviceId],
+    );
+  });
+
+async function closeThoseWithoutReader(context: Context): Promise<void> {
+  const condition = `waiting and handling = 'personal' and reader_email is null and updated_at < $1`;
+  for (const id of await selectIds(context, condition, [after(context.now, -WAIT_FOR_CONSENT)])) {
+    await inTransaction(context, async (within) => {
+      const conversation = await lockConversation(within.db, id);
+      if (conversation?.handling === 'personal' && !conversation.readerEmail)
+        await close(within, conversation);
+    });
+  }
+}
+
+export const anonymiseOldMessages = recurringJob('anonymise-old-messages', '37 2 * * *', async (context) => {
+  const values = [context.now, context.town.retentionMonths];
+  const limit = `$1::timestamptz - make_interval(months => $2)`;
+  const eraseBatch = async (within: Context): Promise<boolean> => {
+    const condition = `not erased and not waiting and updated_at < ${limit} limit ${BATCH} for no key update`;
+    const ids = await selectIds(within, condition, values);
+    await eraseConversations(within, ids);
+    return ids.length === BATCH;
+  };
+  await closeThoseWithoutReader(context);
+  while (await inTransaction(context, eraseBatch));
+  await context.db.run(`delete from blocked_senders where created_at < ${limit}`, values);
+  await context.db.run(`delete from stopped_addresses where created_at < ${limit}`, values);
+});

@@ -1,0 +1,75 @@
+import type { Page } from '@belfry/core/api/shapes';
+import { COUNT_CAP, type InboxMessage, type InboxQuery } from '@belfry/core/officials/inboxApi';
+import { dayOf } from '@belfry/core/time/days';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { selectPage } from '../../db/pages';
+import { FIRST_BODY } from '../conversations/entries';
+
+const READABLE = `conversations.handling = 'team' and not erased`;
+
+/** All that staff are told of a conversation comes through here. */
+const INBOX = `
+  select conversations.id, ref, official_id, name as official_name, role as official_role,
+    email is not null as official_has_address, conversations.handling, status, version, due_on,
+    created_at, passed_on_at, answered_at, answered_at is not null as answered, updated_at,
+    bounced, with_team, abusive, erased, assignee_id,
+    (select coalesce(nullif(display_name, ''), email) from users where id = assignee_id) as assignee_name,
+    case when ${READABLE} then subject end as subject,
+    case when ${READABLE} then ${FIRST_BODY} end as body,
+    case when ${READABLE} then reply_email end as reply_email,
+    case when ${READABLE} then sender_name end as sender_name,
+    case when ${READABLE} then address_state end as address_state,
+    ${READABLE} and sender_bounced as sender_bounced
+  from conversations join officials on officials.id = official_id`;
+
+// PostgreSQL plans each call with its values, so the parts that are switched off cost nothing. The search
+// is an array of ids, or the planner would walk the inbox in order in the hope of meeting a rare word early.
+const FILTER = `
+  (not $1 or waiting)
+  and ($2::uuid is null or assignee_id = $2)
+  and ($3::date is null or due_on < $3)
+  and ($4::uuid is null or official_id = $4)
+  and ($5::text is null or conversations.id = any(array(
+    select conversation_id from conversation_words where words @@ (select search_query($5))
+  )))`;
+
+type Filter = Pick<InboxQuery, 'view' | 'officialId' | 'q'>;
+
+const valuesOf = ({ now, town }: Context, { view, officialId, q }: Filter, userId?: string): unknown[] => [
+  view !== 'all',
+  view === 'mine' ? userId : null,
+  view === 'late' ? dayOf(now, town.timeZone) : null,
+  officialId,
+  q || null,
+];
+
+export const selectInbox = (
+  context: Context,
+  query: InboxQuery,
+  userId: string,
+): Promise<Page<InboxMessage>> =>
+  selectPage(
+    context.db,
+    {
+      sql: `${INBOX} where ${FILTER}`,
+      values: valuesOf(context, query, userId),
+      orderBy: query.view === 'all' ? ['created_at', 'id'] : ['due_on', 'created_at', 'id'],
+      descending: query.view === 'all',
+    },
+    query,
+  );
+
+export async function countInbox(context: Context, filter: Filter, userId?: string): Promise<number> {
+  const { count } = await context.db.one<{ count: number }>(
+    `select count(*) from (select from conversations where ${FILTER} order by due_on limit ${COUNT_CAP}) as counted`,
+    valuesOf(context, filter, userId),
+  );
+  return count;
+}
+
+export const findInboxMessage = (
+  db: Db,
+  id: string,
+): Promise<(InboxMessage & { version: number }) | undefined> =>
+  db.first(`${INBOX} where conversations.id = $1`, [id]);

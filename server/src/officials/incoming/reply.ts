@@ -1,0 +1,90 @@
+import { Refusal } from '@belfry/core/api/refusal';
+import { ATTACHMENT_MAX_BYTES } from '@belfry/core/officials/conversation';
+import type { Attachment, ParsedMail } from 'mailparser';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import type { Upload } from '../../http/route';
+import { answerAsOfficial } from '../conversations/answer';
+import { storeAttachment } from '../conversations/entries';
+import { addFollowUp } from '../conversations/followUp';
+import { maskPrivate } from '../conversations/masking';
+import { findHolder, type Participant, type Party } from '../letters/participants';
+import { selectSentLetters } from '../letters/post';
+import { tokensIn } from '../letters/tokens';
+import { tellOfficial } from '../letters/toOfficial';
+import { mailSender } from '../letters/toResident';
+import { ownWordsOf } from './ownWords';
+import { senderOf, storable, textOf } from './parse';
+
+const MOST_FILES = 10;
+const LARGEST_LOGO = 30 * 1024;
+
+/** What a person wrote by mail, fit for the other side to read. */
+export interface Reply {
+  from: string;
+  body: string;
+  files: Upload[];
+  /** One of our tokens was still in it once the quote was cut. */
+  hadToken: boolean;
+}
+
+/** A signature's logo, or the signature of a signed mail. */
+const isDecoration = ({ related, size, contentType }: Attachment): boolean =>
+  (related === true && contentType.startsWith('image/') && size < LARGEST_LOGO) ||
+  contentType.endsWith('-signature');
+
+export async function readReply(db: Db, participant: Participant, mail: ParsedMail): Promise<Reply> {
+  const from = senderOf(mail);
+  const words = ownWordsOf(textOf(mail), await selectSentLetters(db, participant.id));
+  const hidden = participant.role === 'official' ? [participant.email, from] : [];
+  return {
+    from,
+    body: maskPrivate(words, hidden),
+    hadToken: (await findHolder(db, tokensIn(words))) !== undefined,
+    files: mail.attachments
+      .filter((attachment) => !isDecoration(attachment))
+      .map(({ filename = 'file', content }) => ({
+        name: maskPrivate(storable(filename), hidden),
+        bytes: content,
+      })),
+  };
+}
+
+async function storeFiles(
+  context: Context,
+  files: readonly Upload[],
+  uploaderId: string,
+): Promise<{ attachmentIds: string[]; leftOut: string[] }> {
+  const [attachmentIds, leftOut]: [string[], string[]] = [[], []];
+  const unlessRefused = (error: unknown): undefined => {
+    if (!(error instanceof Refusal)) throw error;
+  };
+  for (const file of files) {
+    const fits = attachmentIds.length < MOST_FILES && file.bytes.length <= ATTACHMENT_MAX_BYTES;
+    const stored = fits ? await storeAttachment(context, file, uploaderId).catch(unlessRefused) : undefined;
+    if (stored) attachmentIds.push(stored.id);
+    else leftOut.push(file.name);
+  }
+  return { attachmentIds, leftOut };
+}
+
+/** Adds a reply to its conversation, in the name of the participant whose reply address it came to. */
+export async function acceptReply(
+  context: Context,
+  party: Party,
+  reply: Reply,
+): Promise<'answer' | 'follow_up' | 'empty'> {
+  const { participant, conversation } = party;
+  const { attachmentIds, leftOut } = await storeFiles(context, reply.files, participant.id);
+  const words = { body: reply.body, attachmentIds };
+  const isEmpty = !reply.body && attachmentIds.length === 0;
+
+  if (participant.role === 'official') {
+    if (!isEmpty) await answerAsOfficial(context, party, words, leftOut);
+    else if (!participant.revoked) await tellOfficial(context, conversation, 'empty');
+    return isEmpty ? 'empty' : 'answer';
+  }
+  if (!isEmpty) await addFollowUp(context, conversation, words);
+  if (leftOut.length > 0) await mailSender(context, conversation, 'left_out');
+  return isEmpty ? 'empty' : 'follow_up';
+}

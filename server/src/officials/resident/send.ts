@@ -1,0 +1,66 @@
+import type { ResponseOf } from '@belfry/core/api/endpoint';
+import { notFound, Refusal } from '@belfry/core/api/refusal';
+import type { sendMessage } from '@belfry/core/officials/api';
+import { dayOf } from '@belfry/core/time/days';
+import { inTransaction } from '../../context';
+import { requireOwnUploads } from '../../files/store';
+import type { Call } from '../../http/route';
+import { job, MOST_ATTEMPTS } from '../../jobs/job';
+import { keyedHash } from '../../secrets';
+import { senderBlocked } from '../conversations/abuse';
+import { dueDateFromNow } from '../conversations/reopening';
+import { lockConversation, update } from '../conversations/store';
+import { passOn } from '../letters/toOfficial';
+import { acknowledge } from '../letters/toResident';
+import { tellTeam } from '../letters/toTeam';
+
+type Receipt = ResponseOf<typeof sendMessage>;
+
+/** Composes a new message's mails, so that its sender does not wait for that. */
+export const announceMessage = job<{ id: string }>('announce-message', (context, { id }) =>
+  inTransaction(context, async (within) => {
+    const conversation = await lockConversation(within.db, id);
+    if (!conversation || conversation.announced || conversation.erased) return;
+    await update(within.db, conversation, { announced: true });
+    await acknowledge(within, conversation);
+    await passOn(within, conversation, 'new');
+    if (conversation.handling === 'team') await tellTeam(within, conversation, 'new');
+  }),
+);
+
+const refusals = {
+  not_found: notFound,
+  sender_blocked: senderBlocked,
+  handling_changed: () =>
+    new Refusal(409, 'handling_changed', {
+      en: 'This official no longer takes personal messages, so yours was not sent. The town hall team would read a new one.',
+      fr: 'Cet élu ne reçoit plus de messages personnels : le vôtre n’a pas été envoyé. Un nouveau message serait lu par l’équipe de la mairie.',
+    }),
+};
+
+export async function takeMessage(call: Call<typeof sendMessage>): Promise<Receipt> {
+  const { db, body, deviceId, now, town } = call;
+  await requireOwnUploads(db, body.attachmentIds, deviceId, 'attachmentIds');
+  const dueOn = dueDateFromNow(call);
+  const { refusal, ...sent } = await db.one<
+    Omit<Receipt, 'dueOn'> & { refusal: keyof typeof refusals | null }
+  >(`select * from send_message($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`, [
+    call.params.id,
+    body.handling,
+    deviceId,
+    body.replyEmail,
+    keyedHash(call.settings, body.replyEmail),
+    body.senderName,
+    call.language,
+    body.subject,
+    body.body,
+    body.attachmentIds,
+    now,
+    dayOf(now, town.timeZone).slice(0, 4),
+    dueOn,
+    announceMessage.name,
+    MOST_ATTEMPTS,
+  ]);
+  if (refusal) throw refusals[refusal]();
+  return { ...sent, dueOn };
+}
