@@ -41,8 +41,8 @@ export const listUpdates = endpoint({
   ...ofDevice,
   method: 'get',
   path: '/notifications',
-  summary: "This device's notifications, and the alerts on the given topics (separated by commas)",
-  query: pageQuery.extend({ topics: line(0, 100).default(topics.join()) }),
+  summary: "This device's notifications, and the alerts but for the muted topics (separated by commas)",
+  query: pageQuery.extend({ muted: line(0, 100).default('') }),
   response: page(update),
 });
 

@@ -9,7 +9,7 @@ export const notificationStrings = defineStrings('notifications', {
     onlyWhileOpen: 'In a browser, a reminder shows only while this page is open.',
     openSettings: 'Open system settings',
     remindersOff: 'Notifications are off for this app, so the reminder cannot show.',
-    view: 'View',
+    view: 'View the notification',
   },
   fr: {
     allow: 'Autoriser les notifications',
@@ -20,6 +20,6 @@ export const notificationStrings = defineStrings('notifications', {
     openSettings: 'Ouvrir les réglages système',
     remindersOff:
       'Les notifications de cette application sont désactivées : le rappel ne peut pas s’afficher.',
-    view: 'Voir',
+    view: 'Voir la notification',
   },
 });

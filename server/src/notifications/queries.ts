@@ -18,8 +18,9 @@ export function selectUpdates(call: Call<typeof listUpdates>): Promise<Page<Upda
     db,
     {
       sql: `select id, topic, feature, title, body, link, created_at from notifications
-            where (device_id = $1 or topic = any($2)) and (feature is null or feature = any($3))`,
-      values: [deviceId, query.topics.split(','), listedFeatures(call, user?.role, appVersion)],
+            where (device_id = $1 or (topic is not null and topic <> all($2)))
+              and (feature is null or feature = any($3))`,
+      values: [deviceId, query.muted.split(','), listedFeatures(call, user?.role, appVersion)],
       orderBy: ['created_at', 'id'],
       descending: true,
     },

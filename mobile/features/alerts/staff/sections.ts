@@ -1,3 +1,12 @@
 import type { StaffSection } from '@/components/staff/section';
+import { AlertsScreen } from './AlertsScreen';
 
-export const alertsSections: StaffSection[] = [];
+export const alertsSections: StaffSection[] = [
+  {
+    key: 'alerts',
+    group: 'publish',
+    title: { en: 'Alerts', fr: 'Alertes' },
+    icon: 'notifications-outline',
+    Screen: AlertsScreen,
+  },
+];
