@@ -8,6 +8,14 @@ export const polls = defineFeature({
   summary: { en: 'Give your opinion, see the results', fr: 'Donner son avis, voir les résultats' },
   selection: 'basic',
   sinceAppVersion: '1.0.0',
-  personalData: [],
+  personalData: [
+    {
+      what: { en: 'Your answers, linked to this device', fr: 'Vos réponses, liées à cet appareil' },
+      why: {
+        en: 'To count one vote per device. Staff see only the totals.',
+        fr: 'Pour compter un seul vote par appareil. La mairie ne voit que les totaux.',
+      },
+    },
+  ],
   permissions: [],
 });

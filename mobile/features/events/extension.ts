@@ -1,3 +1,9 @@
 import type { Extension } from '@/registry/extension';
+import { useEventReminders } from './reminders.service';
 
-export const eventsExtension: Extension = {};
+function Background(): null {
+  useEventReminders();
+  return null;
+}
+
+export const eventsExtension: Extension = { Background };

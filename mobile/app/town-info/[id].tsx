@@ -1,0 +1,1 @@
+export { InfoPageScreen as default } from '@/features/town-info/InfoPageScreen';

@@ -1,0 +1,1 @@
+export { TownInfoScreen as default } from '@/features/town-info/TownInfoScreen';

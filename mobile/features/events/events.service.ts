@@ -1,0 +1,14 @@
+import { getEvent, listEvents, type TownEvent } from '@belfry/core/events/api';
+import type { Month } from '@belfry/core/events/calendar';
+import type { Query } from '@/components/QueryView';
+import { useApi, useApiWhole } from '@/hooks/useApi';
+import { orListed } from '@/services/orListed';
+import { queryClient } from '@/services/queryClient';
+
+export const useEventsOf = (month: Month): Query<TownEvent[]> => useApiWhole(listEvents, { query: { month } });
+
+const eventsSeen = (): TownEvent[] =>
+  queryClient.getQueriesData<TownEvent[]>({ queryKey: [listEvents.path] }).flatMap(([, events]) => events ?? []);
+
+export const useEvent = (id: string): Query<TownEvent> =>
+  orListed(useApi(getEvent, { params: { id } }), eventsSeen(), id);

@@ -1,0 +1,38 @@
+import { defineStrings } from '@/services/i18n';
+
+export const pollStaffStrings = defineStrings('pollsStaff', {
+  en: {
+    add: 'New poll',
+    addOption: 'Add an answer',
+    closed: 'Closed',
+    closesAt: 'Closes',
+    deleteWarning: 'Its votes are deleted too. This cannot be undone.',
+    empty: 'No polls yet',
+    emptyHint: 'Ask residents a question with a few answers to choose from.',
+    locked: 'Someone has voted, so the answers can no longer change.',
+    maxChoices: 'How many answers a resident may tick',
+    open: 'Open',
+    opensAt: 'Opens',
+    option: 'Answer {{number}}',
+    planned: 'Scheduled',
+    question: 'Question',
+    removeOption: 'Remove answer {{number}}',
+  },
+  fr: {
+    add: 'Nouveau sondage',
+    addOption: 'Ajouter une réponse',
+    closed: 'Clos',
+    closesAt: 'Clôture',
+    deleteWarning: 'Ses votes seront aussi supprimés. Cette action est définitive.',
+    empty: 'Aucun sondage pour le moment',
+    emptyHint: 'Posez une question aux habitants, avec quelques réponses au choix.',
+    locked: 'Quelqu’un a voté : les réponses ne peuvent plus changer.',
+    maxChoices: 'Nombre de réponses qu’un habitant peut cocher',
+    open: 'En cours',
+    opensAt: 'Ouverture',
+    option: 'Réponse {{number}}',
+    planned: 'Programmé',
+    question: 'Question',
+    removeOption: 'Retirer la réponse {{number}}',
+  },
+});

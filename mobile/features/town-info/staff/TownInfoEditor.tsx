@@ -1,0 +1,35 @@
+import { staffInfoPages } from '@belfry/core/town-info/staffApi';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { ContentEditor } from '@/components/staff/ContentEditor';
+import { useSection } from '@/components/staff/section';
+import { useStrings } from '@/hooks/useStrings';
+import { townInfoStrings } from '../strings';
+import { PageOrder } from './PageOrder';
+import { townInfoStaffStrings } from './strings';
+
+const ORDER = 'order';
+
+export function TownInfoEditor(): ReactNode {
+  const t = useStrings(townInfoStaffStrings);
+  const resident = useStrings(townInfoStrings);
+  const section = useSection();
+  if (section.path[0] === ORDER) return <PageOrder />;
+  return (
+    <ContentEditor
+      resource={staffInfoPages}
+      texts={{ add: t('add'), empty: resident('empty'), emptyHint: t('emptyHint') }}
+      toolbar={<Button kind="secondary" icon="swap-vertical" label={t('order')} onPress={() => section.open(ORDER)} />}
+      row={({ title, phone }) => ({ title, subtitle: phone })}
+      blank={{ title: '', body: '', phone: '' }}
+      fields={(form) => (
+        <>
+          <TextField form={form} name="title" label={t('title')} />
+          <TextField form={form} name="body" kind="text" label={t('body')} />
+          <TextField form={form} name="phone" kind="phone" label={t('phone')} hint={t('phoneHint')} optional />
+        </>
+      )}
+    />
+  );
+}

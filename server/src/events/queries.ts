@@ -1,0 +1,59 @@
+import type { SearchQuery } from '@belfry/core/api/resource';
+import type { Page, PageQuery } from '@belfry/core/api/shapes';
+import type { EventOutline, TownEvent } from '@belfry/core/events/api';
+import type { EventInput } from '@belfry/core/events/staffApi';
+import type { Db } from '../db/database';
+import { selectPage } from '../db/pages';
+
+export const EVENT_FIELDS = ['title', 'description', 'place', 'lat', 'lng', 'startsAt', 'endsAt', 'category'] as const;
+const COLUMNS = 'title, description, place, lat, lng, starts_at, ends_at, category';
+const VALUES = '$1, $2, $3, $4, $5, $6, $7, $8';
+const valuesOf = (event: EventInput): unknown[] => EVENT_FIELDS.map((field) => event[field]);
+const orderBy = ['starts_at', 'id'];
+
+/** The events under way at some time from `from` until `to`, if there is one. */
+export const selectEventsBetween = (db: Db, from: Date, to: Date | null, query: PageQuery): Promise<Page<TownEvent>> =>
+  selectPage(
+    db,
+    {
+      sql: `select * from events
+            where ends_at >= $1 and (ends_at > $1 or starts_at = $1)
+              and starts_at < coalesce($2::timestamptz, 'infinity')`,
+      values: [from, to],
+      orderBy,
+    },
+    query,
+  );
+
+export const selectOutlines = (db: Db, ids: readonly string[], now: Date): Promise<EventOutline[]> =>
+  db.rows(`select id, title, place, starts_at from events where id = any($1) and starts_at > $2`, [ids, now]);
+
+export const searchEvents = (db: Db, query: SearchQuery): Promise<Page<TownEvent>> =>
+  selectPage(
+    db,
+    {
+      sql: `select * from events where contains_search(concat_ws(' ', title, place, category), $1)`,
+      values: [query.q],
+      orderBy,
+      descending: true,
+    },
+    query,
+  );
+
+export const allEvents = (db: Db): Promise<(TownEvent & { calendarKey: string | null })[]> =>
+  db.rows(`select * from events order by starts_at, id`);
+
+export const findEvent = (db: Db, id: string): Promise<TownEvent | undefined> =>
+  db.first(`select * from events where id = $1`, [id]);
+
+export const insertEvent = (db: Db, event: EventInput): Promise<TownEvent> =>
+  db.one(`insert into events (${COLUMNS}) values (${VALUES}) returning *`, valuesOf(event));
+
+export const updateEvent = (db: Db, id: string, event: EventInput): Promise<TownEvent | undefined> =>
+  db.first(`update events set (${COLUMNS}) = (${VALUES}) where id = $9 returning *`, [...valuesOf(event), id]);
+
+export const deleteEvent = (db: Db, id: string): Promise<number> =>
+  db.run(`delete from events where id = $1`, [id]);
+
+export const countEvents = (db: Db): Promise<{ contentCount: number }> =>
+  db.one(`select count(*) as content_count from events`);

@@ -1,0 +1,66 @@
+import { EVENT_TEXT_MAX } from '@belfry/core/events/staffApi';
+import { clockTimeOf, dayOf } from '@belfry/core/time/days';
+import { calendarImporter } from '../imports/calendar/calendarImporter';
+import { csvExporter } from '../imports/exporter';
+import { LeftOut } from '../imports/session';
+import { upsertById } from '../imports/upsert';
+import { allEvents, EVENT_FIELDS } from './queries';
+
+/** Text that the editor would refuse is cut, never in the middle of an emoji. */
+function fitted(field: keyof typeof EVENT_TEXT_MAX, text: string): string {
+  const most = EVENT_TEXT_MAX[field];
+  return text.length <= most ? text : `${text.slice(0, most - 1).replace(/\p{Surrogate}$/u, '')}…`;
+}
+
+export const eventsImporter = calendarImporter({
+  feature: 'events',
+  read({ uid, recurrenceId, summary, description, location, categories, position, startsAt, endsAt }) {
+    if (!summary) throw new LeftOut({ en: 'It has no title.', fr: 'Il n’a pas de titre.' });
+    if (endsAt < startsAt)
+      throw new LeftOut({ en: 'It ends before it starts.', fr: 'Il se termine avant de commencer.' });
+    return {
+      title: fitted('title', summary),
+      description: fitted('description', description),
+      place: fitted('place', location),
+      category: fitted('category', categories[0] ?? ''),
+      lat: position?.lat ?? null,
+      lng: position?.lng ?? null,
+      startsAt,
+      endsAt,
+      calendarKey: uid ? `${uid} ${recurrenceId ?? ''}` : null,
+    };
+  },
+  stored: ({ db }) => allEvents(db),
+  // Some calendars make up new UIDs at each export, and some give every event the same one.
+  identities: [
+    ({ calendarKey, title, startsAt }) => [calendarKey, title, startsAt],
+    ({ title, startsAt }) => [title, startsAt],
+    ({ calendarKey, title }) => (calendarKey ? [calendarKey, title] : null),
+    ({ calendarKey }) => (calendarKey ? [calendarKey] : null),
+  ],
+  unique: true,
+  describe: ({ title, startsAt }, { formats }) => `${title} · ${formats.dateTime(startsAt, 'long')}`,
+  save: ({ db }, events) => upsertById(db, 'events', [...EVENT_FIELDS, 'calendarKey'], events),
+});
+
+export const eventsExporter = csvExporter({
+  feature: 'events',
+  columns: {
+    title: { label: { en: 'Title', fr: 'Titre' } },
+    startsAt: { label: { en: 'Start', fr: 'Début' } },
+    endsAt: { label: { en: 'End', fr: 'Fin' } },
+    place: { label: { en: 'Place', fr: 'Lieu' } },
+    category: { label: { en: 'Category', fr: 'Catégorie' } },
+    description: { label: { en: 'Description', fr: 'Description' } },
+    lat: { label: { en: 'Latitude', fr: 'Latitude' } },
+    lng: { label: { en: 'Longitude', fr: 'Longitude' } },
+  },
+  async rows({ db, town: { timeZone } }) {
+    const onTownClocks = (instant: string): string => `${dayOf(instant, timeZone)} ${clockTimeOf(instant, timeZone)}`;
+    return (await allEvents(db)).map((event) => ({
+      ...event,
+      startsAt: onTownClocks(event.startsAt),
+      endsAt: onTownClocks(event.endsAt),
+    }));
+  },
+});
