@@ -4,12 +4,14 @@ import type { Runtime } from '@belfry/server/context';
 import { openDatabase } from '@belfry/server/db/database';
 import type { Logger } from '@belfry/server/log';
 import { createSmtpMailer } from '@belfry/server/mail/mailer';
+import { createGorushRelay } from '@belfry/server/push/gorush';
 import { runServer } from '@belfry/server/server';
 import { readSettings } from '@belfry/server/settings';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { createFakeProcessor, type FakeProcessor } from './payments/fakeProcessor';
 import { webhookUrlOf } from './payments/webhookUrl';
+import { createFakeRelay, type FakeRelay } from './push/fakeRelay';
 
 export const devSettings = {
   APP_SECRET: 'for-development-only-0123456789abcdef',
@@ -30,6 +32,7 @@ interface DevServerOptions {
 export interface DevServer {
   runtime: Runtime;
   payments: FakeProcessor;
+  push: FakeRelay;
   stop(): Promise<void>;
 }
 
@@ -49,11 +52,13 @@ export async function startDevServer({
   const standIns = new Hono();
   const payments = createFakeProcessor(webhookUrlOf(server));
   standIns.route('/payments', payments.routes);
+  const push = createFakeRelay();
+  standIns.route('/push', push.routes);
 
   const dependencies = {
     db: openDatabase(settings.DATABASE_URL, log),
     mailer: createSmtpMailer(settings),
-    push: null,
+    push: createGorushRelay(settings) ?? push,
     payments,
     clock,
     settings,
@@ -63,5 +68,10 @@ export async function startDevServer({
     api: forAnyOrigin(createApp(dependencies)),
     web: forAnyOrigin(new Hono().route('/dev', standIns).route('/', web)),
   };
-  return { runtime: runtimeOf(dependencies), payments, stop: await runServer(server, sites, dependencies) };
+  return {
+    runtime: runtimeOf(dependencies),
+    payments,
+    push,
+    stop: await runServer(server, sites, dependencies),
+  };
 }

@@ -2,11 +2,15 @@ import { Platform } from 'react-native';
 import { mount } from './mount';
 import { createCrashReporter } from './services/bugsnag';
 import { createMapSurface } from './services/googleMaps';
+import { pushGateway } from './services/notifications/pushGateway';
+import { receivePush } from './services/notifications/receivePush';
 
 mount({
   // The server serves the web app itself; a phone build is told its address.
   serverUrl: Platform.OS === 'web' ? window.location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
   reportCrash: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_KEY),
+  push: pushGateway,
+  receivePush,
   mapSurface: createMapSurface(
     Platform.select({
       ios: process.env.EXPO_PUBLIC_MAPS_IOS_KEY,

@@ -28,7 +28,9 @@ export async function fillNews(demo: Demo): Promise<void> {
   await Promise.all(
     items.map(async ({ daysAgo, ...item }, index) => {
       const imageUrl = index < 3 ? await demo.picture('news', index) : null;
-      await demo.staff.call(staffNews.create, { body: { ...item, imageUrl, publishedAt: demo.at(-daysAgo, '09:30') } });
+      await demo.staff.call(staffNews.create, {
+        body: { ...item, imageUrl, publishedAt: demo.at(-daysAgo, '09:30') },
+      });
     }),
   );
 }

@@ -32,7 +32,11 @@ export function NotificationBar(): ReactNode {
             </Text>
           </Stack>
         </Touchable>
-        <IconButton icon="close" label={t('dismiss')} onPress={() => useNoteInPage.setState({ note: null })} />
+        <IconButton
+          icon="close"
+          label={t('dismiss')}
+          onPress={() => useNoteInPage.setState({ note: null })}
+        />
       </Inline>
     </View>
   );
@@ -40,6 +44,12 @@ export function NotificationBar(): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   bar: { backgroundColor: colours.actionTint },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingLeft: GUTTER, paddingRight: 6 },
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: 6,
+  },
   note: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
 }));

@@ -1,4 +1,5 @@
 import type { MapSurface } from '@/components/map/surface';
+import type { PushGateway, ReceivePush } from './notifications/types';
 import type { PaymentSheet } from './paymentSheet';
 
 /** What an entry point hands to the app. */
@@ -6,6 +7,9 @@ export interface Services {
   /** The server's address, without a trailing slash. */
   serverUrl: string;
   reportCrash(error: Error): void;
+  push: PushGateway;
+  /** None where no push can arrive. */
+  receivePush?: ReceivePush;
   /** None when the town has no maps key. */
   mapSurface?: MapSurface;
   /** None until the town chooses a card processor. */

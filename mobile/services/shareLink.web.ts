@@ -3,7 +3,10 @@ import { showDone, showProblem } from './toast';
 
 const shareStrings = defineStrings('shareLink', {
   en: { copied: 'Link copied', copyByHand: 'To share this page, copy its address from the address bar.' },
-  fr: { copied: 'Lien copié', copyByHand: 'Pour partager cette page, copiez son adresse dans la barre d’adresse.' },
+  fr: {
+    copied: 'Lien copié',
+    copyByHand: 'Pour partager cette page, copiez son adresse dans la barre d’adresse.',
+  },
 });
 
 /** A browser without a share sheet copies the link. */

@@ -4,6 +4,7 @@ import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import type { Logger } from './log';
 import { createSmtpMailer } from './mail/mailer';
+import { createGorushRelay } from './push/gorush';
 import type { Settings } from './settings';
 
 /** Beside src/ in the checkout, and beside the bundle's folder in a build. */
@@ -15,7 +16,7 @@ export async function connect(settings: Settings, log: Logger): Promise<Dependen
   return {
     db: openDatabase(settings.DATABASE_URL, log),
     mailer: createSmtpMailer(settings),
-    push: null,
+    push: createGorushRelay(settings),
     payments: null,
     clock: () => new Date(),
     settings,

@@ -19,7 +19,10 @@ const eventInput = z
   .check(wholePosition)
   .refine(
     ({ startsAt, endsAt }) => startsAt <= endsAt,
-    says({ en: 'The end cannot be before the start.', fr: 'La fin ne peut pas précéder le début.' }, 'endsAt'),
+    says(
+      { en: 'The end cannot be before the start.', fr: 'La fin ne peut pas précéder le début.' },
+      'endsAt',
+    ),
   );
 export type EventInput = z.infer<typeof eventInput>;
 

@@ -46,5 +46,8 @@ export interface Tally {
 
 export const resultsOf = ({ voters, options }: Tally): PollResults => ({
   voters,
-  options: options.map((option) => ({ ...option, percent: voters && Math.round((100 * option.count) / voters) })),
+  options: options.map((option) => ({
+    ...option,
+    percent: voters && Math.round((100 * option.count) / voters),
+  })),
 });

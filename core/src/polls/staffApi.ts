@@ -4,7 +4,10 @@ import { fold } from '../text/search';
 import { instant, line, says } from '../validation/fields';
 import { FEWEST_OPTIONS, MOST_OPTIONS, poll, pollResults } from './api';
 
-const repeated = { en: 'This answer is already in the list.', fr: 'Cette réponse figure déjà dans la liste.' };
+const repeated = {
+  en: 'This answer is already in the list.',
+  fr: 'Cette réponse figure déjà dans la liste.',
+};
 
 export const pollInput = z
   .object({

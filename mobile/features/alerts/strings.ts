@@ -35,7 +35,8 @@ export const alertStrings = defineStrings('alerts', {
   fr: {
     alert: 'Alerte',
     alerts: 'Alertes',
-    denied: 'Les alertes sont désactivées. Autorisez les notifications de cette application dans les réglages système.',
+    denied:
+      'Les alertes sont désactivées. Autorisez les notifications de cette application dans les réglages système.',
     deniedInBrowser:
       'Les alertes sont désactivées quand vous quittez cette page. Autorisez les notifications de ce site dans les réglages du navigateur.',
     ended: 'Cette alerte a pris fin le {{when}}.',

@@ -79,7 +79,9 @@ export function EventsScreen(): ReactNode {
                 onChange={choose}
               />
             )}
-            {hidesEarlier && <Button kind="plain" label={t('earlier')} onPress={() => setWithEarlier(true)} />}
+            {hidesEarlier && (
+              <Button kind="plain" label={t('earlier')} onPress={() => setWithEarlier(true)} />
+            )}
           </>
         }
         empty={{ icon, title: t(hidesEarlier ? 'noMore' : 'empty'), hint: t('emptyHint') }}

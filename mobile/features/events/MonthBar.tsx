@@ -12,11 +12,21 @@ export function MonthBar({ month, onChange }: { month: Month; onChange(month: Mo
   const t = useStrings(eventStrings);
   return (
     <Inline>
-      <IconButton icon="chevron-back" colour="action" label={t('previousMonth')} onPress={() => onChange(previousMonth(month))} />
+      <IconButton
+        icon="chevron-back"
+        colour="action"
+        label={t('previousMonth')}
+        onPress={() => onChange(previousMonth(month))}
+      />
       <Heading variant="title" grow centred aria-live="polite">
         {capitalised(useFormats().day(firstDayOf(month), 'month'))}
       </Heading>
-      <IconButton icon="chevron-forward" colour="action" label={t('nextMonth')} onPress={() => onChange(nextMonth(month))} />
+      <IconButton
+        icon="chevron-forward"
+        colour="action"
+        label={t('nextMonth')}
+        onPress={() => onChange(nextMonth(month))}
+      />
     </Inline>
   );
 }

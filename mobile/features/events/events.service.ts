@@ -5,10 +5,13 @@ import { useApi, useApiWhole } from '@/hooks/useApi';
 import { orListed } from '@/services/orListed';
 import { queryClient } from '@/services/queryClient';
 
-export const useEventsOf = (month: Month): Query<TownEvent[]> => useApiWhole(listEvents, { query: { month } });
+export const useEventsOf = (month: Month): Query<TownEvent[]> =>
+  useApiWhole(listEvents, { query: { month } });
 
 const eventsSeen = (): TownEvent[] =>
-  queryClient.getQueriesData<TownEvent[]>({ queryKey: [listEvents.path] }).flatMap(([, events]) => events ?? []);
+  queryClient
+    .getQueriesData<TownEvent[]>({ queryKey: [listEvents.path] })
+    .flatMap(([, events]) => events ?? []);
 
 export const useEvent = (id: string): Query<TownEvent> =>
   orListed(useApi(getEvent, { params: { id } }), eventsSeen(), id);

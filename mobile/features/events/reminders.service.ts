@@ -20,7 +20,9 @@ export const useIsReminded = (id: string): boolean =>
   useReminded(({ events }) => events.some((event) => event.id === id));
 
 export const setReminded = ({ id, title, place, startsAt }: EventOutline, wanted: boolean): void =>
-  change((events) => events.filter((event) => event.id !== id).concat(wanted ? { id, title, place, startsAt } : []));
+  change((events) =>
+    events.filter((event) => event.id !== id).concat(wanted ? { id, title, place, startsAt } : []),
+  );
 
 /** Takes in the events that have moved, and forgets those that are deleted or past. */
 async function followChanges(signal: AbortSignal): Promise<number> {

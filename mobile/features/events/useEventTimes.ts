@@ -29,7 +29,8 @@ export function useEventTimes(): EventTimes {
 
   const periodOf: EventTimes['periodOf'] = (event) => {
     const { first, last } = daysOf(event, timeZone);
-    if (first === last) return { dates: formats.day(first, 'weekday'), hours: hoursOf({ day: first, event }) };
+    if (first === last)
+      return { dates: formats.day(first, 'weekday'), hours: hoursOf({ day: first, event }) };
     const edge = (instant: string, day: string): string =>
       formats.time(instant) === '00:00' ? formats.day(day, 'weekday') : formats.dateTime(instant, 'weekday');
     return {

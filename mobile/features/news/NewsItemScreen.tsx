@@ -23,7 +23,9 @@ export function NewsItemScreen(): ReactNode {
       title={useFeature('news').label}
       back="/news"
       actions={
-        shown && <IconButton icon="share-social-outline" label={t('share')} onPress={() => shareNewsItem(shown)} />
+        shown && (
+          <IconButton icon="share-social-outline" label={t('share')} onPress={() => shareNewsItem(shown)} />
+        )
       }
     >
       <QueryView query={query}>

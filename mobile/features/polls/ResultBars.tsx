@@ -21,7 +21,8 @@ export function ResultBars({ results, maxChoices, myOptionIds }: Props): ReactNo
   const styles = useStyles();
   const t = useStrings(pollStrings);
   const formats = useFormats();
-  const counted = (what: 'voters' | 'votes', count: number): string => t(what, { count, number: formats.number(count) });
+  const counted = (what: 'voters' | 'votes', count: number): string =>
+    t(what, { count, number: formats.number(count) });
   return (
     <Card style={styles.card}>
       <Inline wrap spread>

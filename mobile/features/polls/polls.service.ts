@@ -9,7 +9,8 @@ import { pollStrings } from './strings';
 
 export const usePolls = (): UseInfiniteQueryResult<Poll[]> => useApiPages(listPolls);
 
-export const useVotedPollIds = (): string[] => useApi(listMyVotes).data?.items.map(({ pollId }) => pollId) ?? [];
+export const useVotedPollIds = (): string[] =>
+  useApi(listMyVotes).data?.items.map(({ pollId }) => pollId) ?? [];
 
 export const useBallot = (id: string): Query<Ballot> => useApi(getPoll, { params: { id } });
 
@@ -17,5 +18,8 @@ export const useBallot = (id: string): Query<Ballot> => useApi(getPoll, { params
 export function useVote(id: string): { sending: boolean; vote(optionIds: string[]): void } {
   const [idempotencyKey] = useState(newUuid);
   const { isPending, mutate } = useApiAction(castVote, { done: useStrings(pollStrings)('thanks') });
-  return { sending: isPending, vote: (optionIds) => mutate({ params: { id }, body: { optionIds }, idempotencyKey }) };
+  return {
+    sending: isPending,
+    vote: (optionIds) => mutate({ params: { id }, body: { optionIds }, idempotencyKey }),
+  };
 }

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { NotificationBar } from '@/components/NotificationBar';
 import { OfflineBar } from '@/components/OfflineBar';
 import { Toasts } from '@/components/Toasts';
 import { themedStyles } from '@/hooks/useTheme';
@@ -19,6 +20,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
       <StatusBar style="auto" />
       <OfflineBar />
+      <NotificationBar />
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.content}>
         {children}
       </KeyboardAvoidingView>

@@ -5,14 +5,28 @@ import type { EventInput } from '@belfry/core/events/staffApi';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
-export const EVENT_FIELDS = ['title', 'description', 'place', 'lat', 'lng', 'startsAt', 'endsAt', 'category'] as const;
+export const EVENT_FIELDS = [
+  'title',
+  'description',
+  'place',
+  'lat',
+  'lng',
+  'startsAt',
+  'endsAt',
+  'category',
+] as const;
 const COLUMNS = 'title, description, place, lat, lng, starts_at, ends_at, category';
 const VALUES = '$1, $2, $3, $4, $5, $6, $7, $8';
 const valuesOf = (event: EventInput): unknown[] => EVENT_FIELDS.map((field) => event[field]);
 const orderBy = ['starts_at', 'id'];
 
 /** The events under way at some time from `from` until `to`, if there is one. */
-export const selectEventsBetween = (db: Db, from: Date, to: Date | null, query: PageQuery): Promise<Page<TownEvent>> =>
+export const selectEventsBetween = (
+  db: Db,
+  from: Date,
+  to: Date | null,
+  query: PageQuery,
+): Promise<Page<TownEvent>> =>
   selectPage(
     db,
     {
@@ -50,7 +64,10 @@ export const insertEvent = (db: Db, event: EventInput): Promise<TownEvent> =>
   db.one(`insert into events (${COLUMNS}) values (${VALUES}) returning *`, valuesOf(event));
 
 export const updateEvent = (db: Db, id: string, event: EventInput): Promise<TownEvent | undefined> =>
-  db.first(`update events set (${COLUMNS}) = (${VALUES}) where id = $9 returning *`, [...valuesOf(event), id]);
+  db.first(`update events set (${COLUMNS}) = (${VALUES}) where id = $9 returning *`, [
+    ...valuesOf(event),
+    id,
+  ]);
 
 export const deleteEvent = (db: Db, id: string): Promise<number> =>
   db.run(`delete from events where id = $1`, [id]);

@@ -56,7 +56,8 @@ export const eventsExporter = csvExporter({
     lng: { label: { en: 'Longitude', fr: 'Longitude' } },
   },
   async rows({ db, town: { timeZone } }) {
-    const onTownClocks = (instant: string): string => `${dayOf(instant, timeZone)} ${clockTimeOf(instant, timeZone)}`;
+    const onTownClocks = (instant: string): string =>
+      `${dayOf(instant, timeZone)} ${clockTimeOf(instant, timeZone)}`;
     return (await allEvents(db)).map((event) => ({
       ...event,
       startsAt: onTownClocks(event.startsAt),

@@ -18,7 +18,11 @@ export const findPublished = (db: Db, now: Date, id: string): Promise<NewsItem |
 export const searchNews = (db: Db, query: SearchQuery): Promise<Page<NewsItem>> =>
   selectPage(
     db,
-    { sql: `select ${COLUMNS} from news_items where contains_search(title, $1)`, values: [query.q], ...latestFirst },
+    {
+      sql: `select ${COLUMNS} from news_items where contains_search(title, $1)`,
+      values: [query.q],
+      ...latestFirst,
+    },
     query,
   );
 

@@ -1,5 +1,12 @@
 import { found, notFound, Refusal } from '@belfry/core/api/refusal';
-import { castVote, getPoll, listMyVotes, listPolls, type Ballot, type PollResults } from '@belfry/core/polls/api';
+import {
+  castVote,
+  getPoll,
+  listMyVotes,
+  listPolls,
+  type Ballot,
+  type PollResults,
+} from '@belfry/core/polls/api';
 import { alreadyVoted, pollStatus, requireValidVote } from '@belfry/core/polls/rules';
 import { staffPolls, type PollInput, type StaffPoll } from '@belfry/core/polls/staffApi';
 import { HOUR } from '@belfry/core/time/days';
@@ -30,7 +37,11 @@ async function readBallot({ db, params, deviceId, now }: Call<typeof getPoll>): 
   const poll = found(await findPoll(db, params.id));
   const status = pollStatus(poll, now);
   if (status === 'planned') throw notFound();
-  return { ...poll, myOptionIds: vote?.optionIds ?? null, results: vote || status === 'closed' ? poll.results : null };
+  return {
+    ...poll,
+    myOptionIds: vote?.optionIds ?? null,
+    results: vote || status === 'closed' ? poll.results : null,
+  };
 }
 
 async function vote({ db, params, body, deviceId, now }: Call<typeof castVote>): Promise<PollResults> {

@@ -20,7 +20,11 @@ export const selectOpenedPolls = (db: Db, now: Date, query: PageQuery): Promise<
   selectPage(db, { sql: `${POLLS} where opens_at <= $1`, values: [now], ...lastToCloseFirst }, query);
 
 export async function searchPolls(db: Db, query: SearchQuery): Promise<Page<StaffPoll>> {
-  const listing = { sql: `${POLLS} where contains_search(question, $1)`, values: [query.q], ...lastToCloseFirst };
+  const listing = {
+    sql: `${POLLS} where contains_search(question, $1)`,
+    values: [query.q],
+    ...lastToCloseFirst,
+  };
   const { items, nextCursor } = await selectPage<Poll & Tally>(db, listing, query);
   return { items: items.map(withResults), nextCursor };
 }
@@ -62,7 +66,8 @@ export const updatePoll = (db: Db, id: string, poll: PollInput): Promise<number>
     poll.closesAt,
   ]);
 
-export const deletePoll = (db: Db, id: string): Promise<number> => db.run(`delete from polls where id = $1`, [id]);
+export const deletePoll = (db: Db, id: string): Promise<number> =>
+  db.run(`delete from polls where id = $1`, [id]);
 
 export const countPolls = (db: Db, now: Date): Promise<{ total: number; open: number }> =>
   db.one(

@@ -8,7 +8,8 @@ const TIMEOUT = 30_000;
 /** Google refuses to keep a message for more than four weeks. */
 const MOST_SECONDS = 28 * 86_400;
 /** How Apple and Google say that a token will never work again. */
-const DEAD = /unregistered|not.?registered|BadDeviceToken|ExpiredToken|InvalidRegistration|entity was not found|not a valid FCM/i;
+const DEAD =
+  /unregistered|not.?registered|BadDeviceToken|ExpiredToken|InvalidRegistration|entity was not found|not a valid FCM/i;
 
 const answerShape = z.object({
   success: z.literal('ok'),

@@ -67,7 +67,9 @@ export function AlertsScreen(): ReactNode {
       title={section.title}
       back="/staff"
       scroll={false}
-      actions={!composing && <Button icon="add" label={t('compose')} onPress={() => section.open(NEW_ITEM)} />}
+      actions={
+        !composing && <Button icon="add" label={t('compose')} onPress={() => section.open(NEW_ITEM)} />
+      }
     >
       <QueryList
         query={alerts}

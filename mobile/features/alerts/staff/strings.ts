@@ -35,7 +35,8 @@ export const alertStaffStrings = defineStrings('alertsStaff', {
     ended: 'Terminée',
     endsAt: 'Afficher sur l’accueil jusqu’au',
     endsAtHint: 'Sans date, elle s’affiche pendant 24 heures.',
-    noRelay: 'Les notifications ne sont pas configurées : les habitants verront l’alerte en ouvrant l’application.',
+    noRelay:
+      'Les notifications ne sont pas configurées : les habitants verront l’alerte en ouvrant l’application.',
     reach_one: 'Elle sera envoyée à {{devices}} appareil et affichée sur l’accueil pour tous.',
     reach_other: 'Elle sera envoyée à {{devices}} appareils et affichée sur l’accueil pour tous.',
     send: 'Envoyer l’alerte',

@@ -12,7 +12,16 @@ import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
 import { eventStaffStrings } from './strings';
 
-const blank = { title: '', startsAt: '', endsAt: '', place: '', category: '', description: '', lat: null, lng: null };
+const blank = {
+  title: '',
+  startsAt: '',
+  endsAt: '',
+  place: '',
+  category: '',
+  description: '',
+  lat: null,
+  lng: null,
+};
 
 export function EventsEditor(): ReactNode {
   const t = useStrings(eventStaffStrings);
@@ -21,7 +30,12 @@ export function EventsEditor(): ReactNode {
   return (
     <ContentEditor
       resource={staffEvents}
-      texts={{ add: t('add'), empty: t('empty'), emptyHint: t('emptyHint'), deleteWarning: t('deleteWarning') }}
+      texts={{
+        add: t('add'),
+        empty: t('empty'),
+        emptyHint: t('emptyHint'),
+        deleteWarning: t('deleteWarning'),
+      }}
       toolbar={<ImportExport feature="events" />}
       row={({ title, startsAt, endsAt, place }) => ({
         title,

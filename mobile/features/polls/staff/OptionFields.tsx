@@ -19,7 +19,11 @@ export function OptionFields({ form }: { form: FormOf<typeof pollInput> }): Reac
       {fields.map(({ id }, index) => (
         <Inline key={id} gap={4} style={styles.option}>
           <Stack grow>
-            <TextField form={form} name={`options.${index}.label`} label={t('option', { number: index + 1 })} />
+            <TextField
+              form={form}
+              name={`options.${index}.label`}
+              label={t('option', { number: index + 1 })}
+            />
           </Stack>
           {fields.length > FEWEST_OPTIONS && (
             <IconButton

@@ -27,7 +27,12 @@ export function PollsEditor(): ReactNode {
   return (
     <ContentEditor
       resource={staffPolls}
-      texts={{ add: t('add'), empty: t('empty'), emptyHint: t('emptyHint'), deleteWarning: t('deleteWarning') }}
+      texts={{
+        add: t('add'),
+        empty: t('empty'),
+        emptyHint: t('emptyHint'),
+        deleteWarning: t('deleteWarning'),
+      }}
       row={(poll) => ({
         title: poll.question,
         subtitle: `${formats.date(poll.opensAt, 'short')} – ${formats.date(poll.closesAt)}`,

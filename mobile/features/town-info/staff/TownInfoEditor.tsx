@@ -20,14 +20,28 @@ export function TownInfoEditor(): ReactNode {
     <ContentEditor
       resource={staffInfoPages}
       texts={{ add: t('add'), empty: resident('empty'), emptyHint: t('emptyHint') }}
-      toolbar={<Button kind="secondary" icon="swap-vertical" label={t('order')} onPress={() => section.open(ORDER)} />}
+      toolbar={
+        <Button
+          kind="secondary"
+          icon="swap-vertical"
+          label={t('order')}
+          onPress={() => section.open(ORDER)}
+        />
+      }
       row={({ title, phone }) => ({ title, subtitle: phone })}
       blank={{ title: '', body: '', phone: '' }}
       fields={(form) => (
         <>
           <TextField form={form} name="title" label={t('title')} />
           <TextField form={form} name="body" kind="text" label={t('body')} />
-          <TextField form={form} name="phone" kind="phone" label={t('phone')} hint={t('phoneHint')} optional />
+          <TextField
+            form={form}
+            name="phone"
+            kind="phone"
+            label={t('phone')}
+            hint={t('phoneHint')}
+            optional
+          />
         </>
       )}
     />

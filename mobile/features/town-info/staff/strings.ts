@@ -16,7 +16,8 @@ export const townInfoStaffStrings = defineStrings('townInfoStaff', {
     body: 'Texte',
     emptyHint: 'Commencez par les horaires de la mairie.',
     order: 'Modifier l’ordre',
-    orderHint: 'Faites glisser une page, ou utilisez ses flèches. Chaque déplacement est aussitôt enregistré.',
+    orderHint:
+      'Faites glisser une page, ou utilisez ses flèches. Chaque déplacement est aussitôt enregistré.',
     phone: 'Numéro de téléphone',
     phoneHint: 'Les habitants auront un bouton pour l’appeler.',
     title: 'Titre',
