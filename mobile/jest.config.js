@@ -1,8 +1,12 @@
+const [libraries, ...others] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // The clustering libraries ship only as ES modules, so Babel must see them too.
+  transformIgnorePatterns: [`${libraries}(?!supercluster|kdbush)`, ...others],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
 });
 
