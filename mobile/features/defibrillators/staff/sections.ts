@@ -1,3 +1,12 @@
 import type { StaffSection } from '@/components/staff/section';
+import { DefibrillatorsEditor } from './DefibrillatorsEditor';
 
-export const defibrillatorsSections: StaffSection[] = [];
+export const defibrillatorsSections: StaffSection[] = [
+  {
+    key: 'defibrillators',
+    feature: 'defibrillators',
+    group: 'handle',
+    badgeTone: 'bad',
+    Screen: DefibrillatorsEditor,
+  },
+];

@@ -1,0 +1,1 @@
+export { DefibrillatorScreen as default } from '@/features/defibrillators/DefibrillatorScreen';

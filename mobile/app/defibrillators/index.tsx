@@ -1,0 +1,1 @@
+export { DefibrillatorsScreen as default } from '@/features/defibrillators/DefibrillatorsScreen';

@@ -1,0 +1,73 @@
+import type { Defibrillator } from '@belfry/core/defibrillators/api';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Fact } from '@/components/Fact';
+import { Inline } from '@/components/Layout';
+import { DirectionsButton } from '@/components/map/DirectionsButton';
+import { hasMap, PinMap } from '@/components/map/PinMap';
+import { QueryView } from '@/components/QueryView';
+import { Screen, Scroller } from '@/components/Screen';
+import { Heading } from '@/components/Text';
+import { useFeature } from '@/hooks/useConfig';
+import { useStrings } from '@/hooks/useStrings';
+import { useLanguage } from '@/store/languageStore';
+import { useDefibrillators } from './defibrillators.service';
+import { Emergency } from './Emergency';
+import { FaultSheet } from './FaultSheet';
+import { pinOf, StatusPill } from './status';
+import { defibrillatorStrings } from './strings';
+
+function Details({ item }: { item: Defibrillator }): ReactNode {
+  const t = useStrings(defibrillatorStrings);
+  const language = useLanguage();
+  const [reporting, setReporting] = useState(false);
+  return (
+    <>
+      <Inline wrap spread>
+        <Heading variant="title">{item.name}</Heading>
+        <StatusPill status={item.status} />
+      </Inline>
+      {item.status !== 'working' && <Banner tone="warning" text={t(item.status)} />}
+      <Card>
+        <Fact icon="location-outline" text={item.address} />
+        <Fact icon="enter-outline" text={item.locationNote} />
+        <Fact icon="time-outline" text={item.accessHours || t('noHours')} />
+      </Card>
+      <DirectionsButton to={item} />
+      {hasMap() && <PinMap fit label={t('map')} pins={[pinOf(item, language)]} />}
+      {item.status !== 'out_of_order' && (
+        <Button
+          kind="secondary"
+          icon="flag-outline"
+          label={t('reportFaulty')}
+          onPress={() => setReporting(true)}
+        />
+      )}
+      {reporting && <FaultSheet id={item.id} title={t('reportFaulty')} onClose={() => setReporting(false)} />}
+    </>
+  );
+}
+
+/** Reads from the list, so that every defibrillator opens offline. */
+export function DefibrillatorScreen(): ReactNode {
+  const t = useStrings(defibrillatorStrings);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { label, icon } = useFeature('defibrillators');
+  return (
+    <Screen title={label} back="/defibrillators" scroll={false}>
+      <Emergency />
+      <Scroller>
+        <QueryView query={useDefibrillators()}>
+          {(all) => {
+            const item = all.find((candidate) => candidate.id === id);
+            return item ? <Details item={item} /> : <EmptyState icon={icon} title={t('gone')} />;
+          }}
+        </QueryView>
+      </Scroller>
+    </Screen>
+  );
+}
