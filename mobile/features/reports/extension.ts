@@ -1,3 +1,4 @@
 import type { Extension } from '@/registry/extension';
+import { MyReportsRow } from './MyReportsRow';
 
-export const reportsExtension: Extension = {};
+export const reportsExtension: Extension = { SettingsSection: MyReportsRow };

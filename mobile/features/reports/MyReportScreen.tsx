@@ -1,0 +1,28 @@
+import { categoryLabels } from '@belfry/core/reports/labels';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { QueryView, shownData } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useStrings } from '@/hooks/useStrings';
+import { useLanguage } from '@/store/languageStore';
+import { StatusPill } from './ReportCard';
+import { ReportDetails } from './ReportDetails';
+import { useMyReport } from './reports.service';
+import { myReportsStrings } from './strings';
+
+export function MyReportScreen(): ReactNode {
+  const t = useStrings(myReportsStrings);
+  const language = useLanguage();
+  const query = useMyReport(useLocalSearchParams<{ id: string }>().id);
+  const shown = shownData(query);
+  return (
+    <Screen
+      title={shown?.ref ?? t('myReports')}
+      subtitle={shown && categoryLabels[shown.category][language]}
+      actions={shown && <StatusPill status={shown.status} />}
+      back="/my-reports"
+    >
+      <QueryView query={query}>{(report) => <ReportDetails report={report} />}</QueryView>
+    </Screen>
+  );
+}

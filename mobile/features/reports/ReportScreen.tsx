@@ -1,0 +1,51 @@
+import type { Receipt } from '@belfry/core/reports/api';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useFeature } from '@/hooks/useConfig';
+import { useStrings } from '@/hooks/useStrings';
+import { reportFormStrings } from './formStrings';
+import { MyReportsRow } from './MyReportsRow';
+import { MyReportsScreen } from './MyReportsScreen';
+import { ReportForm } from './ReportForm';
+
+function Confirmation({ receipt, onAnother }: { receipt: Receipt; onAnother(): void }): ReactNode {
+  const t = useStrings(reportFormStrings);
+  return (
+    <>
+      <EmptyState icon="checkmark-circle-outline" tone="good" title={t('sent')} hint={t('sentHint')}>
+        <Card role="alert">
+          <Text variant="caption" colour="muted" centred>
+            {t('reference')}
+          </Text>
+          <Text variant="display" centred selectable>
+            {receipt.ref}
+          </Text>
+        </Card>
+      </EmptyState>
+      <Button label={t('seeMine')} onPress={() => router.replace('/my-reports')} />
+      <Button kind="secondary" label={t('another')} onPress={onAnother} />
+    </>
+  );
+}
+
+export function ReportScreen(): ReactNode {
+  const { label } = useFeature('reports');
+  const [step, setStep] = useState<'writing' | 'queued' | Receipt>('writing');
+  // Shown in place: a browser that is offline may not have the code of another route.
+  if (step === 'queued') return <MyReportsScreen />;
+  return step === 'writing' ? (
+    <Screen title={label}>
+      <MyReportsRow />
+      <ReportForm onSent={(receipt) => setStep(receipt ?? 'queued')} />
+    </Screen>
+  ) : (
+    <Screen key={step.id} title={label}>
+      <Confirmation receipt={step} onAnother={() => setStep('writing')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { categoryLabels, statusLabels } from '@belfry/core/reports/labels';
+import { csvExporter } from '../imports/exporter';
+import { column, positionColumns, usualColumns } from '../imports/table/columns';
+import { allReports } from './queries';
+
+export const reportsExporter = csvExporter({
+  feature: 'reports',
+  columns: {
+    ref: column('Reference', 'Référence'),
+    createdAt: column('Sent on', 'Envoyé le'),
+    category: column('Category', 'Catégorie'),
+    status: column('Status', 'État'),
+    text: usualColumns.description,
+    lat: positionColumns.lat,
+    lng: positionColumns.lng,
+    contactEmail: usualColumns.email,
+    staffNote: column('Reply note', 'Réponse'),
+    updatedAt: column('Last changed on', 'Modifié le'),
+  },
+  rows: async ({ db, town, language }) =>
+    (await allReports(db, town.timeZone)).map((report) => ({
+      ...report,
+      category: categoryLabels[report.category][language],
+      status: statusLabels[report.status][language],
+    })),
+});
