@@ -1,3 +1,37 @@
+import { listNotices } from '@belfry/core/notices/api';
+import { noticeFeatures } from '@belfry/core/notices/kinds';
+import { staffNotices } from '@belfry/core/notices/staffApi';
+import { resourceRoutes } from '../http/resource';
+import { route } from '../http/route';
 import type { ServerModule } from '../module';
+import { publishNotice } from './publish';
+import {
+  countUnexpired,
+  deleteNotice,
+  findNotice,
+  insertNotice,
+  selectForStaff,
+  selectShown,
+  updateNotice,
+} from './queries';
+import { noticesExporter } from './transfer';
 
-export const noticesModule: ServerModule = {};
+export const noticesModule: ServerModule = {
+  routes: [
+    route(listNotices, (call) => selectShown(call, call.params.feature, call.query), {
+      cachedFrom: ['notices'],
+    }),
+    ...resourceRoutes(staffNotices, {
+      list: ({ db, params, query }) => selectForStaff(db, params.feature, query),
+      find: ({ db, params }) => findNotice(db, params),
+      create: (call) => publishNotice(call, (input) => insertNotice(call.db, call.params.feature, input)),
+      update: (call) => publishNotice(call, (input) => updateNotice(call.db, call.params, input)),
+      remove: ({ db, params }) => deleteNotice(db, params),
+    }),
+  ],
+  exporters: noticeFeatures.map(noticesExporter),
+  async readiness(context) {
+    const counts = await countUnexpired(context, noticeFeatures);
+    return Object.fromEntries(counts.map(({ key, contentCount }) => [key, { contentCount }]));
+  },
+};

@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { defineNotices } from '../manifest';
 
-export const jobs = defineFeature({
+export const jobs = defineNotices({
   key: 'jobs',
   engine: 'notices',
   group: 'townHall',
@@ -11,4 +11,47 @@ export const jobs = defineFeature({
   sinceAppVersion: '1.0.0',
   personalData: [],
   permissions: [],
+  parts: ['contact'],
+  attributes: {
+    contract: {
+      type: 'choice',
+      label: { en: 'Contract', fr: 'Contrat' },
+      icon: 'document-text-outline',
+      required: true,
+      inList: true,
+      filters: true,
+      choices: {
+        permanent: { label: { en: 'Permanent', fr: 'Emploi permanent' } },
+        fixedTerm: { label: { en: 'Fixed term', fr: 'CDD' } },
+        seasonal: { label: { en: 'Seasonal', fr: 'Saisonnier' } },
+        apprenticeship: { label: { en: 'Apprenticeship', fr: 'Apprentissage' } },
+        internship: { label: { en: 'Internship', fr: 'Stage' } },
+      },
+    },
+    partTime: {
+      type: 'switch',
+      label: { en: 'Part time', fr: 'Temps partiel' },
+      icon: 'time-outline',
+      inList: true,
+      filters: true,
+    },
+    howToApply: {
+      type: 'text',
+      long: true,
+      label: { en: 'How to apply', fr: 'Pour postuler' },
+      icon: 'paper-plane-outline',
+      required: true,
+    },
+  },
+  labels: {
+    title: { en: 'Job title', fr: 'Intitulé du poste' },
+    place: { en: 'Employer or department', fr: 'Employeur ou service' },
+    startsOn: { en: 'Shown from', fr: 'Visible à partir du' },
+    endsOn: { en: 'Deadline', fr: 'Date limite' },
+    add: { en: 'New vacancy', fr: 'Nouvelle offre' },
+    empty: { en: 'No vacancies at the moment', fr: 'Aucune offre pour le moment' },
+  },
+  period: (_start, end) => ({ en: `Apply by ${end}`, fr: `Candidatures jusqu’au ${end}` }),
+  headings: { current: { en: 'Vacancies', fr: 'Postes à pourvoir' } },
+  order: 'endingFirst',
 });
