@@ -1,3 +1,23 @@
-import type { Extension } from '@/registry/extension';
+import { dayOf } from '@belfry/core/time/days';
+import { useTown } from '@/hooks/useConfig';
+import { useNow } from '@/hooks/useNow';
+import { useStrings } from '@/hooks/useStrings';
+import type { Extension, Summary } from '@/registry/extension';
+import { useCanteen } from './canteen.service';
+import { canteenStrings } from './strings';
 
-export const canteenExtension: Extension = {};
+function useTodaysMenu(enabled: boolean): Summary | null {
+  const t = useStrings(canteenStrings);
+  const today = dayOf(useNow(), useTown().timeZone);
+  const dishes = useCanteen({ enabled }).data?.menus.find(({ day }) => day === today)?.dishes ?? [];
+  const main = dishes.find(({ course }) => course === 'main') ?? dishes[0];
+  if (!main) return null;
+  return {
+    label: t('todaysMenu'),
+    value: main.name,
+    detail: dishes[dishes.indexOf(main) + 1]?.name,
+    href: '/canteen',
+  };
+}
+
+export const canteenExtension: Extension = { summaries: { canteen: useTodaysMenu } };

@@ -1,6 +1,76 @@
-import type { ReactNode } from 'react';
+import type { TownDocument } from '@belfry/core/documents/api';
+import { shelfOf, standingOf, type DocumentsKey } from '@belfry/core/documents/shelves';
+import { dayOf } from '@belfry/core/time/days';
+import { useState, type ReactNode } from 'react';
+import { Chips } from '@/components/Chips';
+import { SearchBox } from '@/components/Input';
+import { QueryList } from '@/components/QueryList';
+import { Screen } from '@/components/Screen';
+import { Select } from '@/components/Select';
+import { useFeature, useFormats, useTown } from '@/hooks/useConfig';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useNow } from '@/hooks/useNow';
+import { useStrings } from '@/hooks/useStrings';
 import type { EngineScreenProps } from '@/registry/extension';
+import { useLanguage } from '@/store/languageStore';
+import { DocumentRow } from './DocumentRow';
+import { useDocuments, useDocumentYears } from './documents.service';
+import { documentsStrings } from './strings';
 
-export default function DocumentsEngine(_props: EngineScreenProps): ReactNode {
-  return null;
+const MOST_CHIPS = 3;
+
+export default function DocumentsEngine(props: EngineScreenProps): ReactNode {
+  const feature = props.feature as DocumentsKey;
+  const shelf = shelfOf(feature);
+  const t = useStrings(documentsStrings);
+  const formats = useFormats();
+  const language = useLanguage();
+  const { label, icon } = useFeature(feature);
+  const today = dayOf(useNow(), useTown().timeZone);
+  const [search, setSearch] = useState('');
+  const [year, setYear] = useState<number>();
+  const q = useDebounced(search.trim());
+  const filtered = q !== '' || year !== undefined;
+  const years = useDocumentYears(feature);
+  const { query, documents } = useDocuments(feature, q, year);
+  const YearPicker = years.length > MOST_CHIPS ? Select : Chips;
+
+  function sectionOf({ day }: TownDocument): string {
+    if (shelf.datedBy === 'meeting')
+      return t(day > today ? 'nextMeeting' : 'meeting', { day: formats.day(day) });
+    return shelf.datedBy === 'issue' ? day.slice(0, 4) : '';
+  }
+
+  return (
+    <Screen title={label} scroll={false}>
+      <QueryList
+        query={query}
+        items={documents.filter((document) => standingOf(document, shelf, today) === 'shown')}
+        header={
+          (filtered || documents.length > 0 || years.length > 0) && (
+            <>
+              <SearchBox label={t('search')} value={search} onChange={setSearch} />
+              {years.length > 1 && (
+                <YearPicker<number | undefined>
+                  label={t('year')}
+                  options={[undefined, ...years].map((value) => ({
+                    value,
+                    label: String(value ?? t('allYears')),
+                  }))}
+                  value={year}
+                  onChange={setYear}
+                />
+              )}
+            </>
+          )
+        }
+        filtered={filtered}
+        empty={{ icon, title: shelf.empty[language], hint: t('emptyHint') }}
+        sectionOf={sectionOf}
+        renderItem={(document, index) => (
+          <DocumentRow document={document} shelf={shelf} isLatest={index === 0 && !filtered} />
+        )}
+      />
+    </Screen>
+  );
 }

@@ -6,7 +6,20 @@ import type { Session } from './session';
 export type Identity<Item> = (item: Item) => readonly unknown[] | null;
 
 export type Lined<Item> = Item & { line: number };
-export type Matched<Item> = Lined<Item> & { id: string; isNew: boolean };
+export type Matched<Item> = Lined<Item> & { id: string; isNew: boolean; before?: Partial<Item> };
+
+/** Node 20 has no `Map.groupBy`. */
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  keyOfItem: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = keyOfItem(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
 
 /** Five decimals of a degree are about a metre, so a position survives a spreadsheet's rounding. */
 const comparable = (value: unknown): string =>
@@ -34,13 +47,10 @@ export function matchItems<Item extends object>(
   identities: readonly Identity<Item>[],
 ): Matched<Item>[] {
   const free = new Set(stored.toReversed());
-  const pairs = new Map<Item, { id: string }>();
+  const pairs = new Map<Item, (typeof stored)[number]>();
   for (const identity of identities) {
-    const candidates = new Map<string | undefined, (typeof stored)[number][]>();
-    for (const candidate of free) {
-      const key = keyOf(identity, candidate as Partial<Item> as Item);
-      if (key !== undefined && !candidates.get(key)?.push(candidate)) candidates.set(key, [candidate]);
-    }
+    const candidates = groupBy(free, (candidate) => keyOf(identity, candidate as Partial<Item> as Item));
+    candidates.delete(undefined);
     for (const item of candidates.size > 0 ? items : []) {
       const match = pairs.has(item) ? undefined : candidates.get(keyOf(identity, item))?.pop();
       if (!match) continue;
@@ -51,7 +61,7 @@ export function matchItems<Item extends object>(
   return items.map((item) => {
     const match = pairs.get(item);
     return match
-      ? { ...laidOver(match, item), id: match.id, isNew: false }
+      ? { ...laidOver(match, item), id: match.id, isNew: false, before: match }
       : { ...item, id: randomUUID(), isNew: true };
   });
 }

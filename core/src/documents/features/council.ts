@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { defineShelf } from '../manifest';
 
-export const council = defineFeature({
+export const council = defineShelf({
   key: 'council',
   engine: 'documents',
   group: 'townHall',
@@ -11,4 +11,13 @@ export const council = defineFeature({
   sinceAppVersion: '1.0.0',
   personalData: [],
   permissions: [],
+  shelf: {
+    datedBy: 'meeting',
+    kinds: {
+      agenda: { en: 'Agenda', fr: 'Ordre du jour' },
+      minutes: { en: 'Minutes', fr: 'Procès-verbal' },
+      decision: { en: 'Decision', fr: 'Délibération' },
+    },
+    empty: { en: 'No council papers yet', fr: 'Aucun document du conseil pour l’instant' },
+  },
 });

@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { defineShelf } from '../manifest';
 
-export const noticeBoard = defineFeature({
+export const noticeBoard = defineShelf({
   key: 'notice-board',
   engine: 'documents',
   group: 'townHall',
@@ -11,4 +11,14 @@ export const noticeBoard = defineFeature({
   sinceAppVersion: '1.0.0',
   personalData: [],
   permissions: [],
+  shelf: {
+    datedBy: 'display',
+    kinds: {
+      order: { en: 'Order', fr: 'Arrêté' },
+      planning: { en: 'Planning', fr: 'Urbanisme' },
+      inquiry: { en: 'Public inquiry', fr: 'Enquête publique' },
+      notice: { en: 'Notice', fr: 'Avis' },
+    },
+    empty: { en: 'No notices on display', fr: 'Aucun avis affiché' },
+  },
 });

@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { defineShelf } from '../manifest';
 
-export const publications = defineFeature({
+export const publications = defineShelf({
   key: 'publications',
   engine: 'documents',
   group: 'informed',
@@ -11,4 +11,8 @@ export const publications = defineFeature({
   sinceAppVersion: '1.0.0',
   personalData: [],
   permissions: [],
+  shelf: {
+    datedBy: 'issue',
+    empty: { en: 'No publications yet', fr: 'Aucune publication pour l’instant' },
+  },
 });

@@ -1,3 +1,6 @@
 import type { StaffSection } from '@/components/staff/section';
+import { MenusEditor } from './MenusEditor';
 
-export const canteenSections: StaffSection[] = [];
+export const canteenSections: StaffSection[] = [
+  { key: 'canteen', group: 'publish', feature: 'canteen', Screen: MenusEditor },
+];

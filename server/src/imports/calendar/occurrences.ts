@@ -4,6 +4,7 @@ import { DAY, dayOf, millis, type Day } from '@belfry/core/time/days';
 import { instant } from '@belfry/core/validation/fields';
 import { objectionTo } from '../cells/positions';
 import { badFile, emptyFile } from '../files/refusals';
+import { groupBy } from '../identity';
 import { LeftOut, readEach, type Session } from '../session';
 import { blocksIn, detailsOf, parseBlock, type Details } from './events';
 import { except, scheduleOf, type Schedule } from './schedule';
@@ -77,7 +78,7 @@ function occurrencesOf(entry: Entry, replaced: readonly Moment[], { town, warn }
     throw new LeftOut({ en: 'It is marked as cancelled.', fr: 'Il est marqué comme annulé.' });
   const objection = details.position && objectionTo(details.position, town);
   if (objection) warn(line, objection);
-  return (replaces ? starts : except(starts, replaced)).map((start) => {
+  return except(starts, replaced).map((start) => {
     const startsAt = instantOf(start);
     return {
       ...details,
@@ -102,12 +103,14 @@ export async function readOccurrences(calendar: string, session: Session): Promi
       fr: `Les dates qui se répètent sont importées jusqu’au ${horizon}. Réimportez le fichier l’an prochain pour les suivantes.`,
     });
   }
-  const replaced = new Map<string, Moment[]>();
-  for (const { details, replaces } of entries) {
-    if (replaces && !replaced.get(details.uid)?.push(replaces)) replaced.set(details.uid, [replaces]);
-  }
+  const changes = groupBy(
+    entries.filter(({ replaces }) => replaces),
+    ({ details }) => details.uid,
+  );
+  const replacedIn = ({ details, replaces }: Entry): Moment[] =>
+    replaces ? [] : (changes.get(details.uid)?.flatMap((change) => change.replaces ?? []) ?? []);
   const read = await readEach(entries, session, (entry) => ({
-    occurrences: occurrencesOf(entry, replaced.get(entry.details.uid) ?? [], session),
+    occurrences: occurrencesOf(entry, replacedIn(entry), session),
   }));
   return read.flatMap(({ occurrences }) => occurrences);
 }

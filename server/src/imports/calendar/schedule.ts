@@ -1,4 +1,5 @@
 import { DAY } from '@belfry/core/time/days';
+import { day } from '@belfry/core/validation/fields';
 import ICAL from 'ical.js';
 import { LeftOut } from '../session';
 import { expandRule } from './recurrence';
@@ -30,6 +31,15 @@ export function except(starts: readonly Moment[], exceptions: readonly Moment[])
   return starts.filter(({ wall }) => !times.has(wall) && !days.has(midnightOf(wall)));
 }
 
+function timesIn(property: ICAL.Property): ICAL.Time[] {
+  // ical.js would turn 31 February into a day of March.
+  const [, , , ...written] = property.toJSON() as unknown[];
+  for (const value of written) day.parse(String(value).slice(0, 10));
+  return property
+    .getValues()
+    .map((value: ICAL.Time | ICAL.Period) => (value instanceof ICAL.Period ? value.start : value));
+}
+
 export function scheduleOf(
   event: ICAL.Component,
   readMoment: ReturnType<typeof momentReader>,
@@ -39,14 +49,7 @@ export function scheduleOf(
     event
       .getAllProperties(name)
       .flatMap((property) =>
-        property
-          .getValues()
-          .map((value: ICAL.Time | ICAL.Period) =>
-            readMoment(
-              value instanceof ICAL.Period ? value.start : value,
-              property.getFirstParameter('tzid'),
-            ),
-          ),
+        timesIn(property).map((time) => readMoment(time, property.getFirstParameter('tzid'))),
       );
   const [[start], [end], [replaces]] = [moments('dtstart'), moments('dtend'), moments('recurrence-id')];
   if (!start) throw new LeftOut({ en: 'It has no date.', fr: 'Il n’a pas de date.' });

@@ -27,7 +27,7 @@ const momentIn = (text: string): string | undefined =>
 /** 2024-01-31, 31/01/24, 31.01.2024 08:30, "mercredi 31 janvier 2024", "Jan 31st, 2024", 20240131 or 45322. */
 export function readDay(text: string, order: DateOrder, timeZone: string): Day | undefined {
   if (momentIn(text)) return validDay.safeParse(dayOf(text, timeZone)).data;
-  const date = fold(text).replace(WEEKDAY, '').replace(TIME_OF_DAY, '');
+  const date = fold(text).replace(TIME_OF_DAY, '').replace(WEEKDAY, '');
   if (/^\d{5}(?:[.,]\d+)?$/.test(date)) return addDays(SERIAL_ORIGIN, parseInt(date));
   if (/^\d{8}$/.test(date)) return dayFrom(date.slice(0, 4), date.slice(4, 6), date.slice(6));
 
@@ -40,6 +40,12 @@ export function readDay(text: string, order: DateOrder, timeZone: string): Day |
   }
   if (first.length === 4) return dayFrom(first, second, third);
   return order === 'day-first' ? dayFrom(third, second, first) : dayFrom(third, first, second);
+}
+
+/** The first day of "March 2027", 03/2027 or 2027-03. */
+export function readMonth(text: string): Day | undefined {
+  if (/^\d{4}-\d\d$/.test(text)) return dayFrom(text.slice(0, 4), text.slice(5), '1');
+  return /^(?:\p{L}+\.? |\d\d?\/)\d{4}$/u.test(text) ? readDay(`1 ${text}`, 'day-first', 'UTC') : undefined;
 }
 
 /** The order that most of a column's dates demand, and else the index of the first that could be either. */

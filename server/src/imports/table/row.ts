@@ -3,7 +3,7 @@ import type { Localized } from '@belfry/core/i18n/language';
 import type { ClockTime, Day } from '@belfry/core/time/days';
 import { describeIssue } from '@belfry/core/validation/issues';
 import type { z } from 'zod';
-import { readDay, readTime } from '../cells/dates';
+import { readDay, readMonth, readTime } from '../cells/dates';
 import { readCents, readInteger, readNumber, withoutUnit } from '../cells/numbers';
 import { objectionTo, readLatLng, readPair } from '../cells/positions';
 import { cleanText, keyword, oneLine } from '../cells/text';
@@ -39,6 +39,10 @@ export class Row<Key extends string = string> {
   /** Whether the file has this column. */
   has(key: Key): boolean {
     return this.reading.mapping.has(key);
+  }
+
+  isBlank(key: Key): boolean {
+    return this.cell(key) === '';
   }
 
   leaveOut(text: Localized): never {
@@ -88,6 +92,11 @@ export class Row<Key extends string = string> {
   day(key: Key): Day | null {
     const { conventions, session } = this.reading;
     return this.parse(key, 'day', (text) => readDay(text, conventions.dateOrder(key), session.town.timeZone));
+  }
+
+  /** A day, or the first of a month given alone: "mars 2027". */
+  dayOrMonth(key: Key): Day | null {
+    return readMonth(this.text(key)) ?? this.day(key);
   }
 
   time(key: Key): ClockTime | null {

@@ -1,0 +1,1 @@
+export { CanteenScreen as default } from '@/features/canteen/CanteenScreen';

@@ -1,0 +1,67 @@
+import type { CanteenView } from '@belfry/core/canteen/api';
+import { dayOf } from '@belfry/core/time/days';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Chips } from '@/components/Chips';
+import { QueryList } from '@/components/QueryList';
+import { Screen } from '@/components/Screen';
+import { Select } from '@/components/Select';
+import { Text } from '@/components/Text';
+import { useFeature, useTown } from '@/hooks/useConfig';
+import { useNow } from '@/hooks/useNow';
+import { useStrings } from '@/hooks/useStrings';
+import { rememberSchool, useCanteen } from './canteen.service';
+import { MenuCard } from './MenuCard';
+import { canteenStrings } from './strings';
+
+const MOST_CHIPS = 4;
+
+function SchoolPicker({ view, school }: { view: CanteenView; school: string | undefined }): ReactNode {
+  const t = useStrings(canteenStrings);
+  const options = view.schools.map((name) => ({ value: name, label: name }));
+  if (view.hasCommonMenus) options.push({ value: '', label: t('otherSchools') });
+  const Control = options.length > MOST_CHIPS ? Select : Chips;
+
+  function choose(name: string): void {
+    rememberSchool(name);
+    router.setParams({ school: undefined });
+  }
+
+  return <Control<string> label={t('school')} options={options} value={school} onChange={choose} />;
+}
+
+export function CanteenScreen(): ReactNode {
+  const t = useStrings(canteenStrings);
+  const { label, icon } = useFeature('canteen');
+  const today = dayOf(useNow(), useTown().timeZone);
+  const canteen = useCanteen({ school: useLocalSearchParams<{ school?: string }>().school });
+  // The picker stays while another school's menus load, or cannot.
+  const common = useCanteen({ school: '' });
+  const view = canteen.data ?? common.data;
+  const hasSchools = view !== undefined && view.schools.length > 0;
+  const menus = canteen.data?.menus.filter(({ day }) => day >= today) ?? [];
+  return (
+    <Screen title={label} scroll={false}>
+      <QueryList
+        query={canteen}
+        items={menus}
+        header={
+          hasSchools && <SchoolPicker view={view} school={canteen.data && (canteen.data.school ?? '')} />
+        }
+        empty={
+          hasSchools && view.school === null
+            ? { icon: 'school-outline', title: t('chooseSchool'), hint: t('chooseSchoolHint') }
+            : { icon, title: t('empty'), hint: t('emptyHint') }
+        }
+        renderItem={(menu) => <MenuCard menu={menu} today={today} />}
+        footer={
+          menus.length > 0 && (
+            <Text variant="caption" colour="muted">
+              {t('allergyAdvice')}
+            </Text>
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import type { DocumentInput } from '@belfry/core/documents/api';
+import { dayLabels, lastDayLabel, shelfOf, type DocumentsKey } from '@belfry/core/documents/shelves';
+import { datedDocument } from '@belfry/core/documents/staffApi';
+import { fold } from '@belfry/core/text/search';
+import { csvExporter, type Exporter } from '../imports/exporter';
+import type { Importer } from '../imports/importer';
+import { column, required, type Columns } from '../imports/table/columns';
+import { tableImporter } from '../imports/table/tableImporter';
+import { upsertById } from '../imports/upsert';
+import { allDocuments } from './queries';
+
+type Field = 'title' | 'day' | 'lastDay' | 'kind' | 'reference' | 'link';
+
+/** DELIB_OBJET and the like are France's open-data standard. A feature has only the columns that its shelf uses. */
+function columnsOf(feature: DocumentsKey): Columns<Field> {
+  const { datedBy, kinds } = shelfOf(feature);
+  const day = dayLabels[datedBy];
+  return {
+    title: required(
+      column(
+        'Title',
+        'Titre',
+        'titre, delib objet, objet, intitulé, libellé, subject, nom, name, objet*, titre*, intitulé*',
+      ),
+    ),
+    day: required(
+      column(
+        day.en,
+        day.fr,
+        'delib date, date séance, date conseil, meeting date, date, date début, début, du, from, séance, parution, mois, date*, *date',
+      ),
+    ),
+    ...(datedBy === 'display' && {
+      lastDay: column(
+        lastDayLabel.en,
+        lastDayLabel.fr,
+        'date fin, fin, au, jusqu’au, until, to, end date, date fin*',
+      ),
+    }),
+    ...(kinds && { kind: column('Kind', 'Type', 'type document, type acte, nature acte, nature') }),
+    reference: column(
+      'Reference',
+      'Référence',
+      'delib id, référence, numéro, n°, number, id, num* délib*, n° délib*, num* acte',
+    ),
+    link: column('Link', 'Lien', 'delib url, url, pdf, url*, lien*, *url'),
+  } as Columns<Field>;
+}
+
+const headingOf = ({ day, title }: DocumentInput): string => day + fold(title);
+
+export function importerOf(feature: DocumentsKey): Importer {
+  const kinds = Object.entries(shelfOf(feature).kinds ?? {});
+  const kindWords = Object.fromEntries(kinds.map(([kind, { en, fr }]) => [kind, [en, fr]]));
+  return tableImporter({
+    feature,
+    columns: columnsOf(feature),
+    prepare: async (_rows, { db }) => new Set((await allDocuments(db, feature)).map(headingOf)),
+    read(row, storedHeadings) {
+      const document = row.valid(datedDocument, {
+        title: row.text('title'),
+        day: shelfOf(feature).datedBy === 'issue' ? row.dayOrMonth('day') : row.day('day'),
+        lastDay: row.has('lastDay') ? row.day('lastDay') : null,
+        kind: row.has('kind') ? row.choice('kind', kindWords) : null,
+        reference: row.text('reference'),
+        link: row.webAddress('link'),
+      });
+      return { ...document, relisted: storedHeadings.has(headingOf(document)) };
+    },
+    combine(documents) {
+      const days = new Set(documents.filter(({ relisted }) => relisted).map(({ day }) => day));
+      return documents.map((document) => ({ ...document, relisted: days.has(document.day) }));
+    },
+    stored: async ({ db }) =>
+      (await allDocuments(db, feature)).map((stored) => ({ ...stored, relisted: true })),
+    identities: [
+      ({ day, title, reference }) => [day, title, reference],
+      ({ day, title, reference }) => (reference ? [day.slice(0, 4), title, reference] : null),
+      // Councils give one reference to several decisions. Only in a file that lists a stored day again
+      // does another title under a known reference mean a correction.
+      ({ day, reference, relisted }) => (reference && relisted ? [day, reference] : null),
+    ],
+    describe: ({ day, title }, { formats }) => `${formats.day(day)} · ${title}`,
+    save: ({ db }, documents) =>
+      upsertById(
+        db,
+        'documents',
+        ['feature', 'title', 'kind', 'reference', 'day', 'lastDay', 'link'],
+        documents.map(({ kind, lastDay, ...document }) => ({
+          ...document,
+          feature,
+          kind: kind ?? kinds.at(-1)?.[0],
+          // The file may have moved the first day past the last one that was stored.
+          lastDay: lastDay !== null && lastDay >= document.day ? lastDay : null,
+        })),
+      ),
+  });
+}
+
+export const exporterOf = (feature: DocumentsKey): Exporter =>
+  csvExporter({
+    feature,
+    columns: { ...columnsOf(feature), pdf: column('Uploaded file', 'Fichier déposé') },
+    rows: async ({ db, language, settings }) =>
+      (await allDocuments(db, feature)).map((document) => ({
+        ...document,
+        kind: document.kind && shelfOf(feature).kinds?.[document.kind]?.[language],
+        pdf: document.fileUrl && settings.PUBLIC_URL + document.fileUrl,
+      })),
+  });

@@ -1,0 +1,134 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { exportList, importFile } from '@belfry/core/imports/staffApi';
+import { staffNumbers } from '@belfry/core/numbers/staffApi';
+import { test } from '@belfry/dev/testing/vitest';
+import fc from 'fast-check';
+import { expect, onTestFinished, vi } from 'vitest';
+import { importCommand } from './command';
+import { matchItems } from './identity';
+import { column, required } from './table/columns';
+import { tableImporter } from './table/tableImporter';
+
+const params = { featureKey: 'numbers' };
+const send = (town, content, query = {}) =>
+  town.staff.attempt(importFile, { params, query, file: new File([content], 'list.csv') });
+const numbersIn = async (town) => (await town.staff.call(staffNumbers.list)).items;
+
+test('a file is previewed, applied, and applied again with no duplicates and nothing erased', async ({
+  town,
+}) => {
+  await town.staff.call(staffNumbers.create, {
+    body: { name: 'Mairie', phone: '01 99 00 10 00', note: 'Mornings' },
+  });
+  const csv =
+    'Numéros utiles\n;\n"NOM,C,80";Téléphone (fixe)\nMAIRIE;01 99 00 10 01\nSAMU;15\nPiscine;bientôt\nsamu;15\nA;B;C\nTotal;4';
+
+  expect((await send(town, csv, { dryRun: true })).body).toMatchObject({
+    created: 1,
+    updated: 1,
+    leftOut: 4,
+    problems: [
+      { line: 6, message: 'Phone: “bientôt” is not a phone number.' },
+      { line: 7, message: 'It repeats line 5.' },
+      { line: 8, message: expect.stringContaining('more cells than the header') },
+      { line: 9, message: 'It is a total.' },
+    ],
+  });
+  expect(await numbersIn(town)).toHaveLength(1);
+
+  const twice = await Promise.all([send(town, csv), send(town, csv, { dryRun: false })]);
+  expect(twice.map(({ body }) => body.created).sort()).toEqual([0, 1]);
+  expect(await numbersIn(town)).toMatchObject([
+    { name: 'SAMU', emergency: true },
+    { phone: '01 99 00 10 01', note: 'Mornings', emergency: false },
+  ]);
+});
+
+test('a column that is not recognised is asked for, and can be given by name or number', async ({ town }) => {
+  const csv = 'Qui,Ligne\nAccueil,3949';
+  expect((await send(town, csv)).body.error.message).toContain('No column was recognised as “Name”');
+  expect((await send(town, csv, { dryRun: true })).body.columns).toEqual([
+    { name: 'Qui', example: 'Accueil' },
+    { name: 'Ligne', example: '3949' },
+  ]);
+  for (const columns of ['{"name":9}', '{"colour":1}', 'nonsense'])
+    expect((await send(town, csv, { columns })).status).toBe(400);
+  expect((await send(town, csv, { columns: '{"name":"qui","phone":2}' })).body.created).toBe(1);
+});
+
+test("an export suits its reader's spreadsheet, keeps text as text, and imports back", async ({ town }) => {
+  const body = {
+    name: '=1+1; "Été"',
+    phone: '0199001000',
+    note: '@home, late',
+    category: null,
+    emergency: true,
+  };
+  const { id } = await town.staff.call(staffNumbers.create, { body });
+  town.staff.headers['Accept-Language'] = 'fr';
+  const csv = String(await town.staff.call(exportList, { params }));
+  expect(csv).toBe(
+    `\uFEFFNom;Téléphone;Précision;Catégorie;Urgence\r\n"'=1+1; ""Été""";'0199001000;"'@home, late";;oui\r\n`,
+  );
+
+  await town.staff.call(staffNumbers.remove, { params: { id } });
+  await send(town, csv);
+  expect(await numbersIn(town)).toMatchObject([body]);
+});
+
+test("the command reads from the operator's folder, takes answers, and saves all or nothing", async ({
+  town,
+}) => {
+  const folder = await mkdtemp(join(tmpdir(), 'belfry-'));
+  await writeFile(join(folder, 'list.csv'), 'Town,Name,Phone\nAure,Desk,3949\nLys,Pool,3950');
+  vi.stubEnv('INIT_CWD', folder);
+  onTestFinished(() => vi.unstubAllEnvs() && rm(folder, { recursive: true }));
+
+  const failing = tableImporter({
+    feature: 'polls',
+    columns: { town: required(column('Town', 'Commune')), name: column('Name', 'Nom') },
+    prepare: (rows, { ask }) =>
+      ask({
+        key: 'town',
+        text: { en: 'Which town?' },
+        choices: rows.map((row) => ({ value: row.text('town'), label: row.text('town') })),
+      }),
+    read: (row, chosen) => (row.text('town') === chosen ? { name: row.text('name') } : null),
+    stored: async () => [],
+    identities: [({ name }) => [name]],
+    describe: ({ name }) => name,
+    save: ({ db }) => db.run('delete from useful_numbers').then(() => db.run('select 1 / 0')),
+  });
+  const run = (line) =>
+    importCommand.run(
+      { ...town.runtime, modules: [...town.runtime.modules, { importers: [failing] }] },
+      line.split(' '),
+    );
+
+  expect(await run('numbers list.csv')).toContain('2 created, 0 updated, 0 left out.');
+  await expect(run('numbers other.csv')).rejects.toThrow('There is no file at');
+  await expect(run('nothing list.csv')).rejects.toThrow('There is no import for “nothing”');
+  await expect(run('polls list.csv')).rejects.toThrow('Which town? (town: Aure | Lys)');
+  expect(await run('polls list.csv --dry-run --answer town=lys')).toContain('1 created');
+  await expect(run('polls list.csv --answer town=lys')).rejects.toThrow('division by zero');
+  expect(await numbersIn(town)).toHaveLength(2);
+});
+
+test('whatever the rows and their order, a second import pairs each with its own stored item', () => {
+  const row = fc.record({
+    name: fc.constantFrom('Martin', 'MARTIN', 'Roche'),
+    role: fc.constantFrom('Mayor', 'Deputy'),
+    line: fc.nat(),
+  });
+  const identities = [({ name, role }) => [name, role], ({ name }) => [name]];
+  fc.assert(
+    fc.property(fc.array(row), (rows) => {
+      const stored = matchItems(rows, [], identities);
+      const again = matchItems(rows.toReversed(), stored, identities);
+      expect(again.map(({ id }) => id).sort()).toEqual(stored.map(({ id }) => id).sort());
+      expect(again.every(({ role, before }) => role === before.role)).toBe(true);
+    }),
+  );
+});
