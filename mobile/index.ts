@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { mount } from './mount';
 import { createCrashReporter } from './services/bugsnag';
+import { keepAppOffline } from './services/offlineCopy';
 import { createMapSurface } from './services/googleMaps';
 import { pushGateway } from './services/notifications/pushGateway';
 import { receivePush } from './services/notifications/receivePush';
@@ -20,3 +21,4 @@ mount({
     process.env.EXPO_PUBLIC_MAPS_WEB_MAP_ID,
   ),
 });
+if (!__DEV__) keepAppOffline();
