@@ -33,10 +33,19 @@ export interface HeaderProps {
   /** Where Back leads when the screen was opened from a link. False for no Back; a pane has one only with `backInPane`. */
   back?: string | false;
   backInPane?: boolean;
+  /** In place of Back's own navigation. */
+  onBack?(): void;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, back = '/', backInPane, actions }: HeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  subtitle,
+  back = '/',
+  backInPane,
+  onBack,
+  actions,
+}: HeaderProps): ReactNode {
   const styles = useStyles();
   const t = useStrings(commonStrings);
   const isPage = useContext(ScreenKind) === 'page';
@@ -48,7 +57,7 @@ export function ScreenHeader({ title, subtitle, back = '/', backInPane, actions 
           icon="arrow-back"
           label={t('back')}
           style={styles.back}
-          onPress={() => (isPage && router.canGoBack() ? router.back() : router.replace(back))}
+          onPress={onBack ?? (() => (isPage && router.canGoBack() ? router.back() : router.replace(back)))}
         />
       ) : null}
       <Inline grow wrap>

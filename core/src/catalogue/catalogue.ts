@@ -28,7 +28,7 @@ import { rooms } from '../requests/features/rooms';
 import { dutyPharmacy } from '../rotas/features/dutyPharmacy';
 import { waste } from '../rotas/features/waste';
 import { townInfo } from '../town-info/manifest';
-import type { Engine, FeatureManifest } from './manifest';
+import { selections, type Engine, type FeatureManifest, type Selection } from './manifest';
 
 /** Every optional feature, in the order that a new town starts with. */
 export const catalogue = [
@@ -87,3 +87,7 @@ export const featuresOn = <Name extends Engine>(engine: Name): ManifestOn<Name>[
   catalogue.filter(
     (manifest): manifest is ManifestOn<Name> => 'engine' in manifest && manifest.engine === engine,
   );
+
+/** The features that a town starts with when it picks this selection. */
+export const featuresIn = (selection: Selection): FeatureManifest[] =>
+  catalogue.filter((manifest) => selections.indexOf(manifest.selection) <= selections.indexOf(selection));

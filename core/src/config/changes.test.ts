@@ -88,7 +88,7 @@ test('changes are told in words, with dates on the town’s clocks', () => {
     ['Family', 'paused until 1 July 2027, 18:30', 'reason “New prices”'],
     ['Officials', 'renamed “Council” (English)', '“Answer time, in working days” set to 5'],
     ['Parking', 'switched on from 1 June 2027, 09:00'],
-    ['Pool', 'new link to https://pool.example'],
+    ['Pool', 'new link to https://pool.example', 'switched on'],
     ['Home', 'new default order'],
   ]);
   expect(lines('fr')[3]).toEqual(['Stationnement', 'activation à partir du 1 juin 2027, 09:00']);

@@ -63,7 +63,8 @@ function applyChange(features: Setup['features'], change: FeatureChange, now: Da
   if (settingIn(features, key))
     return features.map((setting) => (setting.key === key ? changed(setting, change, now) : setting));
   // Without an address, this is an edit to a link tile that has since been removed.
-  return change.url && change.names ? [...features, changed(defaultSettingOf(key), change, now)] : features;
+  if (!change.url || !change.names) return features;
+  return [...features, changed(defaultSettingOf(key), { state: 'on', ...change }, now)];
 }
 
 function reorder(features: Setup['features'], order: readonly string[]): FeatureSetting[] {
@@ -79,8 +80,15 @@ export function applyEdits(setup: Setup, { changes, order = [], town: details }:
   return { town: { ...town, setUp: town.name !== '' }, features: reorder(features, order) };
 }
 
-function changeBetween(before: FeatureSetting, after: FeatureSetting, now: Date): FeatureChange[] {
-  const [old, wanted] = [choicesOf(asOf(before, now)), choicesOf(asOf(after, now))];
+function changeBetween(
+  before: FeatureSetting | undefined,
+  after: FeatureSetting,
+  now: Date,
+): FeatureChange[] {
+  const [old, wanted] = [
+    choicesOf(asOf(before ?? defaultSettingOf(after.key), now)),
+    choicesOf(asOf(after, now)),
+  ];
   if (isSame(old, wanted)) return [];
   const { key, state, startsAt, endsAt } = wanted;
   const departures = departuresFrom(old, wanted);
@@ -88,7 +96,7 @@ function changeBetween(before: FeatureSetting, after: FeatureSetting, now: Date)
     {
       key,
       ...departures,
-      ...(departures.state && { state, startsAt, endsAt }),
+      ...((departures.state || !before) && { state, startsAt, endsAt }),
       ...(departures.names && { names: departuresFrom(old.names, wanted.names) }),
       ...(departures.options && {
         options: departuresFrom(old.options, wanted.options) as typeof wanted.options,
@@ -103,7 +111,7 @@ const keysOf = ({ features }: Setup): string[] => features.map(({ key }) => key)
 export function editsBetween(before: Setup, after: Setup, now: Date): Edits {
   const changes = [
     ...after.features.flatMap((setting) =>
-      changeBetween(settingIn(before.features, setting.key) ?? defaultSettingOf(setting.key), setting, now),
+      changeBetween(settingIn(before.features, setting.key), setting, now),
     ),
     ...keysOf(before)
       .filter((key) => !settingIn(after.features, key))

@@ -94,3 +94,14 @@ export function choicesOf(setting: FeatureSetting): FeatureChoices {
   const { state, startsAt, endsAt } = schedule;
   return { key, names, icon, state, startsAt, endsAt, pauseReason, pauseLink, url, options };
 }
+
+type Timing = Pick<FeatureChoices, 'state' | 'startsAt' | 'endsAt' | 'pauseReason' | 'pauseLink'>;
+
+/** The choices that go with a state, and so change together. */
+export const timingOf = ({ state, startsAt, endsAt, pauseReason, pauseLink }: Timing): Timing => ({
+  state,
+  startsAt,
+  endsAt,
+  pauseReason,
+  pauseLink,
+});

@@ -41,7 +41,7 @@ const blankLink: Omit<FeatureSetting, 'key'> = {
   icon: 'link-outline',
   defaultOrder: catalogue.length,
   sinceAppVersion: '1.0.0',
-  schedule: unscheduled('on'),
+  schedule: unscheduled('off'),
   pauseReason: null,
   pauseLink: null,
   url: null,

@@ -1,5 +1,6 @@
 import { millis } from '../time/days';
 import { stateAt, type FeatureState, type Schedule } from './availability';
+import { isSame } from './compare';
 
 export const unscheduled = (state: FeatureState): Schedule => ({
   state,
@@ -37,3 +38,18 @@ export const statesAhead = (schedule: Schedule, now: Date): FeatureState[] => [
 /** When residents next get the feature, if that is planned. */
 export const nextOpening = (schedule: Schedule, now: Date): string | undefined =>
   turnsAhead(schedule, now).find((turn) => turn.state === 'on')?.at;
+
+/** Whether a new schedule gives residents the feature or takes it from them, now or later. */
+export function effectOnResidents(
+  before: Schedule,
+  after: Schedule,
+  now: Date,
+): { opens: boolean; closes: boolean } {
+  const unchanged = isSame(remainderOf(before, now), remainderOf(after, now));
+  const isOn = (unchanged ? [] : [stateAt(before, now), ...statesAhead(after, now)]).map(
+    (state) => state === 'on',
+  );
+  const turnsTo = (on: boolean): boolean =>
+    isOn.some((value, index) => value === on && isOn[index - 1] === !on);
+  return { opens: turnsTo(true), closes: turnsTo(false) };
+}

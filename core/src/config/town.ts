@@ -31,19 +31,20 @@ export const town = z.object({
 });
 export type Town = z.infer<typeof town>;
 
-export const townDetails = town.omit({ setUp: true }).extend({
-  name: line(1, 80),
-  timeZone: line(1, 64).refine(
-    isTimeZone,
-    says({
-      en: 'Pick a time zone, such as Europe/Paris.',
-      fr: 'Choisissez un fuseau horaire, par exemple Europe/Paris.',
-    }),
-  ),
-  lat: latitude,
-  lng: longitude,
-  crestUrl: fileUrl.nullable(),
-});
-
-export const townChanges = townDetails.partial();
+export const townChanges = town
+  .omit({ setUp: true })
+  .extend({
+    name: line(1, 80),
+    timeZone: line(1, 64).refine(
+      isTimeZone,
+      says({
+        en: 'Pick a time zone, such as Europe/Paris.',
+        fr: 'Choisissez un fuseau horaire, par exemple Europe/Paris.',
+      }),
+    ),
+    lat: latitude,
+    lng: longitude,
+    crestUrl: fileUrl.nullable(),
+  })
+  .partial();
 export type TownChanges = z.infer<typeof townChanges>;

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ScreenKind } from '@/components/ScreenHeader';
 import { SectionContext } from '@/components/staff/section';
+import { useTown } from '@/hooks/useConfig';
 import { useIsWide } from '@/hooks/useWindow';
 import { useUnsavedDrafts } from '@/store/draftStore';
 import { MenuScreen } from './MenuScreen';
@@ -21,9 +22,12 @@ function useWarningBeforeClose(): void {
 }
 
 export function Console(): ReactNode {
-  const [key, ...path] = [useLocalSearchParams<{ path?: string[] }>().path ?? []].flat();
+  const [asked, ...path] = [useLocalSearchParams<{ path?: string[] }>().path ?? []].flat();
+  // A new town gets its set-up, and no menu until that is done.
+  const { setUp } = useTown();
+  const key = setUp ? asked : 'town';
   const menu = useMenu(key);
-  const wide = useIsWide();
+  const wide = useIsWide() && setUp;
   useWarningBeforeClose();
 
   const entry = menu.find((candidate) => candidate.key === key);

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Stack } from '@/components/Layout';
+import { useSection } from '@/components/staff/section';
+import { useIsWide } from '@/hooks/useWindow';
+import { CatalogueScreen } from './catalogue/CatalogueScreen';
+import { OrderScreen } from './catalogue/OrderScreen';
+import { HistoryScreen } from './draft/HistoryScreen';
+import { Workbench } from './draft/Workbench';
+import { FeatureScreen } from './feature/FeatureScreen';
+
+function screenAt(place: string): ReactNode {
+  if (place === 'order') return <OrderScreen />;
+  if (place === 'history') return <HistoryScreen />;
+  return <FeatureScreen key={place} featureKey={place} />;
+}
+
+export function FeaturesSection(): ReactNode {
+  const [place] = useSection().path;
+  // At a desk no stack of screens keeps the catalogue's search and scroll, so it stays mounted.
+  const keepsCatalogue = useIsWide() || !place;
+  return (
+    <Workbench>
+      {keepsCatalogue && (
+        <Stack grow style={place !== undefined && styles.behind}>
+          <CatalogueScreen />
+        </Stack>
+      )}
+      {place ? screenAt(place) : null}
+    </Workbench>
+  );
+}
+
+const styles = StyleSheet.create({ behind: { display: 'none' } });

@@ -1,0 +1,47 @@
+import { listRevisions, restoreRevision, type HistoryEntry } from '@belfry/core/config/staffApi';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Pill } from '@/components/Pill';
+import { QueryList } from '@/components/QueryList';
+import { Screen } from '@/components/Screen';
+import { useSection } from '@/components/staff/section';
+import { useApiAction, useApiPages } from '@/hooks/useApi';
+import { useStrings } from '@/hooks/useStrings';
+import { confirm } from '@/store/confirmStore';
+import { RevisionCard } from './RevisionCard';
+import { draftStrings } from './strings';
+import { useLines } from './useLines';
+
+function Restore({ entry, latest }: { entry: HistoryEntry; latest: number }): ReactNode {
+  const t = useStrings(draftStrings);
+  const { revision, restoring } = entry;
+  const body = useLines()(restoring).join('\n');
+  const restoration = useApiAction(restoreRevision, { done: t('restored') });
+
+  async function restore(): Promise<void> {
+    if (await confirm({ title: t('restoreTitle', { revision }), body, action: t('restore') }))
+      restoration.mutate({ body: { revision: latest, restore: revision } });
+  }
+
+  if (revision === latest) return <Pill tone="good" label={t('current')} />;
+  if (restoring.length === 0) return <Pill label={t('sameAsNow')} />;
+  return <Button kind="secondary" label={t('restore')} busy={restoration.isPending} onPress={restore} />;
+}
+
+export function HistoryScreen(): ReactNode {
+  const t = useStrings(draftStrings);
+  const history = useApiPages(listRevisions);
+  const latest = history.data?.[0]?.revision ?? 0;
+  return (
+    <Screen title={t('history')} backInPane onBack={useSection().close} scroll={false}>
+      <QueryList<HistoryEntry>
+        query={history}
+        keyOf={({ revision }) => String(revision)}
+        empty={{ title: t('nothingChanged') }}
+        renderItem={(entry) => (
+          <RevisionCard entry={entry} trailing={<Restore entry={entry} latest={latest} />} />
+        )}
+      />
+    </Screen>
+  );
+}
