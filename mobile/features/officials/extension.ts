@@ -1,3 +1,8 @@
 import type { Extension } from '@/registry/extension';
+import { MyMessagesRow } from './MyMessagesRow';
+import { useMessageSummary } from './useMessageSummary';
 
-export const officialsExtension: Extension = {};
+export const officialsExtension: Extension = {
+  summaries: { officials: useMessageSummary },
+  SettingsSection: MyMessagesRow,
+};

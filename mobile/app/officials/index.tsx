@@ -1,0 +1,1 @@
+export { OfficialsScreen as default } from '@/features/officials/screens';

@@ -1,0 +1,72 @@
+import { followUp, uploadAttachment } from '@belfry/core/officials/api';
+import { useIsMutating } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/Button';
+import { useField } from '@/components/form/Field';
+import { UPLOADING } from '@/components/form/SubmitButton';
+import { Input } from '@/components/Input';
+import { Inline } from '@/components/Layout';
+import { radius, TOUCH_TARGET } from '@/constants/layout';
+import { useApiForm, type FormOf } from '@/hooks/useApiForm';
+import { useStrings } from '@/hooks/useStrings';
+import { useTextScale } from '@/hooks/useWindow';
+import { attachments } from '@/services/outbox/attachments';
+import { sendOrQueue } from '@/services/outbox/sendOrQueue';
+import { MessageFiles } from '../thread/MessageFiles';
+import { messageStrings } from './strings';
+
+const followUpForm = followUp.body.pick({ body: true }).extend({ files: attachments });
+const LINE_HEIGHT = 23;
+const LINES_WHILE_WRITING = 3;
+
+/** One line at the foot of a conversation, which grows and offers attachments once something is typed. */
+export function FollowUpForm({ id }: { id: string }): ReactNode {
+  const t = useStrings(messageStrings);
+  const draftKey = `follow-up.${id}`;
+  const form: FormOf<typeof followUpForm> = useApiForm({
+    schema: followUpForm,
+    initial: { body: '', files: [] },
+    draft: { key: draftKey, saved: true },
+    async onSubmit({ body, files }, idempotencyKey) {
+      await sendOrQueue(followUp, {
+        params: { id },
+        body: { body },
+        idempotencyKey,
+        title: body,
+        upload: { endpoint: uploadAttachment, field: 'attachmentIds', files },
+        form: { href: `/messages/${id}`, draftKey },
+      });
+      form.discardDraft();
+    },
+  });
+  const { field, frame } = useField({ form, name: 'body', label: t('followUp') });
+  const attaching = useIsMutating({ mutationKey: UPLOADING }) > 0;
+  const writing = field.value !== '';
+  const height = LINE_HEIGHT * (1 + (writing ? LINES_WHILE_WRITING : 1) * useTextScale());
+  const problem = writing && (frame.error ?? form.problem);
+  return (
+    <>
+      {problem ? <Banner tone="bad" text={problem} /> : null}
+      <Inline style={styles.line}>
+        <Input
+          multiline
+          aria-label={frame.label}
+          placeholder={frame.label}
+          value={field.value}
+          readOnly={form.sending}
+          onChangeText={field.onChange}
+          style={[styles.input, { height }]}
+        />
+        <IconButton filled icon="send" label={t('send')} disabled={!writing || attaching || form.sending} onPress={form.submit} />
+      </Inline>
+      {writing && <MessageFiles form={form} name="files" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-end' },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, borderRadius: radius.large },
+});

@@ -1,0 +1,21 @@
+import { awaitsAnswer } from '@belfry/core/officials/status';
+import { useStrings } from '@/hooks/useStrings';
+import type { Summary } from '@/registry/extension';
+import { useQueued } from '@/services/outbox/outboxStore';
+import { outboxStrings } from '@/services/outbox/strings';
+import { useMyMessages } from './officials.service';
+import { summaryStrings } from './strings';
+
+/** The message that most needs its sender's eye: one not sent, then one with news, then one that waits. */
+export function useMessageSummary(enabled: boolean): Summary | null {
+  const t = useStrings(summaryStrings);
+  const outbox = useStrings(outboxStrings);
+  const [unsent] = useQueued('officials');
+  const messages = useMyMessages({ enabled }).data ?? [];
+  const message = messages.find(({ unread }) => unread) ?? messages.find(awaitsAnswer);
+  const label = t('yourMessage');
+  if (!enabled) return null;
+  if (unsent) return { label, value: outbox(unsent.state), detail: unsent.title, href: '/messages' };
+  if (!message) return null;
+  return { label, value: t(message.status), detail: message.officialName, href: `/messages/${message.id}` };
+}
