@@ -22,8 +22,13 @@ import { answerStrings } from './strings';
 function ExpiredLink({ token }: { token: string }): ReactNode {
   const t = useStrings(answerStrings);
   const renewal = useApiAction(renewAnswerLink);
-  if (renewal.isSuccess) return <EmptyState icon="mail-outline" tone="good" title={t('renewed')} hint={t('renewedHint')} />;
-  const renew = { label: t('renew'), busy: renewal.isPending, onPress: () => renewal.mutate({ params: { token } }) };
+  if (renewal.isSuccess)
+    return <EmptyState icon="mail-outline" tone="good" title={t('renewed')} hint={t('renewedHint')} />;
+  const renew = {
+    label: t('renew'),
+    busy: renewal.isPending,
+    onPress: () => renewal.mutate({ params: { token } }),
+  };
   return <EmptyState icon="time-outline" title={t('expired')} hint={t('expiredHint')} action={renew} />;
 }
 
@@ -37,10 +42,16 @@ function Thread({ token, conversation }: LinkProps): ReactNode {
       <Stack gap={2}>
         <Heading variant="title">{conversation.subject}</Heading>
         <Text variant="small" colour="muted" selectable>
-          {t('from', { sender: [senderName, replyEmail].filter(Boolean).join(', '), state: thread(addressState) })}
+          {t('from', {
+            sender: [senderName, replyEmail].filter(Boolean).join(', '),
+            state: thread(addressState),
+          })}
         </Text>
       </Stack>
-      <Fact icon={handling === 'personal' ? 'lock-closed-outline' : 'eye-outline'} text={t(`readBy_${handling}`)} />
+      <Fact
+        icon={handling === 'personal' ? 'lock-closed-outline' : 'eye-outline'}
+        text={t(`readBy_${handling}`)}
+      />
       {conversation.entries.map((entry) => (
         <Bubble key={entry.id} entry={entry} reader="town" senderName={senderName} />
       ))}
@@ -78,13 +89,19 @@ export function AnswerScreen(): ReactNode {
       <QueryView query={link}>
         {({ state, conversation }) => {
           if (state === 'expired') return <ExpiredLink token={token} />;
-          if (!conversation) return <EmptyState icon="checkmark-done-outline" title={t('revoked')} hint={t('revokedHint')} />;
+          if (!conversation)
+            return <EmptyState icon="checkmark-done-outline" title={t('revoked')} hint={t('revokedHint')} />;
           return (
             <>
               <Thread token={token} conversation={conversation} />
               {!conversation.abusive && (
                 <>
-                  <LinkAnswerForm key={conversation.id} token={token} conversation={conversation} reload={reload} />
+                  <LinkAnswerForm
+                    key={conversation.id}
+                    token={token}
+                    conversation={conversation}
+                    reload={reload}
+                  />
                   <NotForYou token={token} conversation={conversation} />
                 </>
               )}

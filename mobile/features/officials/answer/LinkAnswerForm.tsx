@@ -1,4 +1,8 @@
-import { answerByLink, uploadLinkAttachment, type OfficialsConversation } from '@belfry/core/officials/linkApi';
+import {
+  answerByLink,
+  uploadLinkAttachment,
+  type OfficialsConversation,
+} from '@belfry/core/officials/linkApi';
 import type { ReactNode } from 'react';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';

@@ -26,7 +26,8 @@ export function NotForYou({ token, conversation: { handling, withTeam, colleague
     handover.mutate({ params, body: { officialId } }, { onSettled: () => setChoosing(false) });
 
   async function handToTeam(): Promise<void> {
-    if (await confirm({ title: t('teamTitle'), body: t(`team_${handling}`), action: t('handOver') })) handTo(null);
+    if (await confirm({ title: t('teamTitle'), body: t(`team_${handling}`), action: t('handOver') }))
+      handTo(null);
   }
 
   async function block(): Promise<void> {
@@ -38,13 +39,23 @@ export function NotForYou({ token, conversation: { handling, withTeam, colleague
     <Card>
       <Heading>{t('notForYou')}</Heading>
       <Inline wrap>
-        {!withTeam && <Button kind="secondary" label={t('toTeam')} busy={handover.isPending} onPress={handToTeam} />}
-        {colleagues.length > 0 && <Button kind="secondary" label={t('toColleague')} onPress={() => setChoosing(true)} />}
+        {!withTeam && (
+          <Button kind="secondary" label={t('toTeam')} busy={handover.isPending} onPress={handToTeam} />
+        )}
+        {colleagues.length > 0 && (
+          <Button kind="secondary" label={t('toColleague')} onPress={() => setChoosing(true)} />
+        )}
         <Button kind="danger" label={t('block')} busy={blocking.isPending} onPress={block} />
       </Inline>
       {choosing && (
         <Sheet title={t('toColleague')} onClose={() => setChoosing(false)}>
-          <OfficialChooser officials={colleagues} explanation={t(`colleague_${handling}`)} action={t('handOver')} busy={handover.isPending} onChoose={handTo} />
+          <OfficialChooser
+            officials={colleagues}
+            explanation={t(`colleague_${handling}`)}
+            action={t('handOver')}
+            busy={handover.isPending}
+            onChoose={handTo}
+          />
         </Sheet>
       )}
     </Card>

@@ -29,7 +29,10 @@ export function BeforeWriting({ official, cover }: { official: Official; cover?:
         subtitle={[official.portfolio, official.neighbourhoods.join(', ')]}
       />
       <Card style={styles.promises}>
-        <Fact icon={handling === 'personal' ? 'lock-closed-outline' : 'eye-outline'} text={t(`readBy_${handling}`, { name })} />
+        <Fact
+          icon={handling === 'personal' ? 'lock-closed-outline' : 'eye-outline'}
+          text={t(`readBy_${handling}`, { name })}
+        />
         <Fact icon="time-outline" text={t('answerTime', { count: answerDays })} />
         <Fact icon="people-outline" text={meetsResidents && t('meets', { when: meetsResidents })} />
       </Card>
@@ -37,8 +40,14 @@ export function BeforeWriting({ official, cover }: { official: Official; cover?:
         <Banner
           tone="warning"
           icon="calendar-outline"
-          text={t(cover ? 'awayCovered' : 'awayUntil', { name, day: formats.day(awayUntil, 'weekday'), cover: cover?.name ?? '' })}
-          action={cover && { label: t('writeTo', { name: cover.name }), onPress: () => readdress(id, cover.id) }}
+          text={t(cover ? 'awayCovered' : 'awayUntil', {
+            name,
+            day: formats.day(awayUntil, 'weekday'),
+            cover: cover?.name ?? '',
+          })}
+          action={
+            cover && { label: t('writeTo', { name: cover.name }), onPress: () => readdress(id, cover.id) }
+          }
         />
       ) : null}
     </>

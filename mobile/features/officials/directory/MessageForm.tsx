@@ -55,16 +55,28 @@ export function MessageForm({ official: { id, handling }, onDone }: Props): Reac
   });
 
   async function discard(): Promise<void> {
-    if (await confirm({ title: t('discardDraftTitle'), action: common('discard'), destructive: true })) form.discardDraft();
+    if (await confirm({ title: t('discardDraftTitle'), action: common('discard'), destructive: true }))
+      form.discardDraft();
   }
 
   return (
     <>
       <TextField form={form} name="subject" label={t('subject')} />
-      <TextField form={form} name="body" kind="text" label={t('body')} hint={form.hasDraft ? t('bodyDraft') : null} countTo={BODY_MAX} />
+      <TextField
+        form={form}
+        name="body"
+        kind="text"
+        label={t('body')}
+        hint={form.hasDraft ? t('bodyDraft') : null}
+        countTo={BODY_MAX}
+      />
       <TextField form={form} name="replyEmail" kind="email" label={t('email')} />
       <TextField form={form} name="senderName" kind="name" label={t('name')} optional />
-      <MessageFiles form={form} name="files" hint={t('filesHint', { most: MOST_ATTACHMENTS, size: ATTACHMENT_MAX_BYTES / MEGABYTE })} />
+      <MessageFiles
+        form={form}
+        name="files"
+        hint={t('filesHint', { most: MOST_ATTACHMENTS, size: ATTACHMENT_MAX_BYTES / MEGABYTE })}
+      />
       <SubmitButton form={form} icon="send" label={t('send')} />
       {form.hasDraft && <Button kind="plain" label={t('discardDraft')} onPress={discard} />}
     </>

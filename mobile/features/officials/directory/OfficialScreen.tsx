@@ -25,7 +25,12 @@ function NoLongerListed({ id, officials }: { id: string; officials: readonly Off
     <>
       <EmptyState icon="person-outline" title={t('gone')} action={hasDraft ? undefined : seeAll} />
       {hasDraft && (
-        <OfficialChooser officials={officials} explanation={t('goneDraft')} action={t('continue')} onChoose={(chosen) => readdress(id, chosen)} />
+        <OfficialChooser
+          officials={officials}
+          explanation={t('goneDraft')}
+          action={t('continue')}
+          onChoose={(chosen) => readdress(id, chosen)}
+        />
       )}
     </>
   );
@@ -53,11 +58,19 @@ export function OfficialScreen(): ReactNode {
     <Screen {...header}>
       <QueryView query={query}>
         {(officials) => {
-          if (!official) return query.isFetchedAfterMount ? <NoLongerListed id={id} officials={officials} /> : <Skeleton />;
+          if (!official)
+            return query.isFetchedAfterMount ? (
+              <NoLongerListed id={id} officials={officials} />
+            ) : (
+              <Skeleton />
+            );
           return (
             <>
               {unsure ? <Banner tone="neutral" text={t('firstContact', { name: official.name })} /> : null}
-              <BeforeWriting official={official} cover={officials.find((other) => other.id === official.coverId)} />
+              <BeforeWriting
+                official={official}
+                cover={officials.find((other) => other.id === official.coverId)}
+              />
               <MessageForm key={id} official={official} onDone={setOutcome} />
             </>
           );

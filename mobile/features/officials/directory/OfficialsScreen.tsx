@@ -1,5 +1,11 @@
 import { isUsable } from '@belfry/core/config/availability';
-import { findOfficials, firstContactOf, isAway, isExecutive, neighbourhoodsOf } from '@belfry/core/officials/directory';
+import {
+  findOfficials,
+  firstContactOf,
+  isAway,
+  isExecutive,
+  neighbourhoodsOf,
+} from '@belfry/core/officials/directory';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Avatar } from '@/components/Avatar';
@@ -22,7 +28,12 @@ function StreetProblemRow(): ReactNode {
   const { availability, icon, label } = useFeature('reports');
   if (!isUsable(availability)) return null;
   return (
-    <Row icon={icon} title={t('street')} subtitle={t('streetHint', { feature: label })} onPress={() => router.push('/reports')} />
+    <Row
+      icon={icon}
+      title={t('street')}
+      subtitle={t('streetHint', { feature: label })}
+      onPress={() => router.push('/reports')}
+    />
   );
 }
 
@@ -44,7 +55,11 @@ export function OfficialsScreen(): ReactNode {
       scroll={false}
       footer={
         firstContact && (
-          <Button kind="secondary" label={t('notSure')} onPress={() => router.push(`/officials/${firstContact.id}?unsure=1`)} />
+          <Button
+            kind="secondary"
+            label={t('notSure')}
+            onPress={() => router.push(`/officials/${firstContact.id}?unsure=1`)}
+          />
         )
       }
     >

@@ -9,7 +9,8 @@ const SENDER: DraftPlace = { key: 'message.sender', saved: true };
 
 export const rememberedSender = (): Sender => readDraft(SENDER) ?? {};
 
-export const rememberSender = (sender: Sender): void => writeDraft(SENDER, { ...rememberedSender(), ...sender });
+export const rememberSender = (sender: Sender): void =>
+  writeDraft(SENDER, { ...rememberedSender(), ...sender });
 
 export const draftFor = (officialId: string): DraftPlace => ({ key: `message.${officialId}`, saved: true });
 

@@ -17,7 +17,10 @@ interface Props {
   conversation: MyConversation;
 }
 
-function CorrectionSheet({ conversation: { id, replyEmail }, onClose }: Props & { onClose(): void }): ReactNode {
+function CorrectionSheet({
+  conversation: { id, replyEmail },
+  onClose,
+}: Props & { onClose(): void }): ReactNode {
   const t = useStrings(addressStrings);
   const form = useApiForm({
     schema: correctAddress.body,
@@ -31,7 +34,14 @@ function CorrectionSheet({ conversation: { id, replyEmail }, onClose }: Props & 
   });
   return (
     <Sheet title={t('changeTitle')} onClose={onClose}>
-      <TextField form={form} name="replyEmail" kind="email" label={t('email')} hint={t('changeHint')} submits />
+      <TextField
+        form={form}
+        name="replyEmail"
+        kind="email"
+        label={t('email')}
+        hint={t('changeHint')}
+        submits
+      />
       <SubmitButton form={form} label={t('sendCode')} />
     </Sheet>
   );

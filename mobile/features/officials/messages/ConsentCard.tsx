@@ -10,18 +10,38 @@ import { useStrings } from '@/hooks/useStrings';
 import { messageStrings } from './strings';
 
 /** Asks the sender of a personal message whether it may have a new reader. */
-export function ConsentCard({ conversation: { id, officialName, handover } }: { conversation: MyConversation }): ReactNode {
+export function ConsentCard({
+  conversation: { id, officialName, handover },
+}: {
+  conversation: MyConversation;
+}): ReactNode {
   const t = useStrings(messageStrings);
   const common = useStrings(commonStrings);
   const decision = useApiAction(decideHandover, { done: common('saved') });
   if (!handover) return null;
-  const decide = (agree: boolean): void => decision.mutate({ params: { id }, body: { handoverId: handover.id, agree } });
+  const decide = (agree: boolean): void =>
+    decision.mutate({ params: { id }, body: { handoverId: handover.id, agree } });
   return (
-    <Row icon="lock-open-outline" tone="warning" title={t('consentTitle')} subtitle={t(handover.reason, { name: officialName })}>
+    <Row
+      icon="lock-open-outline"
+      tone="warning"
+      title={t('consentTitle')}
+      subtitle={t(handover.reason, { name: officialName })}
+    >
       <Text>{t(`consent_${handover.handling}`, { name: handover.officialName })}</Text>
       <Inline wrap>
-        <Button kind="secondary" label={t('agree')} disabled={decision.isPending} onPress={() => decide(true)} />
-        <Button kind="secondary" label={t('refuse')} disabled={decision.isPending} onPress={() => decide(false)} />
+        <Button
+          kind="secondary"
+          label={t('agree')}
+          disabled={decision.isPending}
+          onPress={() => decide(true)}
+        />
+        <Button
+          kind="secondary"
+          label={t('refuse')}
+          disabled={decision.isPending}
+          onPress={() => decide(false)}
+        />
       </Inline>
     </Row>
   );

@@ -1,10 +1,10 @@
 import { followUp, uploadAttachment } from '@belfry/core/officials/api';
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
-import { useField } from '@/components/form/Field';
 import { UPLOADING } from '@/components/form/SubmitButton';
 import { Input } from '@/components/Input';
 import { Inline } from '@/components/Layout';
@@ -41,25 +41,31 @@ export function FollowUpForm({ id }: { id: string }): ReactNode {
       form.discardDraft();
     },
   });
-  const { field, frame } = useField({ form, name: 'body', label: t('followUp') });
+  const { field, fieldState } = useController({ control: form.control, name: 'body' });
   const attaching = useIsMutating({ mutationKey: UPLOADING }) > 0;
   const writing = field.value !== '';
   const height = LINE_HEIGHT * (1 + (writing ? LINES_WHILE_WRITING : 1) * useTextScale());
-  const problem = writing && (frame.error ?? form.problem);
+  const problem = writing && (fieldState.error?.message ?? form.problem);
   return (
     <>
       {problem ? <Banner tone="bad" text={problem} /> : null}
       <Inline style={styles.line}>
         <Input
           multiline
-          aria-label={frame.label}
-          placeholder={frame.label}
+          aria-label={t('followUp')}
+          placeholder={t('followUp')}
           value={field.value}
           readOnly={form.sending}
           onChangeText={field.onChange}
           style={[styles.input, { height }]}
         />
-        <IconButton filled icon="send" label={t('send')} disabled={!writing || attaching || form.sending} onPress={form.submit} />
+        <IconButton
+          filled
+          icon="send"
+          label={t('send')}
+          disabled={!writing || attaching || form.sending}
+          onPress={form.submit}
+        />
       </Inline>
       {writing && <MessageFiles form={form} name="files" />}
     </>

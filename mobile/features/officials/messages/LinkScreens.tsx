@@ -15,7 +15,9 @@ export function OpenLinkScreen(): ReactNode {
   const t = useStrings(addressStrings);
   const target = { params: useLocalSearchParams<{ token: string }>() };
   const link = useApi(getResidentLink, target);
-  const opening = useApiAction(openOnThisDevice, { onSuccess: ({ id }) => router.replace(`/messages/${id}`) });
+  const opening = useApiAction(openOnThisDevice, {
+    onSuccess: ({ id }) => router.replace(`/messages/${id}`),
+  });
   return (
     <Screen title={useTown().name}>
       <QueryView query={link}>
@@ -42,7 +44,12 @@ export function NotMeScreen(): ReactNode {
       <QueryView query={link}>
         {({ ref, stopped }) =>
           stopped ? (
-            <EmptyState icon="checkmark-circle-outline" tone="good" title={t('stoppedTitle')} hint={t('stoppedHint')} />
+            <EmptyState
+              icon="checkmark-circle-outline"
+              tone="good"
+              title={t('stoppedTitle')}
+              hint={t('stoppedHint')}
+            />
           ) : (
             <EmptyState
               icon="mail-outline"

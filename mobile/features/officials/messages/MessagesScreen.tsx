@@ -56,7 +56,12 @@ export function MessagesScreen(): ReactNode {
         <QueryList
           query={messages}
           header={queued.length > 0 && <QueuedItems items={queued} />}
-          empty={{ icon: 'chatbubbles-outline', title: t('empty'), hint: t('emptyHint'), action: canWrite ? write : undefined }}
+          empty={{
+            icon: 'chatbubbles-outline',
+            title: t('empty'),
+            hint: t('emptyHint'),
+            action: canWrite ? write : undefined,
+          }}
           renderItem={(message) => <MessageCard message={message} />}
         />
       )}

@@ -22,7 +22,11 @@ export function Progress({ message }: { message: ConversationFacts }): ReactNode
       <Inline wrap role="list">
         {stepsOf(message).map(({ step, at }) => (
           <Stack key={step} gap={2} role="listitem" style={styles.step}>
-            <Icon name={at ? 'checkmark-circle' : 'ellipse-outline'} size={24} colour={at ? 'good' : 'outline'} />
+            <Icon
+              name={at ? 'checkmark-circle' : 'ellipse-outline'}
+              size={24}
+              colour={at ? 'good' : 'outline'}
+            />
             <Text variant="button" colour={at ? 'text' : 'muted'}>
               {summary(step)}
             </Text>

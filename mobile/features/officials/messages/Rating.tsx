@@ -24,8 +24,18 @@ export function Rating({ conversation }: { conversation: MyConversation }): Reac
         <Inline wrap spread>
           <Text variant="button">{t('rate')}</Text>
           <Inline>
-            <Button kind="secondary" label={common('yes')} disabled={rating.isPending} onPress={() => rate(true)} />
-            <Button kind="secondary" label={common('no')} disabled={rating.isPending} onPress={() => rate(false)} />
+            <Button
+              kind="secondary"
+              label={common('yes')}
+              disabled={rating.isPending}
+              onPress={() => rate(true)}
+            />
+            <Button
+              kind="secondary"
+              label={common('no')}
+              disabled={rating.isPending}
+              onPress={() => rate(false)}
+            />
           </Inline>
         </Inline>
       </Card>
@@ -33,5 +43,9 @@ export function Rating({ conversation }: { conversation: MyConversation }): Reac
   }
   const followedUp = entries.at(-1)?.author === 'resident';
   if (helpful === null || followedUp) return null;
-  return helpful ? <Banner tone="good" text={t('helpful')} /> : awaitsAnswer(conversation) && <Banner text={t('reopened')} />;
+  return helpful ? (
+    <Banner tone="good" text={t('helpful')} />
+  ) : (
+    awaitsAnswer(conversation) && <Banner text={t('reopened')} />
+  );
 }

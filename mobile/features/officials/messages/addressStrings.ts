@@ -21,7 +21,8 @@ export const addressStrings = defineStrings('replyAddress', {
     openTitle: 'Your message {{ref}} to {{name}}',
     sendCode: 'Send a new code',
     stop: 'This wasn’t me: stop the e-mails',
-    stopped: 'The owner of {{email}} says that it is not yours, so we no longer write to it. Answers still appear here.',
+    stopped:
+      'The owner of {{email}} says that it is not yours, so we no longer write to it. Answers still appear here.',
     stoppedHint: 'You will get no more e-mail about this message. We are sorry for the trouble.',
     stoppedTitle: 'The e-mails have been stopped',
   },
@@ -41,11 +42,13 @@ export const addressStrings = defineStrings('replyAddress', {
     notMe: 'Vous n’avez pas envoyé le message {{ref}} ?',
     notMeHint: 'Quelqu’un a donné votre adresse en écrivant à la mairie, peut-être par erreur.',
     open: 'Ouvrir la conversation',
-    openHint: 'Elle sera ajoutée à Mes messages sur cet appareil : toute personne qui l’utilise pourra la lire.',
+    openHint:
+      'Elle sera ajoutée à Mes messages sur cet appareil : toute personne qui l’utilise pourra la lire.',
     openTitle: 'Votre message {{ref}} à {{name}}',
     sendCode: 'Envoyer un nouveau code',
     stop: 'Ce n’était pas moi : arrêter les e-mails',
-    stopped: 'Le titulaire de {{email}} indique que cette adresse n’est pas la vôtre : nous n’y écrivons plus. Les réponses apparaissent toujours ici.',
+    stopped:
+      'Le titulaire de {{email}} indique que cette adresse n’est pas la vôtre : nous n’y écrivons plus. Les réponses apparaissent toujours ici.',
     stoppedHint: 'Vous ne recevrez plus d’e-mail au sujet de ce message. Veuillez excuser ce dérangement.',
     stoppedTitle: 'Les e-mails sont arrêtés',
   },

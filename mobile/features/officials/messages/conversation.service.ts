@@ -1,4 +1,9 @@
-import { getMyConversation, listMyMessages, markMessageRead, type MyConversation } from '@belfry/core/officials/api';
+import {
+  getMyConversation,
+  listMyMessages,
+  markMessageRead,
+  type MyConversation,
+} from '@belfry/core/officials/api';
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';

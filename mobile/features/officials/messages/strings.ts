@@ -14,7 +14,8 @@ export const messageStrings = defineStrings('myMessages', {
     emptyHint: 'What you write to an elected official appears here, with the answer.',
     erase: 'Erase my data',
     eraseAction: 'Erase',
-    eraseBody: 'The text, files, your name and your address are erased for you and for the town hall, and no answer can follow. E-mails already sent cannot be taken back.',
+    eraseBody:
+      'The text, files, your name and your address are erased for you and for the town hall, and no answer can follow. E-mails already sent cannot be taken back.',
     erased: 'Your data has been erased',
     eraseTitle: 'Erase this conversation?',
     export: 'Download a copy',
@@ -47,14 +48,16 @@ export const messageStrings = defineStrings('myMessages', {
     emptyHint: 'Ce que vous écrivez à un élu apparaît ici, avec la réponse.',
     erase: 'Effacer mes données',
     eraseAction: 'Effacer',
-    eraseBody: 'Le texte, les fichiers, votre nom et votre adresse sont effacés pour vous comme pour la mairie, et aucune réponse ne suivra. Les e-mails déjà envoyés ne peuvent pas être repris.',
+    eraseBody:
+      'Le texte, les fichiers, votre nom et votre adresse sont effacés pour vous comme pour la mairie, et aucune réponse ne suivra. Les e-mails déjà envoyés ne peuvent pas être repris.',
     erased: 'Vos données ont été effacées',
     eraseTitle: 'Effacer cette conversation ?',
     export: 'Télécharger une copie',
     followUp: 'Ajouter un message',
     helpful: 'Vous avez indiqué que cela répondait à votre question. Merci.',
     new: 'Nouveau',
-    noFollowUp: 'Vous ne pouvez pas compléter cette conversation dans l’application pour le moment. Les réponses vous parviennent toujours.',
+    noFollowUp:
+      'Vous ne pouvez pas compléter cette conversation dans l’application pour le moment. Les réponses vous parviennent toujours.',
     notYet: 'Pas encore',
     overdue: 'La réponse était prévue pour le {{day}}. Veuillez excuser cette attente.',
     personal: 'Personnel : l’équipe de la mairie ne peut pas le lire',

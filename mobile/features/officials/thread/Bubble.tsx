@@ -46,7 +46,12 @@ export function Bubble({ entry, reader, senderName }: Props): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   bubble: { maxWidth: '90%', paddingVertical: 12, gap: 6 },
-  own: { alignSelf: 'flex-end', backgroundColor: colours.actionTint, borderColor: colours.actionTint, borderBottomRightRadius: 4 },
+  own: {
+    alignSelf: 'flex-end',
+    backgroundColor: colours.actionTint,
+    borderColor: colours.actionTint,
+    borderBottomRightRadius: 4,
+  },
   other: { alignSelf: 'flex-start', borderBottomLeftRadius: 4 },
   note: { maxWidth: '100%', backgroundColor: colours.warningTint, borderColor: colours.warningTint },
 }));

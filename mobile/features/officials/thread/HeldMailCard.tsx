@@ -42,7 +42,12 @@ export function HeldMailCard({ mail, busy, onDecide, children }: Props): ReactNo
         <Fact icon="attach-outline" text={mail.attachmentNames.join(', ')} />
       </Card>
       <Inline wrap>
-        <Button kind="secondary" label={t(`release_${mail.author}`)} disabled={busy} onPress={() => onDecide('release')} />
+        <Button
+          kind="secondary"
+          label={t(`release_${mail.author}`)}
+          disabled={busy}
+          onPress={() => onDecide('release')}
+        />
         <Button kind="danger" label={common('delete')} disabled={busy} onPress={discard} />
         {children}
       </Inline>

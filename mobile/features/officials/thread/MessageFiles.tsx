@@ -15,6 +15,12 @@ export function MessageFiles<Values extends FieldValues>(
 ): ReactNode {
   const t = useStrings(threadStrings);
   return (
-    <AttachmentsField {...props} label={t('attachments')} most={MOST_ATTACHMENTS} photoBytes={PHOTO_BYTES} pdfBytes={ATTACHMENT_MAX_BYTES} />
+    <AttachmentsField
+      {...props}
+      label={t('attachments')}
+      most={MOST_ATTACHMENTS}
+      photoBytes={PHOTO_BYTES}
+      pdfBytes={ATTACHMENT_MAX_BYTES}
+    />
   );
 }

@@ -9,7 +9,12 @@ import { useToday } from '../officials.service';
 import { summaryStrings } from '../strings';
 import { threadStrings } from './strings';
 
-const tones: Record<MessageStatus, Tone> = { received: 'neutral', passed_on: 'action', answered: 'good', closed: 'neutral' };
+const tones: Record<MessageStatus, Tone> = {
+  received: 'neutral',
+  passed_on: 'action',
+  answered: 'good',
+  closed: 'neutral',
+};
 
 export function StatusPill({ status }: { status: MessageStatus }): ReactNode {
   const t = useStrings(summaryStrings);

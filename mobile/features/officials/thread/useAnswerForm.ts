@@ -32,7 +32,14 @@ export interface AnswerForm {
 }
 
 /** An answer from staff or an official. It is stopped, and kept, if the conversation has changed since they began it. */
-export function useAnswerForm({ version, reload, initialBody = '', draft, upload, send }: Options): AnswerForm {
+export function useAnswerForm({
+  version,
+  reload,
+  initialBody = '',
+  draft,
+  upload,
+  send,
+}: Options): AnswerForm {
   const [seen, setSeen] = useState(version);
   const catchUp = async (): Promise<void> => setSeen((await reload()) ?? seen);
 
