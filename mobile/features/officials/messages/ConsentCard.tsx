@@ -38,7 +38,7 @@ export function ConsentCard({
         />
         <Button
           kind="secondary"
-          label={t('refuse')}
+          label={t(handover.reason === 'transfer' ? 'refuse' : 'refuseAndClose')}
           disabled={decision.isPending}
           onPress={() => decide(false)}
         />

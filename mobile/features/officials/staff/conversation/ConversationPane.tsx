@@ -50,7 +50,7 @@ export function ConversationPane({ id }: { id: string }): ReactNode {
   const formats = useFormats();
   const section = useSection();
   const wide = useIsWide();
-  const query = useApi(getConversation, { params: { id } });
+  const query = useApi(getConversation, { params: { id } }, { refetchInterval: 30_000 });
   // The composer starts from the saved draft, so it waits for a fresh one.
   const conversation = query.isFetchedAfterMount ? shownData(query) : undefined;
   if (!conversation) {

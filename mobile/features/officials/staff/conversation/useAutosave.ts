@@ -1,6 +1,6 @@
 import { saveDraft, type StaffConversation } from '@belfry/core/officials/inboxApi';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { request } from '@/services/api';
 
 const PAUSE = 600;
@@ -8,7 +8,7 @@ const PAUSE = 600;
 /** Keeps an unsent answer on the server, where its writer finds it from any computer. */
 export function useAutosave({ id, draft }: StaffConversation, body: string): 'saved' | 'saving' | 'failed' {
   const [saved, setSaved] = useState(draft);
-  const requested = useRef(draft);
+  const texts = useRef({ typed: draft, requested: draft });
   const { mutate, isError } = useMutation({
     // One at a time, so that the empty text that follows a sent answer has the last word.
     scope: { id: `draft.${id}` },
@@ -17,15 +17,18 @@ export function useAutosave({ id, draft }: StaffConversation, body: string): 'sa
     onSuccess: (_, text) => setSaved(text),
   });
 
-  const save = useEffectEvent(() => {
-    if (requested.current !== body) mutate(body);
-    requested.current = body;
-  });
+  const save = useCallback(() => {
+    const { typed, requested } = texts.current;
+    if (typed !== requested) mutate(typed);
+    texts.current.requested = typed;
+  }, [mutate]);
   useEffect(() => {
-    const timer = setTimeout(() => save(), body === '' ? 0 : PAUSE);
+    texts.current.typed = body;
+    const timer = setTimeout(save, body === '' ? 0 : PAUSE);
     return () => clearTimeout(timer);
-  }, [body]);
-  useEffect(() => () => save(), []);
+  }, [body, save]);
+  // Leaving the conversation does not wait for the pause.
+  useEffect(() => save, [save]);
 
   if (saved === body) return 'saved';
   return isError ? 'failed' : 'saving';
