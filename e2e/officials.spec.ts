@@ -1,25 +1,33 @@
 import { listInbox } from '@belfry/core/officials/inboxApi';
-import { deliver, replyTo } from '@belfry/dev/mailbox/reply';
+import { createMailboxPage } from '@belfry/dev/mailbox/page';
+import { addOfficial, INES, lastMailTo, linkIn, replyByMail, TAREK } from '@belfry/dev/testing/messages';
+import { listen } from '@belfry/server/server';
+import { getRequestListener } from '@hono/node-server';
 import sharp from 'sharp';
 import { button, heading, shown, textbox } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import {
-  addOfficial,
   BODY,
   chooseFile,
   dialog,
   fillMessage,
-  INES,
-  lastMailTo,
-  linkIn,
   RESIDENT,
   sendAnswer,
   SUBJECT,
-  TAREK,
   writeMessage,
 } from './support/officials';
 
 const ANSWER = 'Two posts go in during the February holidays.';
+
+const test = base.extend({
+  /** Opens the page that `npm run dev` serves, on this town's mail. */
+  openMailbox: async ({ open, town }, provide) => {
+    const server = await listen(0, '127.0.0.1');
+    server.on('request', getRequestListener(createMailboxPage(town.mailbox, town.runtime).fetch));
+    await provide(() => town.jobsDone().then(() => open(`http://127.0.0.1:${server.address().port}`)));
+    server.close().closeAllConnections();
+  },
+});
 
 test('11. Message to an official', async ({ open, town }) => {
   await addOfficial(town, TAREK);
@@ -57,11 +65,12 @@ test('11. Message to an official', async ({ open, town }) => {
   await button(resident, 'Erase my data').click();
   await button(dialog(resident), 'Erase').click();
   await expect(heading(resident, 'No messages yet')).toBeVisible();
-  await expect.poll(() => resident.evaluate(() => JSON.stringify(localStorage))).not.toContain(BODY);
+  await expect.poll(() => resident.evaluate(() => JSON.stringify(localStorage))).not.toContain(SUBJECT);
 });
 
 test('a message goes to the official’s mailbox, comes back by mail reply and is followed up', async ({
   open,
+  openMailbox,
   town,
 }) => {
   const { id } = await addOfficial(town, INES);
@@ -71,11 +80,15 @@ test('a message goes to the official’s mailbox, comes back by mail reply and i
   await button(phone, 'Confirm').click();
   await expect(shown(phone, 'Your address is confirmed')).toBeVisible();
 
-  const passedOn = await lastMailTo(town, INES.email);
-  expect(passedOn.text).toContain(BODY);
-  await deliver(town.runtime, await replyTo(passedOn, `${ANSWER}\n\n${INES.email}`));
+  const mailbox = await openMailbox();
+  const passedOn = mailbox.getByRole('article').filter({ hasText: `To ${INES.email}` });
+  await expect(passedOn).toContainText('Could a barrier be put there?');
+  await button(passedOn, 'Reply').click();
+  await textbox(mailbox, 'Your reply').fill(`${ANSWER}\n\n${INES.email}`);
+  await button(mailbox, 'Send reply').click();
+  await expect(mailbox.getByRole('status')).toContainText('Outcome: answer');
 
-  const tablet = await open(linkIn(await lastMailTo(town, RESIDENT), '/messages/open'));
+  const tablet = await open(`/messages/open/${linkIn(await lastMailTo(town, RESIDENT), 'open').token}`);
   await button(tablet, 'Open the conversation').click();
   await expect(shown(tablet, ANSWER)).toBeVisible();
   await expect(tablet.getByText(INES.email)).toHaveCount(0);
@@ -86,7 +99,7 @@ test('a message goes to the official’s mailbox, comes back by mail reply and i
   await expect(textbox(tablet, 'Write a follow-up')).toHaveValue('');
 
   const followUp = (await town.mailsTo(INES.email)).find(({ text }) => text.includes('And until February?'));
-  await deliver(town.runtime, await replyTo(followUp, 'An officer will stand there.'));
+  await replyByMail(town, followUp, 'An officer will stand there.');
   await button(phone, 'Follow this message').click();
   await expect(shown(phone, 'An officer will stand there.')).toBeVisible();
   await button(phone, 'Yes').click();
@@ -102,7 +115,7 @@ test('a personal message is answered by its link, and reaches the team only with
   await expect(shown(resident, 'Read only by Inès Carvalho')).toBeVisible();
   await writeMessage(resident);
 
-  const official = await open(linkIn(await lastMailTo(town, INES.email), '/answer'));
+  const official = await open(`/answer/${linkIn(await lastMailTo(town, INES.email), 'answer').token}`);
   await expect(shown(official, BODY)).toBeVisible();
   await chooseFile(official, 'Add a photo or PDF', {
     name: 'plan.pdf',

@@ -1,15 +1,8 @@
-import { followUp, sendMessage } from '@belfry/core/officials/api';
-import { deliver, replyTo } from '@belfry/dev/mailbox/reply';
+import { followUp } from '@belfry/core/officials/api';
+import { addOfficial, INES, lastMailTo, replyByMail, TAREK, writeTo } from '@belfry/dev/testing/messages';
 import { button, heading, shown, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { addOfficial, BODY, dialog, INES, lastMailTo, RESIDENT, SUBJECT, TAREK } from './support/officials';
-
-async function townWithMessage(town) {
-  const ines = await addOfficial(town, INES);
-  const resident = town.guest();
-  const body = { subject: SUBJECT, body: BODY, replyEmail: RESIDENT };
-  return { resident, ...(await resident.call(sendMessage, { params: { id: ines.id }, body })) };
-}
+import { dialog, RESIDENT, SUBJECT } from './support/officials';
 
 async function choose(page, menu, item) {
   await button(page, menu).click();
@@ -20,7 +13,7 @@ test('an answer to a conversation that changed is stopped, and its draft is kept
   open,
   town,
 }) => {
-  const { id, resident } = await townWithMessage(town);
+  const { id, resident } = await writeTo(town, await addOfficial(town));
   const page = await open('/staff/messages/saved/new', { as: 'staff' });
   await textbox(page, 'Title').fill('Thanks');
   await textbox(page, 'Text').fill('Thank you for telling us.');
@@ -55,13 +48,10 @@ test('staff release held mail, assign, transfer, answer by phone, read the figur
   open,
   town,
 }) => {
-  await townWithMessage(town);
+  await writeTo(town, await addOfficial(town));
   await addOfficial(town, TAREK);
   const passedOn = await lastMailTo(town, INES.email);
-  await deliver(
-    town.runtime,
-    await replyTo(passedOn, 'Tarek looks after this.', { from: 'ines@home.example' }),
-  );
+  await replyByMail(town, passedOn, 'Tarek looks after this.', { from: 'ines@home.example' });
 
   const page = await open('/staff/messages', { as: 'staff' });
   await button(page, /^Held mail/).click();

@@ -1,20 +1,8 @@
-import { staffOfficials } from '@belfry/core/officials/staffApi';
+import { MESSAGE } from '@belfry/dev/testing/messages';
 import { expect } from '@playwright/test';
 import { button, heading, textbox } from './controls';
 
-export const RESIDENT = 'camille@home.example';
-export const SUBJECT = 'Crossing in front of the school';
-export const BODY = 'Cars park on the crossing at 8:20. Could a barrier be put there?';
-
-export const INES = {
-  name: 'Inès Carvalho',
-  role: 'First deputy',
-  portfolio: 'Schools',
-  email: 'ines@council.example',
-};
-export const TAREK = { name: 'Tarek Benali', role: 'Councillor', email: 'tarek@council.example' };
-
-export const addOfficial = (town, official) => town.staff.call(staffOfficials.create, { body: official });
+export const { subject: SUBJECT, body: BODY, replyEmail: RESIDENT } = MESSAGE;
 
 export const dialog = (page) => page.getByRole('dialog').last();
 
@@ -42,7 +30,3 @@ export async function sendAnswer(page, text) {
   await button(page, 'Send answer').click();
   await expect(textbox(page, 'Your answer')).toHaveValue('');
 }
-
-export const lastMailTo = async (town, address) => (await town.mailsTo(address)).at(-1);
-
-export const linkIn = (mail, page) => mail.text.match(new RegExp(`${page}/[\\w-]+`))[0];

@@ -1,8 +1,13 @@
-import { lazy, type ComponentType } from 'react';
+import { createElement, lazy, type ComponentType } from 'react';
 
 // A browser fetches whatever two routes share with the first screen. Behind one import, these share nothing.
-const screen = (name: keyof typeof import('./screenBundle')): ComponentType =>
-  lazy(async () => ({ default: (await import('./screenBundle'))[name] }));
+function screen(name: keyof typeof import('./screenBundle')): ComponentType {
+  const Loaded = lazy(async () => ({ default: (await import('./screenBundle'))[name] }));
+  // The router makes each route lazy too, and React takes no lazy component directly inside another.
+  return function Route() {
+    return createElement(Loaded);
+  };
+}
 
 export const OfficialsScreen = screen('OfficialsScreen');
 export const OfficialScreen = screen('OfficialScreen');

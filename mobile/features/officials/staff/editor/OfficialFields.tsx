@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { ChoiceField, SwitchField } from '@/components/form/ChoiceFields';
 import { DateField } from '@/components/form/DateFields';
-import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { FileField } from '@/components/staff/FileField';
 import { Heading } from '@/components/Text';
@@ -30,7 +29,6 @@ export function ProfileFields({ form }: FieldsProps): ReactNode {
         hint={t('meetsResidentsHint')}
         optional
       />
-      <NumberField form={form} name="position" label={t('position')} hint={t('positionHint')} optional />
     </>
   );
 }

@@ -2,15 +2,21 @@ import { isAway } from '@belfry/core/officials/directory';
 import { staffOfficials, type OfficialInput, type StaffOfficial } from '@belfry/core/officials/staffApi';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Inline } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { ContentEditor } from '@/components/staff/ContentEditor';
 import { ImportExport } from '@/components/staff/imports/ImportExport';
+import { useSection } from '@/components/staff/section';
 import { useStrings } from '@/hooks/useStrings';
 import { useToday } from '../../officials.service';
 import { toolStrings } from '../tools/strings';
 import { ChangeLog } from './ChangeLog';
+import { CouncilOrderScreen } from './CouncilOrderScreen';
 import { AbsenceFields, MessageFields, ProfileFields, TermFields } from './OfficialFields';
 import { editorStrings } from './strings';
+
+const ORDER = 'order';
 
 const blank: OfficialInput = {
   name: '',
@@ -35,6 +41,8 @@ export function OfficialsEditor(): ReactNode {
   const t = useStrings(editorStrings);
   const tool = useStrings(toolStrings);
   const today = useToday();
+  const section = useSection();
+  if (section.path[0] === ORDER) return <CouncilOrderScreen />;
 
   function flagOf(official: StaffOfficial): ReactNode {
     if (!official.active) return <Pill label={tool('left')} />;
@@ -51,7 +59,17 @@ export function OfficialsEditor(): ReactNode {
         emptyHint: t('emptyHint'),
         deleteWarning: t('deleteWarning'),
       }}
-      toolbar={<ImportExport feature="officials" />}
+      toolbar={
+        <Inline wrap>
+          <ImportExport feature="officials" />
+          <Button
+            kind="secondary"
+            icon="swap-vertical-outline"
+            label={t('order')}
+            onPress={() => section.open(ORDER)}
+          />
+        </Inline>
+      }
       row={(official) => ({
         leading: <Avatar name={official.name} photoUrl={official.photoUrl} />,
         title: official.name,
