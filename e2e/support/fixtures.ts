@@ -25,11 +25,12 @@ export const test = base.extend({
   /**
    * Opens the app on a new device: `open('/news')`, `open('/staff/news', { as: 'staff' })`. Other options go to the
    * browser context. Staff sit at a desk and the others hold a phone. An error that a page leaves uncaught fails the test.
+   * `now` sets the device's clock, which runs on from there.
    */
   open: async ({ browser, town }, provide) => {
     const contexts = [];
     const uncaught = [];
-    await provide(async (path, { as, email, ...options } = {}) => {
+    await provide(async (path, { as, email, now, ...options } = {}) => {
       const session = as && (await signInDirectly(town.runtime, as, email));
       const localStorage = session
         ? [{ name: 'belfry.session', value: JSON.stringify({ state: { session }, version: 1 }) }]
@@ -48,6 +49,7 @@ export const test = base.extend({
         uncaught.push(error.message);
         void page.close();
       });
+      if (now) await page.clock.install({ time: now });
       await page.goto(path);
       return page;
     });

@@ -9,13 +9,15 @@ interface Named {
 export interface Choice extends Named {
   /** The name of an Ionicons glyph, for the items that have this choice. */
   icon?: string;
+  /** Columns that give this choice when they say yes, as OpenStreetMap's do: recycling:glass. */
+  tags?: readonly string[];
 }
 
 type Kind =
   | { type: 'text'; long?: boolean }
   | { type: 'number'; max: number; decimal?: boolean; unit?: string }
-  /** With `whenOff`, "no" is worth telling and differs from "not known". */
-  | { type: 'switch'; whenOff?: Localized }
+  /** With `whenOff`, "no" is worth telling and differs from "not known". `antonyms` name columns that say the opposite. */
+  | { type: 'switch'; whenOff?: Localized; antonyms?: readonly string[] }
   | { type: 'choice' | 'choices'; choices: Readonly<Record<string, Choice>> };
 
 /** A field that a feature adds to those of its engine. */
@@ -26,7 +28,7 @@ export type Attribute = Named &
     /** Shown to staff below the field. */
     hint?: Localized;
     required?: boolean;
-    /** Residents can narrow the list by it. For switches and choices. */
+    /** Residents can narrow the list by it. Not for texts. */
     filters?: boolean;
     /** Shown on each item of the list, and not only on its page. */
     inList?: boolean;

@@ -1,13 +1,13 @@
 import type { Attribute, Attributes, AttributeValues } from '@belfry/core/attributes/attribute';
 import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
+import { commonStrings } from '@/constants/strings';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { useStrings } from '@/hooks/useStrings';
 import { useLanguage } from '@/store/languageStore';
 import { ChoiceField, MultiChoiceField, SwitchField } from '../form/ChoiceFields';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
-import { attributeStrings } from './strings';
 
 interface WithAttributes {
   attributes?: AttributeValues;
@@ -21,7 +21,7 @@ function AttributeField<Values extends WithAttributes>({
   name: Path<Values>;
   attribute: Attribute;
 }): ReactNode {
-  const t = useStrings(attributeStrings);
+  const t = useStrings(commonStrings);
   const language = useLanguage();
   const named = { ...bound, label: attribute.label[language], hint: attribute.hint?.[language] };
   const field = { ...named, optional: !attribute.required };

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/services/i18n';
 
 export const attributeStrings = defineStrings('attributes', {
-  en: { every: '{{label}}: all', labelled: '{{label}}: {{value}}', no: 'No', yes: 'Yes' },
-  fr: { every: '{{label}} : tout', labelled: '{{label}} : {{value}}', no: 'Non', yes: 'Oui' },
+  en: { every: '{{label}}: all', labelled: '{{label}}: {{value}}' },
+  fr: { every: '{{label}} : tout', labelled: '{{label}} : {{value}}' },
 });
