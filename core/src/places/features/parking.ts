@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { definePlaces } from '../manifest';
 
-export const parking = defineFeature({
+export const parking = definePlaces({
   key: 'parking',
   engine: 'places',
   group: 'everyday',
@@ -11,4 +11,66 @@ export const parking = defineFeature({
   sinceAppVersion: '1.0.0',
   personalData: [],
   permissions: ['location'],
+  texts: {
+    add: { en: 'New car park', fr: 'Nouveau parking' },
+    empty: { en: 'No car parks yet', fr: 'Aucun parking pour le moment' },
+    search: { en: 'A car park or a street', fr: 'Un parking ou une rue' },
+  },
+  hours: 'opening',
+  mainAction: 'directions',
+  startsOnMap: true,
+  unnamed: { en: 'Car park', fr: 'Parking' },
+  attributes: {
+    spaces: {
+      type: 'number',
+      label: { en: 'Spaces', fr: 'Places' },
+      icon: 'car-outline',
+      max: 100_000,
+      inList: true,
+      synonyms: ['capacity', 'nb_places', 'nombre de places', 'capacité'],
+    },
+    disabledBays: {
+      type: 'number',
+      label: { en: 'Disabled bays', fr: 'Places PMR' },
+      icon: 'accessibility-outline',
+      max: 10_000,
+      filters: true,
+      inList: true,
+      synonyms: ['capacity:disabled', 'nb_pmr'],
+    },
+    chargingBays: {
+      type: 'number',
+      label: { en: 'Charging bays', fr: 'Bornes de recharge' },
+      icon: 'flash-outline',
+      max: 10_000,
+      filters: true,
+      inList: true,
+      synonyms: ['capacity:charging', 'nb_voitures_electriques'],
+    },
+    height: {
+      type: 'number',
+      label: { en: 'Height limit', fr: 'Hauteur maximale' },
+      icon: 'resize-outline',
+      max: 10,
+      decimal: true,
+      unit: 'm',
+      inList: true,
+      synonyms: ['maxheight', 'hauteur', 'hauteur_max'],
+    },
+    free: {
+      type: 'switch',
+      label: { en: 'Free', fr: 'Gratuit' },
+      icon: 'pricetag-outline',
+      antonyms: ['fee', 'payant'],
+      filters: true,
+      inList: true,
+    },
+    price: {
+      type: 'text',
+      label: { en: 'Price', fr: 'Tarif' },
+      icon: 'card-outline',
+      inList: true,
+      synonyms: ['charge', 'prix', 'tarifs'],
+    },
+  },
 });

@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { definePlaces } from '../manifest';
 
-export const shops = defineFeature({
+export const shops = definePlaces({
   key: 'shops',
   engine: 'places',
   group: 'around',
@@ -11,4 +11,85 @@ export const shops = defineFeature({
   sinceAppVersion: '1.0.0',
   personalData: [],
   permissions: ['location'],
+  texts: {
+    add: { en: 'New shop', fr: 'Nouveau commerce' },
+    empty: { en: 'No shops yet', fr: 'Aucun commerce pour le moment' },
+    search: { en: 'A shop, a trade or a street', fr: 'Un commerce, une activité, une rue' },
+  },
+  hours: 'opening',
+  mainAction: 'call',
+  attributes: {
+    trade: {
+      type: 'choice',
+      label: { en: 'Trade', fr: 'Activité' },
+      icon: 'storefront-outline',
+      filters: true,
+      inList: true,
+      synonyms: ['shop', 'category', 'catégorie', 'amenity', 'type'],
+      choices: {
+        bakery: {
+          label: { en: 'Bakery', fr: 'Boulangerie' },
+          icon: 'cafe-outline',
+          synonyms: ['baker', 'pastry', 'boulanger', 'pâtisserie'],
+        },
+        food: {
+          label: { en: 'Food', fr: 'Alimentation' },
+          icon: 'nutrition-outline',
+          synonyms: [
+            'supermarket',
+            'convenience',
+            'butcher',
+            'greengrocer',
+            'grocer',
+            'épicerie',
+            'supermarché',
+            'boucherie',
+            'primeur',
+            'fromagerie',
+            'caviste',
+          ],
+        },
+        eating: {
+          label: { en: 'Café or restaurant', fr: 'Café ou restaurant' },
+          icon: 'restaurant-outline',
+          synonyms: [
+            'café',
+            'restaurant',
+            'bar',
+            'pub',
+            'fast food',
+            'brasserie',
+            'pizzeria',
+            'restauration',
+          ],
+        },
+        beauty: {
+          label: { en: 'Hair and beauty', fr: 'Coiffure et beauté' },
+          icon: 'cut-outline',
+          synonyms: ['hairdresser', 'beauty', 'coiffeur', 'coiffure', 'beauté'],
+        },
+        clothes: {
+          label: { en: 'Clothes', fr: 'Habillement' },
+          icon: 'shirt-outline',
+          synonyms: ['shoes', 'vêtements', 'chaussures', 'mode', 'prêt-à-porter'],
+        },
+        home: {
+          label: { en: 'Home and garden', fr: 'Maison et jardin' },
+          icon: 'flower-outline',
+          synonyms: ['florist', 'hardware', 'doityourself', 'furniture', 'fleuriste', 'bricolage'],
+        },
+        books: {
+          label: { en: 'Books and press', fr: 'Livres et presse' },
+          icon: 'book-outline',
+          synonyms: ['books', 'newsagent', 'tobacco', 'librairie', 'presse', 'tabac'],
+        },
+        services: {
+          label: { en: 'Services', fr: 'Services' },
+          icon: 'construct-outline',
+          synonyms: ['bank', 'laundry', 'car repair', 'banque', 'pressing', 'garage', 'assurance'],
+        },
+        other: { label: { en: 'Other', fr: 'Autre' } },
+      },
+    },
+  },
 });
