@@ -19,12 +19,10 @@ const anyHours = fc.array(
   }),
   { minLength: 1, maxLength: 4 },
 );
-const anyClosure = fc
-  .tuple(fc.nat(14), fc.nat(5))
-  .map(([start, length]) => ({
-    from: addDays('2026-12-24', start),
-    to: addDays('2026-12-24', start + length),
-  }));
+const anyClosure = fc.tuple(fc.nat(14), fc.nat(5)).map(([start, length]) => ({
+  from: addDays('2026-12-24', start),
+  to: addDays('2026-12-24', start + length),
+}));
 
 /** What someone reading the sign on the door would conclude. */
 function signSaysOpen({ hours, closures }, now) {

@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { defineRotas } from '../manifest';
 
-export const dutyPharmacy = defineFeature({
+export const dutyPharmacy = defineRotas({
   key: 'duty-pharmacy',
   engine: 'rotas',
   group: 'health',
@@ -11,4 +11,12 @@ export const dutyPharmacy = defineFeature({
   sinceAppVersion: '1.0.0',
   personalData: [],
   permissions: [],
+  shape: 'duty',
+  texts: {
+    rotas: { en: 'Duties', fr: 'Gardes' },
+    add: { en: 'New duty', fr: 'Nouvelle garde' },
+    name: { en: 'Pharmacy', fr: 'Pharmacie' },
+    next: { en: 'Next on duty', fr: 'Prochaines gardes' },
+    empty: { en: 'No duty rota yet', fr: 'Aucune garde annoncée pour le moment' },
+  },
 });

@@ -1,6 +1,6 @@
-import { defineFeature } from '../../catalogue/manifest';
+import { defineRotas } from '../manifest';
 
-export const waste = defineFeature({
+export const waste = defineRotas({
   key: 'waste',
   engine: 'rotas',
   group: 'everyday',
@@ -11,4 +11,21 @@ export const waste = defineFeature({
   sinceAppVersion: '1.0.0',
   personalData: [],
   permissions: ['notifications'],
+  options: {
+    reminderHour: {
+      type: 'number',
+      default: 19,
+      min: 12,
+      max: 22,
+      label: { en: 'Hour of the reminder, the day before', fr: 'Heure du rappel, la veille' },
+    },
+  },
+  shape: 'rounds',
+  texts: {
+    rotas: { en: 'Collections', fr: 'Collectes' },
+    add: { en: 'New collection', fr: 'Nouvelle collecte' },
+    name: { en: 'Bin', fr: 'Bac' },
+    next: { en: 'Next collection', fr: 'Prochaine collecte' },
+    empty: { en: 'No collection days yet', fr: 'Aucun jour de collecte pour le moment' },
+  },
 });

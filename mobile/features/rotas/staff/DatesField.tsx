@@ -1,0 +1,67 @@
+import type { Day } from '@belfry/core/time/days';
+import { day as validDay } from '@belfry/core/validation/fields';
+import { useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { Field, useField, type FieldProps } from '@/components/form/Field';
+import { FieldPair } from '@/components/form/FieldPair';
+import { MomentInput } from '@/components/form/MomentInput';
+import { Inline } from '@/components/Layout';
+import { useFormats } from '@/hooks/useConfig';
+import { useStrings } from '@/hooks/useStrings';
+import { useTownClock } from '@/hooks/useTownClock';
+import { rotasStaffStrings } from './strings';
+
+const FIRST_SHOWN = 12;
+
+/** Holds a list of days, in order. Of an imported calendar's hundreds, it starts with the next few. */
+export function DatesField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
+  const t = useStrings(rotasStaffStrings);
+  const formats = useFormats();
+  const { today } = useTownClock();
+  const { field, frame } = useField(props);
+  const [picked, setPicked] = useState<Day | null>(null);
+  const [showsAll, setShowsAll] = useState(false);
+  const days: Day[] = field.value ?? [];
+  const shown =
+    showsAll || days.length <= FIRST_SHOWN ? days : days.filter((day) => day >= today).slice(0, FIRST_SHOWN);
+
+  function add(): void {
+    field.onChange([...new Set([...days, picked])].sort());
+    setPicked(null);
+  }
+
+  return (
+    <Field {...frame}>
+      <FieldPair>
+        <MomentInput mode="date" label={frame.label} value={picked} onChange={setPicked} />
+        <Button
+          kind="secondary"
+          icon="add"
+          label={t('addThisDate')}
+          disabled={!validDay.safeParse(picked).success}
+          onPress={add}
+        />
+      </FieldPair>
+      <Inline wrap>
+        {shown.map((day) => (
+          <Button
+            key={day}
+            kind="secondary"
+            icon="close"
+            label={formats.day(day)}
+            aria-label={t('removeDate', { day: formats.day(day) })}
+            onPress={() => field.onChange(days.filter((other) => other !== day))}
+          />
+        ))}
+        {shown.length < days.length && (
+          <Button
+            kind="plain"
+            label={t('showAll', { total: days.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Inline>
+    </Field>
+  );
+}
