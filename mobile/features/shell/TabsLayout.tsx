@@ -1,16 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '@/components/BottomBar';
 
+/** In a browser, the tabs behind the open one would stay within reach of the keyboard. */
+function HiddenWhenBehind({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useIsFocused() ? styles.open : styles.behind}>{children}</View>;
+}
+
 export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      // In a browser, the tabs behind the open one would stay within reach of the keyboard.
-      screenLayout={({ navigation, children }) => (
-        <View style={navigation.isFocused() ? styles.open : styles.behind}>{children}</View>
-      )}
+      screenLayout={({ children }) => <HiddenWhenBehind>{children}</HiddenWhenBehind>}
       tabBar={({ state, navigation, insets }) => (
         <BottomBar
           active={state.routes[state.index]?.name}
