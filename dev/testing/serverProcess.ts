@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { listen } from '@belfry/server/server';
 import { fromRoot } from '../../scripts/expo';
@@ -34,11 +35,12 @@ export async function startServerProcess(
   const settings = { ...devSettings, PUBLIC_URL: url, PORT, ...given };
   const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...settings },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
+  const complaints = text(child.stderr);
   const exited = once(child, 'exit');
   while (!(await fetch(`${url}/healthz`).catch(() => null))?.ok) {
-    if (child.exitCode !== null) throw new Error('The server did not start.');
+    if (child.exitCode !== null) throw new Error(`The server did not start.\n${await complaints}`);
     await sleep(50);
   }
   return {
