@@ -1,14 +1,26 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The browser that CHROMIUM names, or the first on PATH. */
-export function findChromium(): string {
+function findChromium(): string {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const path =
     process.env.CHROMIUM ??
     NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
   if (!path) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM to its path.');
   return path;
+}
+
+export const launchOptions = (): LaunchOptions => ({
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic'],
+});
+
+/** What a browser holds once it has this session, or none. */
+export function storageOf(origin: string, session?: object): BrowserContextOptions['storageState'] {
+  const stored = { name: 'belfry.session', value: JSON.stringify({ state: { session }, version: 1 }) };
+  return { cookies: [], origins: [{ origin, localStorage: session ? [stored] : [] }] };
 }

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { signInDirectly } from '@belfry/dev/logins';
+import { storageOf } from '@belfry/dev/testing/chromium';
 import { startTown } from '@belfry/dev/testing/town';
 import { createWebApp } from '@belfry/server/web/webApp';
 import { test as base, expect } from '@playwright/test';
@@ -32,15 +33,12 @@ export const test = base.extend({
     const uncaught = [];
     await provide(async (path, { as, email, now, ...options } = {}) => {
       const session = as && (await signInDirectly(town.runtime, as, email));
-      const localStorage = session
-        ? [{ name: 'belfry.session', value: JSON.stringify({ state: { session }, version: 1 }) }]
-        : [];
       const context = await browser.newContext({
         baseURL: town.url,
         viewport: as === 'staff' ? DESK : PHONE,
         locale: 'en-GB',
         serviceWorkers: 'block',
-        storageState: { cookies: [], origins: [{ origin: town.url, localStorage }] },
+        storageState: storageOf(town.url, session),
         ...options,
       });
       contexts.push(context);
