@@ -1,3 +1,4 @@
 import type { Extension } from '@/registry/extension';
+import { MyIdeasRow } from './MyIdeasRow';
 
-export const ideasExtension: Extension = {};
+export const ideasExtension: Extension = { SettingsSection: MyIdeasRow };

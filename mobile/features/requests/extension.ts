@@ -1,3 +1,4 @@
 import type { Extension } from '@/registry/extension';
+import { MyRequestsRow } from './MyRequestsRow';
 
-export const requestsExtension: Extension = {};
+export const requestsExtension: Extension = { SettingsSection: MyRequestsRow };

@@ -76,3 +76,6 @@ export const updateBooking = (db: Db, id: string, booking: BookingInput): Promis
 
 export const deleteBooking = (db: Db, id: string): Promise<number> =>
   db.run(`delete from bookings where id = $1`, [id]);
+
+export const allBookings = (db: Db): Promise<StaffBooking[]> =>
+  db.rows(`${withChild('bookings')} order by date, service, first_name`);

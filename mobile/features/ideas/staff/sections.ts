@@ -1,3 +1,6 @@
 import type { StaffSection } from '@/components/staff/section';
+import { IdeasInbox } from './IdeasInbox';
 
-export const ideasSections: StaffSection[] = [];
+export const ideasSections: StaffSection[] = [
+  { key: 'ideas', feature: 'ideas', group: 'handle', Screen: IdeasInbox },
+];

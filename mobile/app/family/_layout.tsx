@@ -1,0 +1,1 @@
+export { FamilyTabs as default } from '@/features/family/FamilyTabs';

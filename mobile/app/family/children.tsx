@@ -1,0 +1,1 @@
+export { ChildrenTab as default } from '@/features/family/ChildrenTab';

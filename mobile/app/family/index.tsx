@@ -1,0 +1,1 @@
+export { FirstTab as default } from '@/features/family/FirstTab';

@@ -1,0 +1,1 @@
+export { MyIdeasScreen as default } from '@/features/ideas/MyIdeasScreen';

@@ -1,0 +1,1 @@
+export { MyRequestScreen as default } from '@/features/requests/MyRequestScreen';

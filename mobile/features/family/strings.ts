@@ -1,0 +1,36 @@
+import { defineStrings } from '@/services/i18n';
+
+export const familyStrings = defineStrings('family', {
+  en: {
+    bookings: 'Bookings',
+    children: 'Children',
+    invoices: 'Invoices',
+    noBookings: 'No bookings',
+    noBookingsHint:
+      'Canteen, after-school and holiday club days appear here once the town hall has entered them.',
+    noChildren: 'No children yet',
+    noChildrenHint: 'Ask the town hall to enrol them under {{email}}.',
+    noInvoices: 'No invoices yet',
+    noInvoicesHint: 'When the town bills you, the invoice appears here.',
+    paidOn: 'Paid on {{date}}',
+    past: 'Past',
+    signInReason: 'Sign in with the address that you gave the town hall',
+    upcoming: 'Upcoming',
+  },
+  fr: {
+    bookings: 'Réservations',
+    children: 'Enfants',
+    invoices: 'Factures',
+    noBookings: 'Aucune réservation',
+    noBookingsHint:
+      'La cantine, le périscolaire et le centre de loisirs s’affichent ici dès que la mairie les a saisis.',
+    noChildren: 'Aucun enfant pour l’instant',
+    noChildrenHint: 'Demandez à la mairie de les inscrire avec l’adresse {{email}}.',
+    noInvoices: 'Aucune facture pour l’instant',
+    noInvoicesHint: 'Les factures de la commune s’afficheront ici.',
+    paidOn: 'Payée le {{date}}',
+    past: 'Passées',
+    signInReason: 'Connectez-vous avec l’adresse donnée à la mairie',
+    upcoming: 'À venir',
+  },
+});

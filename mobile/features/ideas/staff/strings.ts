@@ -1,0 +1,36 @@
+import { defineStrings } from '@/services/i18n';
+
+export const ideasStaffStrings = defineStrings('ideasStaff', {
+  en: {
+    'answer.published': 'The town’s answer',
+    'answer.rejected': 'Why it is not published',
+    decision: 'Decision',
+    'empty.pending': 'No ideas to review',
+    'empty.published': 'No published ideas',
+    'empty.rejected': 'No ideas turned down',
+    emptyHint: 'Residents’ ideas wait here until you publish them.',
+    'filter.pending': 'To review',
+    'filter.published': 'Published',
+    'filter.rejected': 'Turned down',
+    'readers.published': 'Everyone sees it, below the idea.',
+    'readers.rejected': 'Only the author sees this.',
+    'to.published': 'Publish',
+    'to.rejected': 'Do not publish',
+  },
+  fr: {
+    'answer.published': 'Réponse de la commune',
+    'answer.rejected': 'Motif du refus',
+    decision: 'Décision',
+    'empty.pending': 'Aucune idée à examiner',
+    'empty.published': 'Aucune idée publiée',
+    'empty.rejected': 'Aucune idée refusée',
+    emptyHint: 'Les idées des habitants attendent ici que vous les publiiez.',
+    'filter.pending': 'À examiner',
+    'filter.published': 'Publiées',
+    'filter.rejected': 'Refusées',
+    'readers.published': 'Visible de tous, sous l’idée.',
+    'readers.rejected': 'Visible de l’auteur uniquement.',
+    'to.published': 'Publier',
+    'to.rejected': 'Ne pas publier',
+  },
+});

@@ -1,0 +1,64 @@
+import { requestsManifest, type RequestsKey } from '@belfry/core/requests/features';
+import { getRequest, listRequests, requestFilters } from '@belfry/core/requests/staffApi';
+import type { ReactNode } from 'react';
+import { Fact } from '@/components/Fact';
+import { Inbox } from '@/components/staff/Inbox';
+import { useSection } from '@/components/staff/section';
+import { SectionTabs } from '@/components/staff/SectionTabs';
+import { useFormats } from '@/hooks/useConfig';
+import { useStrings } from '@/hooks/useStrings';
+import { useLanguage } from '@/store/languageStore';
+import { RequestPill, RequestSummary } from '../RequestSummary';
+import { DecisionForm } from './DecisionForm';
+import { OFFERS, OffersEditor } from './OffersEditor';
+import { requestsStaffStrings } from './strings';
+
+export function RequestsSection(): ReactNode {
+  const t = useStrings(requestsStaffStrings);
+  const formats = useFormats();
+  const { key, path } = useSection();
+  const feature = key as RequestsKey;
+  const offers = requestsManifest(feature).texts.offers[useLanguage()];
+  const tabs = (
+    <SectionTabs
+      tabs={[
+        { value: '', label: t('requests') },
+        { value: OFFERS, label: offers },
+      ]}
+    />
+  );
+  if (path[0] === OFFERS) return <OffersEditor feature={feature} toolbar={tabs} />;
+  return (
+    <Inbox
+      list={listRequests}
+      find={getRequest}
+      scope={{ feature }}
+      toolbar={tabs}
+      filters={requestFilters.map((value) => ({
+        value,
+        label: t(`filter.${value}`),
+        empty: t(`empty.${value}`),
+      }))}
+      emptyHint={t('emptyHint', { offers })}
+      row={({ name, offer, startsAt, status }) => ({
+        title: name ?? t('erased'),
+        subtitle: [offer.name, formats.dateTime(startsAt, 'long')],
+        trailing: <RequestPill status={status} />,
+      })}
+      header={({ name, ref, createdAt, status }) => ({
+        title: name ?? t('erased'),
+        subtitle: `${ref} · ${formats.dateTime(createdAt)}`,
+        actions: <RequestPill status={status} />,
+      })}
+      detail={(request) => (
+        <>
+          <RequestSummary request={request}>
+            <Fact icon="mail-outline" text={request.email} />
+            <Fact icon="call-outline" text={request.phone} />
+          </RequestSummary>
+          <DecisionForm key={request.status} asked={request} />
+        </>
+      )}
+    />
+  );
+}

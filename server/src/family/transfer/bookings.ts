@@ -1,0 +1,90 @@
+import { bookingStatusLabels, serviceLabels } from '@belfry/core/family/labels';
+import { bookingInput } from '@belfry/core/family/staffApi';
+import { fold } from '@belfry/core/text/search';
+import type { Context } from '../../context';
+import { csvExporter } from '../../imports/exporter';
+import { inBatches } from '../../imports/session';
+import { column, required } from '../../imports/table/columns';
+import { tableImporter } from '../../imports/table/tableImporter';
+import { allBookings } from '../bookings';
+import { allChildren } from './children';
+import { firstName, parentEmail, wordsFor } from './columns';
+
+const columns = {
+  date: required(column('Date', 'Date', 'date, date réservation, date présence, booking date, jour, day')),
+  service: required(column('Service', 'Prestation', 'service, prestation, activité, activity, type')),
+  firstName,
+  parentEmail,
+  status: column('Status', 'Statut', 'état'),
+};
+
+const serviceWords = wordsFor(serviceLabels, {
+  canteen: ['restauration', 'restauration scolaire', 'restaurant scolaire', 'repas', 'lunch'],
+  after_school: ['garderie', 'accueil périscolaire', 'accueil du soir', 'étude', 'after-school club'],
+  holiday_club: ['ALSH', 'accueil de loisirs', 'centre aéré', 'vacances', 'extrascolaire'],
+});
+const statusWords = wordsFor(bookingStatusLabels, {
+  booked: ['réservée', 'confirmé', 'confirmée', 'inscrit', 'confirmed'],
+  cancelled: ['annulée', 'canceled'],
+});
+
+const childKey = (email: string | null, name: string): string => `${email} ${fold(name)}`;
+
+const childIds = async (context: Context): Promise<Map<string, string>> =>
+  new Map(
+    (await allChildren(context)).map((child) => [childKey(child.parentEmail, child.firstName), child.id]),
+  );
+
+const unknownChild = {
+  en: 'This parent has no child of this name. Import or add the children first.',
+  fr: 'Ce parent n’a pas d’enfant de ce prénom. Importez ou ajoutez d’abord les enfants.',
+};
+
+const whatAndWhen = bookingInput.omit({ status: true });
+
+const saveBookings = ({ db }: Context, bookings: readonly object[]): Promise<void> =>
+  inBatches(bookings, (batch) =>
+    db.run(
+      `insert into bookings (child_id, service, date, status)
+       select "childId", service, date, coalesce(status, 'booked')
+       from jsonb_to_recordset($1) as given ("childId" uuid, service text, date date, status text)
+       on conflict (child_id, date, service) do update set status = excluded.status
+       where not bookings.status_set_by_staff`,
+      [JSON.stringify(batch)],
+    ),
+  );
+
+export const bookingsImporter = tableImporter({
+  feature: 'family',
+  kind: { key: 'bookings', label: { en: 'Bookings', fr: 'Réservations' } },
+  columns,
+  prepare: (_rows, session) => childIds(session),
+  read: (row, children) => ({
+    ...row.valid(whatAndWhen, {
+      childId:
+        children.get(childKey(row.email('parentEmail'), row.text('firstName'))) ?? row.leaveOut(unknownChild),
+      service: row.choice('service', serviceWords),
+      date: row.day('date'),
+    }),
+    firstName: row.text('firstName'),
+    status: row.choice('status', statusWords),
+  }),
+  stored: ({ db }) => allBookings(db),
+  identities: [({ childId, date, service }) => [childId, date, service]],
+  unique: true,
+  describe: (booking, { formats, language }) =>
+    `${booking.firstName} · ${serviceLabels[booking.service][language]} · ${formats.day(booking.date)}`,
+  save: (context, bookings) => saveBookings(context, bookings),
+});
+
+export const bookingsExporter = csvExporter({
+  feature: 'family',
+  kind: 'bookings',
+  columns,
+  rows: async ({ db, language }) =>
+    (await allBookings(db)).map((booking) => ({
+      ...booking,
+      service: serviceLabels[booking.service][language],
+      status: bookingStatusLabels[booking.status][language],
+    })),
+});

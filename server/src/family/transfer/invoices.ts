@@ -1,0 +1,140 @@
+import { invoiceStatusLabels } from '@belfry/core/family/labels';
+import { isPayable } from '@belfry/core/family/rules';
+import { invoiceInput, type InvoiceInput, type StaffInvoice } from '@belfry/core/family/staffApi';
+import { fold } from '@belfry/core/text/search';
+import { dayOf, instantAt } from '@belfry/core/time/days';
+import type { Context } from '../../context';
+import { csvExporter } from '../../imports/exporter';
+import { inBatches, type Session } from '../../imports/session';
+import { column, required } from '../../imports/table/columns';
+import type { Row } from '../../imports/table/row';
+import { tableImporter } from '../../imports/table/tableImporter';
+import { parentEmail, wordsFor } from './columns';
+
+const columns = {
+  ref: column(
+    'Number',
+    'Numéro',
+    'n° facture, no facture, num* facture, invoice n*, facture, invoice, référence, réf, n°',
+  ),
+  parentEmail,
+  period: required(column('Period', 'Période', 'period*, mois*, month')),
+  description: column('Description', 'Libellé', 'objet, désignation, prestation, service'),
+  amountCents: required(
+    column(
+      'Amount',
+      'Montant',
+      'net à payer, à payer, montant ttc, total ttc, montant dû, amount due, montant, amount, montant eur*, amount eur*, total',
+    ),
+  ),
+  status: column('Status', 'Statut', 'état'),
+  paidAt: column('Paid on', 'Payée le', 'date paiement, date règlement, payment date'),
+};
+
+const statusWords = wordsFor(invoiceStatusLabels, {
+  unpaid: ['impayé', 'impayée', 'non payé', 'non payée', 'émise', 'en attente', 'due'],
+  paid: ['payé', 'réglé', 'réglée', 'soldé', 'soldée', 'acquittée'],
+  withdrawn: ['annulé', 'cancelled'],
+});
+
+type Stored = Pick<StaffInvoice, 'id' | keyof typeof columns | 'paymentRef'>;
+type Listed = InvoiceInput & { status: Stored['status'] | null; paidAt: string | null; numbered: boolean };
+
+const allInvoices = ({ db }: Context): Promise<Stored[]> =>
+  db.rows(`select * from invoices order by created_at, ref`);
+
+async function invoicesByNumber(session: Session): Promise<Map<string, Stored>> {
+  const invoices = await allInvoices(session);
+  if (!invoices.every(isPayable)) {
+    session.note({
+      en: 'Invoices that are paid, withdrawn or being paid stay as they are, whatever the file says.',
+      fr: 'Les factures payées, annulées ou en cours de paiement restent telles quelles, quoi que dise le fichier.',
+    });
+  }
+  return new Map(invoices.map((invoice) => [fold(invoice.ref), invoice]));
+}
+
+function readInvoice(
+  row: Row<keyof typeof columns>,
+  byNumber: Map<string, Stored>,
+  { town }: Session,
+): Listed {
+  const invoice = row.valid(invoiceInput, {
+    ref: row.text('ref'),
+    parentEmail: row.email('parentEmail'),
+    period: row.text('period'),
+    description: row.text('description'),
+    amountCents: row.cents('amountCents'),
+  });
+  // Numbering that starts again each year must not overwrite last year's invoices.
+  const holder = byNumber.get(fold(invoice.ref ?? ''));
+  if (
+    holder &&
+    (holder.parentEmail !== invoice.parentEmail || fold(holder.period) !== fold(invoice.period))
+  ) {
+    row.leaveOut({
+      en: 'An invoice for another parent or period already has this number.',
+      fr: 'Une facture d’un autre parent ou d’une autre période porte déjà ce numéro.',
+    });
+  }
+  const paidOn = row.day('paidAt');
+  return {
+    ...invoice,
+    numbered: invoice.ref !== null,
+    status: row.choice('status', statusWords) ?? (paidOn ? 'paid' : null),
+    paidAt: paidOn && instantAt(paidOn, '12:00', town.timeZone).toISOString(),
+  };
+}
+
+/** A file can say that the town hall has been paid, or has withdrawn an invoice. It reopens none. */
+const saveInvoices = ({ db, now, town }: Context, invoices: readonly Listed[]): Promise<void> =>
+  inBatches(invoices, (batch) =>
+    db.run(
+      `insert into invoices (id, ref, parent_email, period, description, amount_cents, created_at,
+                             status, payment_method, paid_at)
+       select id, coalesce(ref, next_invoice_ref($3)), "parentEmail", period, description, "amountCents", $2,
+         case when status in ('paid', 'withdrawn') then status else 'unpaid' end,
+         case status when 'paid' then 'counter' end,
+         case status when 'paid' then coalesce("paidAt", $2::timestamptz) end
+       from jsonb_to_recordset($1) as given (id uuid, ref text, "parentEmail" text, period text, description text,
+                                             "amountCents" int, status text, "paidAt" timestamptz)
+       on conflict (id) do update set
+         description = excluded.description, amount_cents = excluded.amount_cents,
+         payment_method = excluded.payment_method, paid_at = excluded.paid_at,
+         status = coalesce(nullif(excluded.status, 'unpaid'), invoices.status),
+         decline_reason = case excluded.status when 'unpaid' then invoices.decline_reason end
+       where invoices.status in ('unpaid', 'failed')`,
+      [JSON.stringify(batch), now, dayOf(now, town.timeZone)],
+    ),
+  );
+
+/** A row without a number is known by whom and what it bills. */
+const billed = ({ numbered, ...invoice }: Listed, ...more: unknown[]): unknown[] | null =>
+  numbered ? null : [invoice.parentEmail, invoice.period, invoice.description, ...more];
+
+export const invoicesImporter = tableImporter({
+  feature: 'family',
+  kind: { key: 'invoices', label: { en: 'Invoices', fr: 'Factures' } },
+  columns,
+  prepare: (_rows, session) => invoicesByNumber(session),
+  read: readInvoice,
+  stored: allInvoices,
+  identities: [({ ref }) => (ref ? [ref] : null), (invoice) => billed(invoice, invoice.amountCents), billed],
+  unique: true,
+  describe: (invoice, { formats }) =>
+    `${invoice.parentEmail} · ${invoice.period} · ${formats.euros(invoice.amountCents)}`,
+  save: saveInvoices,
+});
+
+export const invoicesExporter = csvExporter({
+  feature: 'family',
+  kind: 'invoices',
+  columns: { ...columns, paymentRef: column('Card payment reference', 'Référence du paiement par carte') },
+  rows: async (context) =>
+    (await allInvoices(context)).map((invoice) => ({
+      ...invoice,
+      amountCents: invoice.amountCents / 100,
+      status: invoiceStatusLabels[invoice.status][context.language],
+      paidAt: invoice.paidAt && dayOf(invoice.paidAt, context.town.timeZone),
+    })),
+});
