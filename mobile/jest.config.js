@@ -5,8 +5,8 @@ const projectFor = (platform) => ({
   rootDir: __dirname,
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  // The clustering libraries ship only as ES modules, so Babel must see them too.
-  transformIgnorePatterns: [`${libraries}(?!supercluster|kdbush)`, ...others],
+  // The clustering libraries and notifee's mock ship only as ES modules, so Babel must see them too.
+  transformIgnorePatterns: [`${libraries}(?!supercluster|kdbush|@notifee)`, ...others],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
 });
 

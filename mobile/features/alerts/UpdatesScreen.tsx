@@ -6,13 +6,13 @@ import { tabStrings } from '@/components/BottomBar';
 import { QueryList } from '@/components/QueryList';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { useAgo } from '@/hooks/useAgo';
 import { useFeature, useFeatures } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useLanguage } from '@/store/languageStore';
 import { useUpdates } from './alerts.service';
 import { alertStrings } from './strings';
 import { topicIcons } from './topics';
-import { useAge } from './useAge';
 
 function UpdateRow({ update, age }: { update: Update; age: string }): ReactNode {
   const t = useStrings(alertStrings);
@@ -34,7 +34,7 @@ function UpdateRow({ update, age }: { update: Update; age: string }): ReactNode 
 export function UpdatesScreen(): ReactNode {
   const t = useStrings(alertStrings);
   const tab = useStrings(tabStrings);
-  const ageOf = useAge();
+  const ago = useAgo();
   const updates = useUpdates();
   // The saved copy may be older than the town's choice of features.
   const listed = useFeatures().flatMap(({ key, availability }) => (isListed(availability) ? key : []));
@@ -44,7 +44,7 @@ export function UpdatesScreen(): ReactNode {
         query={updates}
         items={(updates.data ?? []).filter(({ feature }) => !feature || listed.includes(feature))}
         empty={{ icon: 'notifications-outline', title: t('noUpdates'), hint: t('noUpdatesHint') }}
-        renderItem={(update) => <UpdateRow update={update} age={ageOf(update.createdAt)} />}
+        renderItem={(update) => <UpdateRow update={update} age={ago(update.createdAt)} />}
       />
     </Screen>
   );

@@ -38,6 +38,8 @@ const toNotification = async ({ id, title, body, link }: Note): Promise<Notifica
   ios: { sound: 'default' },
   android: {
     channelId: await ensureChannel(),
+    // Made by the expo-notifications plugin.
+    smallIcon: 'notification_icon',
     pressAction: { id: 'default' },
     ...(body && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
   },

@@ -36,6 +36,19 @@ test('a month is the town’s, and a lookup leaves out events that are deleted o
   expect(titlesOf(await resident.call(lookUpEvents, { query: { ids } }))).toEqual(['Small hours']);
 });
 
+test('staff page through what is to come, then back through the past', async ({ town }) => {
+  await town.setTime('2030-06-03T12:00:00Z');
+  for (const title of ['1', '2', '3', '4', '5']) {
+    const startsAt = `2030-06-0${title}T10:00:00Z`;
+    await town.staff.call(staffEvents.create, { body: { title, startsAt, endsAt: startsAt } });
+  }
+  async function titlesFrom(limit, cursor) {
+    const page = await town.staff.call(staffEvents.list, { query: { limit, cursor } });
+    return titlesOf(page).join('') + (page.nextCursor ? await titlesFrom(limit, page.nextCursor) : '');
+  }
+  for (const limit of [1, 2, 3, 30]) expect(await titlesFrom(limit)).toBe('45321');
+});
+
 const calendar = (concertDay) =>
   [
     'BEGIN:VCALENDAR',

@@ -36,7 +36,7 @@ export const eventsModule: ServerModule = {
       nextCursor: null,
     })),
     ...resourceRoutes(staffEvents, {
-      list: ({ db, query }) => searchEvents(db, query),
+      list: ({ db, now, query }) => searchEvents(db, now, query),
       find: ({ db, params }) => findEvent(db, params.id),
       create: ({ db, body }) => insertEvent(db, body),
       update: ({ db, params, body }) => updateEvent(db, params.id, body),

@@ -42,17 +42,29 @@ export const selectEventsBetween = (
 export const selectOutlines = (db: Db, ids: readonly string[], now: Date): Promise<EventOutline[]> =>
   db.rows(`select id, title, place, starts_at from events where id = any($1) and starts_at > $2`, [ids, now]);
 
-export const searchEvents = (db: Db, query: SearchQuery): Promise<Page<TownEvent>> =>
-  selectPage(
-    db,
-    {
-      sql: `select * from events where contains_search(concat_ws(' ', title, place, category), $1)`,
-      values: [query.q],
-      orderBy,
-      descending: true,
-    },
-    query,
-  );
+const AMONG_PAST = 'past.';
+
+/** What is to come, the soonest first; then what is past, the latest first. The cursor tells which part it is in. */
+export async function searchEvents(
+  db: Db,
+  now: Date,
+  { q, cursor, limit }: SearchQuery,
+): Promise<Page<TownEvent>> {
+  const part = (past: boolean, query: PageQuery): Promise<Page<TownEvent>> => {
+    const sql = `select * from events
+      where ends_at ${past ? '<=' : '>'} $1 and contains_search(concat_ws(' ', title, place, category), $2)`;
+    return selectPage(db, { sql, values: [now, q], orderBy, descending: past }, query);
+  };
+  const pastCursor = cursor?.split(AMONG_PAST)[1];
+  const coming =
+    pastCursor === undefined ? await part(false, { cursor, limit }) : { items: [], nextCursor: null };
+  if (coming.items.length === limit) return { ...coming, nextCursor: coming.nextCursor ?? AMONG_PAST };
+  const past = await part(true, { cursor: pastCursor, limit: limit - coming.items.length });
+  return {
+    items: [...coming.items, ...past.items],
+    nextCursor: past.nextCursor && AMONG_PAST + past.nextCursor,
+  };
+}
 
 export const allEvents = (db: Db): Promise<(TownEvent & { calendarKey: string | null })[]> =>
   db.rows(`select * from events order by starts_at, id`);
