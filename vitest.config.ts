@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{core,server,dev,scripts}/**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'dev/app/**'],
+    exclude: ['**/node_modules/**', 'dev/app/**', 'dev/dovecot/**'],
     globalSetup: 'dev/testing/setup.ts',
     setupFiles: 'dev/testing/seed.ts',
     // Each test has a town of its own, so files can share their loaded modules.

@@ -1,6 +1,12 @@
 import { getMe } from '@belfry/core/auth/api';
 import { rateAnswer, sendMessage, uploadAttachment } from '@belfry/core/officials/api';
-import { addNote, answerMessage, assignMessage } from '@belfry/core/officials/inboxApi';
+import {
+  addNote,
+  answerMessage,
+  assignMessage,
+  markAbuse,
+  transferMessage,
+} from '@belfry/core/officials/inboxApi';
 import { savedAnswers, staffOfficials } from '@belfry/core/officials/staffApi';
 import type { InputOf } from '@belfry/core/api/endpoint';
 import type { Demo } from './demo';
@@ -133,7 +139,7 @@ export async function fillOfficials(demo: Demo): Promise<void> {
   await reader.call(rateAnswer, { params: library, body: { helpful: true } });
   await age(demo, library, 20);
 
-  await write(
+  const judo = await write(
     'sport',
     'camille@example.org',
     'A word about the judo club',
@@ -145,6 +151,7 @@ export async function fillOfficials(demo: Demo): Promise<void> {
     's.morel@example.org',
     'Canteen places in September',
     'We move to Valmont this summer. Will there be places for our two children?',
+    parent,
   );
   await write(
     'roads',
@@ -158,6 +165,15 @@ export async function fillOfficials(demo: Demo): Promise<void> {
     'Hall for our choir',
     'We are now forty singers and have outgrown our room. Is a larger one free on Thursdays?',
   );
+
+  await staff.call(transferMessage, { params: judo, body: { officialId: council.mayor } });
+  const advert = await write(
+    'mayor',
+    'offers@example.org',
+    'Cheap watches',
+    'The best prices in the region, this week only.',
+  );
+  await staff.call(markAbuse, { params: advert });
 
   for (const body of [
     {

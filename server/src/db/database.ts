@@ -76,6 +76,12 @@ async function transact<Result>(pool: pg.Pool, work: (db: Db) => Promise<Result>
   }
 }
 
+/** Without these two listeners, a connection that PostgreSQL closes would end the process. */
+export function surviveLostConnections(pool: pg.Pool, log: Logger): void {
+  pool.on('error', (err) => log.debug({ err }, 'idle database connection dropped'));
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+}
+
 export function openDatabase(connectionString: string, log: Logger): Database {
   const cache = createCache();
   const pool = new pg.Pool({
@@ -86,9 +92,7 @@ export function openDatabase(connectionString: string, log: Logger): Database {
     // A connection hears of its own changes before its commit returns, so a process never serves what it has just outdated.
     onConnect: (client) => listenForChanges(client, cache),
   });
-  // Without these two listeners, a connection that PostgreSQL closes would end the process.
-  pool.on('error', (err) => log.debug({ err }, 'idle database connection dropped'));
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+  surviveLostConnections(pool, log);
   const stopWatching = watchChanges(connectionString, cache, log);
   return {
     ...queriesOn(pool, (work) => transact(pool, work)),

@@ -1,6 +1,8 @@
 import { EventEmitter } from 'node:events';
 import { parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
+import pg from 'pg';
 import { openContext, type Runtime } from '../context';
+import { surviveLostConnections } from '../db/database';
 import { capBackOff, HEARTBEAT_EVERY, recordHeartbeat, releaseAbandonedJobs } from './recovery';
 import { workerLogger } from './workerLogger';
 
@@ -19,10 +21,13 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:create', ({ workerPool }) => (runnerId = workerPool.id));
 
+  // A pool of graphile-worker's own loses its error listeners before it has closed, and can then end the process.
+  const pgPool = new pg.Pool({ connectionString: settings.DATABASE_URL, max: 4 });
+  surviveLostConnections(pgPool, log);
+
   const runner = await run({
-    connectionString: settings.DATABASE_URL,
+    pgPool,
     concurrency: 4,
-    maxPoolSize: 4,
     noHandleSignals: true,
     logger: workerLogger(log),
     events,
@@ -45,5 +50,6 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
   return async () => {
     clearInterval(timer);
     await Promise.all([recovering, runner.stop()]);
+    await pgPool.end();
   };
 }

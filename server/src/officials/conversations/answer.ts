@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import type { Party } from '../letters/participants';
 import { sendReceipt } from '../letters/toOfficial';
 import { sendAnswer } from '../letters/toResident';
+import { dropHandover } from './consent';
 import { addEntry, type NewEntry, type Words } from './entries';
 import { maskPrivate } from './masking';
 import { advance, type Conversation } from './store';
@@ -11,6 +12,7 @@ import { record } from './trail';
 export async function answer(context: Context, conversation: Conversation, entry: NewEntry): Promise<void> {
   const now = context.now.toISOString();
   await addEntry(context, conversation.id, entry);
+  await dropHandover(context.db, conversation.id);
   const answered = await advance(context, conversation, {
     status: 'answered',
     answeredAt: now,

@@ -37,6 +37,7 @@ export async function rate(context: Context, conversation: Conversation, helpful
       fr: 'Il n’y a pas encore de nouvelle réponse à évaluer.',
     });
   }
+  if (helpful && !conversation.awaitsRating) return;
   const rated = await update(context.db, conversation, { helpful, awaitsRating: false });
   await (helpful ? record(context, rated, 'found_helpful') : reopen(context, rated, 'reopened'));
 }

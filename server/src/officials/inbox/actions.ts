@@ -10,7 +10,7 @@ import { route, type Answer, type Call, type Route } from '../../http/route';
 import { findColleague as findStaffMember } from '../../team/queries';
 import { markAsAbuse, unblock } from '../conversations/abuse';
 import { answer } from '../conversations/answer';
-import { addEntry } from '../conversations/entries';
+import { addEntry, storeAttachment } from '../conversations/entries';
 import { requireNotEnded, requireTeamHandling, requireUnchanged } from '../conversations/guards';
 import { advance, lockConversation, update, type Conversation } from '../conversations/store';
 import { nameOf, record } from '../conversations/trail';
@@ -74,6 +74,9 @@ export const actionRoutes = [
   action(api.closeMessage, close),
   action(api.markAbuse, (call, conversation, by) => markAsAbuse(call, conversation, null, by)),
 
+  route(api.uploadStaffAttachment, (call) => storeAttachment(call, call.file, call.user.id), {
+    transaction: false,
+  }),
   route(api.transferMessage, async (call) => {
     const conversation = requireNotEnded(found(await lockConversation(call.db, call.params.id)));
     const official = await findColleague(

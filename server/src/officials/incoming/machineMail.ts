@@ -13,7 +13,7 @@ const DELAY_WORDS =
 
 /** Phrases with which no person titles an answer. */
 const AUTOMATIC_SUBJECT =
-  /\b(auto(matic|mated)?[ -]?(reply|response)|out of (the )?office|reponse auto(matique)?|absente? du bureau|(message|avis|notification) d'absence|automatische antwort|abwesenheits(notiz|nachricht)|(return|read) receipt|(accuse|confirmation) de lecture|lesebestatigung)\b/;
+  /\b(auto(matic|mated)?[ -]?(reply|response)|out of (the )?office|reponse auto(matique)?|absente? du bureau|(message|avis|notification) d'absence|automatische antwort|abwesenheits(notiz|nachricht)|(return|read) receipt|(accuse|confirmation) de lecture|accuse de reception \(affiche|lesebestatigung)\b/;
 /** Everyday words, which tell only when they are a prefix of their own, as in "Read: …". */
 const AUTOMATIC_PREFIX =
   /^(auto|away|vacation|absence|absente?|abwesend|(not )?read|(non )?lu|(nicht )?gelesen) ?(:|re ?:|$)/;
@@ -56,9 +56,9 @@ export function machineKindOf(mail: ParsedMail): MachineKind | undefined {
     return isTemporary || DELAY_WORDS.test(subject) ? 'delay' : 'bounce';
   }
 
-  // Exchange puts this header on people's replies too, but those begin with "Re:".
+  // Exchange can put this header on people's replies too, so it needs a hint in the subject, in any language.
   const suppressesAll =
-    /\ball\b/i.test(headerOf(mail, 'x-auto-response-suppress')) && /^[^:]{6,}:$/.test(subject);
+    /\ball\b/i.test(headerOf(mail, 'x-auto-response-suppress')) && /automat|absen|away/.test(subject);
   const isAutomatic =
     hasAutomaticHeader(mail) ||
     suppressesAll ||

@@ -1,6 +1,7 @@
 import type { SentLetter } from '../letters/post';
 import { tokensIn, withTokensJoined } from '../letters/tokens';
-import { withoutAttribution, withoutHeaderBlocks } from './attribution';
+import { withoutAttribution } from './attribution';
+import { withoutHeaderBlocks } from './headerBlocks';
 import { findQuotedLines } from './quotedLines';
 
 const hasText = (line: string): boolean => /[^>\s]/.test(line);

@@ -1,10 +1,17 @@
 import { fold } from '@belfry/core/text/search';
-import { replaceTokens, tokensIn } from '../letters/tokens';
+import { tokensIn, withoutSecrets } from '../letters/tokens';
 
 /** Fewer words than these could be the author's own by chance. */
 const ENOUGH_WHEN_MARKED = 3;
 const ENOUGH_TO_OPEN = 4;
 const ENOUGH_TO_SKIP_AHEAD = 7;
+
+/** A line without its quote marks, or the stars that stand for bold type. */
+export const bare = (line = ''): string =>
+  line
+    .replace(/^[>\s]+/, '')
+    .replaceAll('*', '')
+    .trimEnd();
 
 /**
  * A line's words, each behind one space. Mail programs re-wrap a quote, restyle its punctuation and
@@ -12,7 +19,7 @@ const ENOUGH_TO_SKIP_AHEAD = 7;
  */
 export const wordsOf = (line: string): string =>
   (
-    fold(replaceTokens(line, '').replace(/[<[](mailto|tel|https?):[^\s<>[\]]*[>\]]/gi, '')).match(
+    fold(withoutSecrets(line).replace(/[<[](mailto|tel|https?):[^\s<>[\]]*[>\]]/gi, '')).match(
       /[\p{L}\p{N}\p{Extended_Pictographic}]+/gu,
     ) ?? []
   )

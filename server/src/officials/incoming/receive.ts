@@ -2,7 +2,7 @@ import { MEGABYTE } from '@belfry/core/files/api';
 import { inTransaction, type Context } from '../../context';
 import { enqueue, job } from '../../jobs/job';
 import { hash } from '../../secrets';
-import { findHolder } from '../letters/participants';
+import { selectHolders } from '../letters/participants';
 import { parseHeaders, replyTokensOf } from './parse';
 import { sortMail } from './sort';
 import type { Outcome } from './store';
@@ -42,7 +42,7 @@ export async function receiveMail(
 ): Promise<Outcome | 'ignored' | 'duplicate' | 'stored'> {
   const { db, log } = context;
   const headers = await parseHeaders(raw);
-  const participant = await findHolder(db, replyTokensOf(headers), 'reply');
+  const [participant] = await selectHolders(db, replyTokensOf(headers), 'reply');
   if (!participant) return 'ignored';
   const id = await store(context, participant.id, hash(headers.messageId ?? raw.toString('latin1')), raw);
   if (!id) return 'duplicate';

@@ -8,7 +8,7 @@ import { answerAsOfficial } from '../conversations/answer';
 import { storeAttachment } from '../conversations/entries';
 import { addFollowUp } from '../conversations/followUp';
 import { maskPrivate } from '../conversations/masking';
-import { findHolder, type Participant, type Party } from '../letters/participants';
+import { selectHolders, type Participant, type Party } from '../letters/participants';
 import { selectSentLetters } from '../letters/post';
 import { tokensIn } from '../letters/tokens';
 import { tellOfficial } from '../letters/toOfficial';
@@ -24,7 +24,7 @@ export interface Reply {
   from: string;
   body: string;
   files: Upload[];
-  /** One of our tokens was still in it once the quote was cut. */
+  /** One of our tokens was still in it once the quote was cut, or it quoted someone else's letter. */
   hadToken: boolean;
 }
 
@@ -35,12 +35,16 @@ const isDecoration = ({ related, size, contentType }: Attachment): boolean =>
 
 export async function readReply(db: Db, participant: Participant, mail: ParsedMail): Promise<Reply> {
   const from = senderOf(mail);
-  const words = ownWordsOf(textOf(mail), await selectSentLetters(db, participant.id));
+  const text = textOf(mail);
+  // A reply sent to the wrong conversation quotes another one, which this one's readers must not see.
+  const quoted = await selectHolders(db, tokensIn(text));
+  const words = ownWordsOf(text, await selectSentLetters(db, [participant, ...quoted]));
+  const surviving = await selectHolders(db, tokensIn(words));
   const hidden = participant.role === 'official' ? [participant.email, from] : [];
   return {
     from,
     body: maskPrivate(words, hidden),
-    hadToken: (await findHolder(db, tokensIn(words))) !== undefined,
+    hadToken: surviving.length > 0 || quoted.some(({ id }) => id !== participant.id),
     files: mail.attachments
       .filter((attachment) => !isDecoration(attachment))
       .map(({ filename = 'file', content }) => ({
@@ -68,6 +72,14 @@ async function storeFiles(
   return { attachmentIds, leftOut };
 }
 
+export async function tellNothingWasSent(
+  context: Context,
+  { participant, conversation }: Party,
+): Promise<void> {
+  const tell = participant.role === 'official' ? tellOfficial : mailSender;
+  if (!participant.revoked) await tell(context, conversation, 'not_sent');
+}
+
 /** Adds a reply to its conversation, in the name of the participant whose reply address it came to. */
 export async function acceptReply(
   context: Context,
@@ -77,14 +89,15 @@ export async function acceptReply(
   const { participant, conversation } = party;
   const { attachmentIds, leftOut } = await storeFiles(context, reply.files, participant.id);
   const words = { body: reply.body, attachmentIds };
-  const isEmpty = !reply.body && attachmentIds.length === 0;
-
-  if (participant.role === 'official') {
-    if (!isEmpty) await answerAsOfficial(context, party, words, leftOut);
-    else if (!participant.revoked) await tellOfficial(context, conversation, 'empty');
-    return isEmpty ? 'empty' : 'answer';
+  if (!reply.body && attachmentIds.length === 0) {
+    await tellNothingWasSent(context, party);
+    return 'empty';
   }
-  if (!isEmpty) await addFollowUp(context, conversation, words);
+  if (participant.role === 'official') {
+    await answerAsOfficial(context, party, words, leftOut);
+    return 'answer';
+  }
+  await addFollowUp(context, conversation, words);
   if (leftOut.length > 0) await mailSender(context, conversation, 'left_out');
-  return isEmpty ? 'empty' : 'follow_up';
+  return 'follow_up';
 }

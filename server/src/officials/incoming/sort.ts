@@ -8,13 +8,14 @@ import type { Participant, Party } from '../letters/participants';
 import { tellOfficial } from '../letters/toOfficial';
 import { tellTeam } from '../letters/toTeam';
 import { machineKindOf, type MachineKind } from './machineMail';
-import { parseMail } from './parse';
-import { acceptReply, readReply, type Reply } from './reply';
+import { parseMail, senderOf, textOf } from './parse';
+import { acceptReply, readReply, tellNothingWasSent, type Reply } from './reply';
 import { lockMail, settle, type HeldDetails, type Outcome, type StoredMail } from './store';
 
 /** More than this is two machines answering each other. */
 const MOST_PER_DAY = 20;
 const MOST_HELD = 20;
+const LONGEST_TEXT = 200_000;
 
 interface Traffic {
   today: number;
@@ -58,6 +59,11 @@ async function act(context: Context, stored: StoredMail): Promise<[Outcome, Held
   if (machineKind) {
     await noteMachineMail(context, stored, machineKind);
     return [machineKind];
+  }
+
+  if (textOf(mail).length > LONGEST_TEXT) {
+    if (senderOf(mail) === participant.email) await tellNothingWasSent(context, stored);
+    return ['refused'];
   }
 
   const reply = await readReply(context.db, participant, mail);

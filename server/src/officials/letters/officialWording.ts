@@ -12,8 +12,8 @@ const en = {
   notices: {
     renewed: 'Here is the fresh link that you asked for.',
     held: 'An e-mail in this conversation has been held back. Open the conversation to release or discard it.',
-    empty:
-      'Your e-mail held no text of your own, and no photo or PDF that we could read, so nothing was sent to the resident.',
+    not_sent:
+      'Nothing was sent to the resident: your e-mail held no text of your own and no photo or PDF that we could read, or was far too long.',
   },
   from: (sender: string) => `Written by ${sender}`,
   addressStates: {
@@ -69,8 +69,8 @@ const fr: typeof en = {
   notices: {
     renewed: 'Voici le nouveau lien que vous avez demandé.',
     held: 'Un e-mail de cette conversation a été retenu. Ouvrez la conversation pour le transmettre ou l’écarter.',
-    empty:
-      'Votre e-mail ne contenait ni texte de votre part, ni photo ou PDF lisible : rien n’a été envoyé à l’habitant.',
+    not_sent:
+      'Rien n’a été envoyé à l’habitant : votre e-mail ne contenait ni texte de votre part, ni photo ou PDF lisible, ou bien il était beaucoup trop long.',
   },
   from: (sender) => `Écrit par ${sender}`,
   addressStates: {

@@ -90,15 +90,15 @@ export async function issueLink(
   return { token, link: `${context.settings.PUBLIC_URL}${PAGES[purpose]}/${token}` };
 }
 
-/** Whose the first known token is. */
-export const findHolder = (
+/** Whose these tokens are, in their order. Unknown ones are passed over. */
+export const selectHolders = (
   db: Db,
   tokens: readonly string[],
   purpose?: Purpose,
-): Promise<(Participant & { issuedAt: string }) | undefined> =>
-  db.first(
+): Promise<(Participant & { issuedAt: string })[]> =>
+  db.rows(
     `select participants.*, issued_at from participant_tokens join participants on id = participant_id
      where token_hash = any($1) and purpose = coalesce($2, purpose)
-     order by array_position($1, token_hash) limit 1`,
+     order by array_position($1, token_hash)`,
     [tokens.map(hash), purpose],
   );

@@ -4,7 +4,7 @@ import { composeMail, type MailBlock } from '../../mail/compose';
 import { queueMail } from '../../mail/outbox';
 import { hash, keyedHash } from '../../secrets';
 import { saveToken, type Participant } from './participants';
-import { replaceTokens, tokenFrom } from './tokens';
+import { tokenFrom, withoutSecrets } from './tokens';
 
 export const DELIVERY_JOB = 'record-message-delivery';
 
@@ -45,7 +45,7 @@ export async function post(context: Context, participant: Participant, letter: L
   await context.db.run(`insert into sent_letters (participant_id, subject, text) values ($1, $2, $3)`, [
     participant.id,
     mail.subject,
-    replaceTokens(mail.text, ''),
+    withoutSecrets(mail.text),
   ]);
   const thread = `<${hash(participant.id).slice(0, 24)}@${new URL(context.settings.PUBLIC_URL).hostname}>`;
   const payload: Delivery = { participantId: participant.id, passesOn: letter.passesOn ?? false };
@@ -56,7 +56,8 @@ export async function post(context: Context, participant: Participant, letter: L
   );
 }
 
-export const selectSentLetters = (db: Db, participantId: string): Promise<SentLetter[]> =>
-  db.rows(`select subject, text from sent_letters where participant_id = $1 order by number desc limit 50`, [
-    participantId,
-  ]);
+export const selectSentLetters = (db: Db, to: readonly Participant[]): Promise<SentLetter[]> =>
+  db.rows(
+    `select subject, text from sent_letters where participant_id = any($1) order by number desc limit 50`,
+    [to.map(({ id }) => id)],
+  );

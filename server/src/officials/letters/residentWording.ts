@@ -10,6 +10,7 @@ const en = {
     handed_to_team: 'Your message is with the town hall team',
     closed: 'Your message has been closed',
     consent: 'Your message needs your decision',
+    not_sent: 'Your e-mail could not be passed on',
     left_out: 'Part of your e-mail could not be passed on',
   },
   news: {
@@ -19,6 +20,8 @@ const en = {
     handed_to_team: () => 'Your message has been handed to the town hall team, who will answer it.',
     closed: (official: string) =>
       `Your message to ${official} has been closed. If you still need an answer, add to it.`,
+    not_sent: () =>
+      'Your e-mail was not added to the conversation: it held no text of your own and no photo or PDF that we could read, or was far too long.',
     left_out: () =>
       'Some attachments of your e-mail could not be passed on. Only photos and PDFs of up to 10 MB each can be.',
   },
@@ -62,6 +65,7 @@ const fr: typeof en = {
     handed_to_team: 'Votre message est confié à l’équipe de la mairie',
     closed: 'Votre message a été clos',
     consent: 'Votre message attend votre décision',
+    not_sent: 'Votre e-mail n’a pas pu être transmis',
     left_out: 'Une partie de votre e-mail n’a pas pu être transmise',
   },
   news: {
@@ -71,6 +75,8 @@ const fr: typeof en = {
     handed_to_team: () => 'Votre message a été confié à l’équipe de la mairie, qui y répondra.',
     closed: (official) =>
       `Votre message à ${official} a été clos. Si vous attendez encore une réponse, complétez-le.`,
+    not_sent: () =>
+      'Votre e-mail n’a pas été ajouté à la conversation : il ne contenait ni texte de votre part, ni photo ou PDF lisible, ou bien il était beaucoup trop long.',
     left_out: () =>
       'Certaines pièces jointes de votre e-mail n’ont pas pu être transmises. Seuls les photos et les PDF de 10 Mo au plus peuvent l’être.',
   },

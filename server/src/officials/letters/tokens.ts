@@ -27,3 +27,7 @@ export const replaceTokens = (text: string, replacement: string): string =>
   withTokensJoined(text).replace(/[^\s<>[\]()"]+/g, (word) =>
     tokensIn(word).length > 0 ? replacement : word,
   );
+
+/** A text without its links and its confirmation code: all that is kept of a letter, and compared with a reply. */
+export const withoutSecrets = (text: string): string =>
+  replaceTokens(text, '').replace(/^[>* ]*\d{6}[* ]*$/gm, '000000');

@@ -2,7 +2,7 @@ import { found, Refusal } from '@belfry/core/api/refusal';
 import { after, DAY } from '@belfry/core/time/days';
 import type { Context } from '../../context';
 import { findConversation } from '../conversations/store';
-import { findHolder, lockParty, type LinkPurpose, type Party } from '../letters/participants';
+import { lockParty, selectHolders, type LinkPurpose, type Party } from '../letters/participants';
 
 const LIFETIMES: Record<LinkPurpose, number> = { answer: 30 * DAY, open: 90 * DAY, not_me: 3650 * DAY };
 
@@ -15,7 +15,7 @@ export interface OpenedLink extends Party {
 /** What a link leads to. For an action, `lock` its conversation. */
 export async function openLink(call: LinkCall, purpose: LinkPurpose, lock?: 'lock'): Promise<OpenedLink> {
   const { db, params, now } = call;
-  const holder = found(await findHolder(db, [params.token], purpose));
+  const holder = found((await selectHolders(db, [params.token], purpose))[0]);
   const party = lock
     ? await lockParty(db, holder.id)
     : { participant: holder, conversation: found(await findConversation(db, holder.conversationId)) };

@@ -1,0 +1,4 @@
+import { defineConfig } from 'vitest.config.ts';
+import base from '../../vitest.config.ts';
+
+export default defineConfig({ test: { ...base.test, include: ['dev/dovecot/*.test.ts'], exclude: [] } });
