@@ -1,5 +1,6 @@
-import { createElement, lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
+import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { commonStrings } from '@/constants/strings';
+import { useOnline } from '@/hooks/useOnline';
 import { useStrings } from '@/hooks/useStrings';
 import { Banner } from './Banner';
 
@@ -9,22 +10,23 @@ function NotLoaded(): ReactNode {
 }
 
 /**
- * A part of a screen whose code is fetched when it first shows. If that fails, the rest of the screen goes on
- * working, and the next visit tries again.
+ * A part of a screen whose code is fetched when it first shows. Unlike React's `lazy`, a failure leaves the rest of
+ * the screen working and is not remembered: it tries again when the network returns.
  */
 export function onDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
-  const attempt = (): ComponentType<Props> =>
-    lazy(async () => ({
-      default: await load().catch(() => {
-        latest = attempt();
-        return NotLoaded;
-      }),
-    }));
-  let latest = attempt();
+  let loaded: ComponentType<Props> | undefined;
+  const fetchPart = async (): Promise<ComponentType<Props>> => (loaded ??= await load());
+
   return function OnDemand(props) {
-    const [part] = useState(() => latest);
-    return <Suspense>{createElement(part, props)}</Suspense>;
+    const online = useOnline();
+    const [part, setPart] = useState(() => loaded);
+    useEffect(() => {
+      void fetchPart()
+        .catch(() => NotLoaded)
+        .then((fetched) => setPart(() => fetched));
+    }, [online]);
+    return part && createElement(part, props);
   };
 }

@@ -48,7 +48,8 @@ export function positionAt(offset: Offset, { centre, zoom }: Camera): Position {
   };
 }
 
-const MARGIN = 40;
+/** Keeps pins clear of the map's edges, and of the buttons at its side. */
+const MARGIN: Offset = { x: 76, y: 32 };
 
 /** The closest view, down to the street, that shows every position. There must be at least one. */
 export function cameraShowing(positions: readonly Position[], { width, height }: Size): Camera {
@@ -60,7 +61,7 @@ export function cameraShowing(positions: readonly Position[], { width, height }:
   const showsAll = (zoom: number): boolean =>
     positions
       .map((position) => offsetOf(position, { centre, zoom }))
-      .every(({ x, y }) => Math.abs(x) <= width / 2 - MARGIN && Math.abs(y) <= height / 2 - MARGIN);
+      .every(({ x, y }) => Math.abs(x) <= width / 2 - MARGIN.x && Math.abs(y) <= height / 2 - MARGIN.y);
   let zoom: number = ZOOM.street;
   while (zoom > ZOOM.least && !showsAll(zoom)) zoom -= 1;
   return { centre, zoom };

@@ -14,6 +14,8 @@ const ARROWS: Partial<Record<string, Offset>> = {
 };
 /** A finger that moves fewer points than this has tapped. */
 const TAP = 6;
+/** The top right corner, where the map's buttons would leave too little of a pin to tap. */
+const BUTTONS = { width: 58, height: 102 };
 
 const panned = (camera: Camera, by: Offset): Camera => ({ ...camera, centre: positionAt(by, camera) });
 
@@ -69,7 +71,8 @@ export function DrawnMap({ camera, markers, onMove, onPress }: MapSurfaceProps):
       />
       {markers.map(({ key, position, label, face, onPress: open }) => {
         const { x, y } = offsetOf(position, shown);
-        if (Math.abs(x) >= width / 2 || Math.abs(y) >= height / 2) return null;
+        const covered = open && x > width / 2 - BUTTONS.width && y < BUTTONS.height - height / 2;
+        if (covered || Math.abs(x) >= width / 2 || Math.abs(y) >= height / 2) return null;
         const at = { left: x + (width - TOUCH_TARGET) / 2, top: y + (height - TOUCH_TARGET) / 2 };
         return open ? (
           <Touchable key={key} aria-label={label} onPress={open} style={[styles.marker, at]}>

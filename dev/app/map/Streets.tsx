@@ -17,7 +17,7 @@ export function Streets({ camera }: { camera: Camera }): ReactNode {
   const colours = useColours();
   const id = `streets${useId().replace(/\W/g, '')}`;
   // The plan starts again at every third zoom, so that it is never a blur nor one vast block.
-  const scale = 2 ** (camera.zoom % 3) * 0.6;
+  const scale = 1.3 ** (camera.zoom % 3) * 0.6;
   const side = TILE * scale;
   const origin = offsetOf({ lat: 0, lng: 0 }, camera);
   return (

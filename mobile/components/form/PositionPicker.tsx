@@ -35,7 +35,7 @@ const strings = defineStrings('positionField', {
     remove: 'Retirer la position',
     showMap: 'Placer un repère',
     type: 'Saisir les coordonnées',
-    useMine: 'Utiliser ma position',
+    useMine: 'Ma position',
   },
 });
 

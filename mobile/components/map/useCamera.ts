@@ -7,6 +7,7 @@ import type { PinMapProps } from './PinMap';
 type Subject = Pick<PinMapProps, 'pins' | 'here' | 'fit'>;
 
 const IN_TOWN_METRES = 15_000;
+const GPS_DRIFT_METRES = 30;
 /** For a town that has not placed its town hall yet. */
 const FRANCE: Camera = { centre: { lat: 46.6, lng: 2.5 }, zoom: 5 };
 
@@ -43,7 +44,7 @@ export function useCamera(subject: Subject, size: Size): CameraControl {
     setSeen(camera);
   }
 
-  if (followed.lat !== home.centre.lat || followed.lng !== home.centre.lng) {
+  if (metresBetween(followed, home.centre) > GPS_DRIFT_METRES) {
     setFollowed(home.centre);
     // A pin that was just placed by a tap must not slide away from under the finger.
     if (!subject.fit || !subject.pins.some((pin) => isInView(pin, seen, size))) goTo(home);

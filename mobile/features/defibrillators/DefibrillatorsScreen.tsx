@@ -1,9 +1,10 @@
+import type { Defibrillator } from '@belfry/core/defibrillators/api';
 import { listedFrom } from '@belfry/core/defibrillators/listed';
-import { distanceText } from '@belfry/core/geo/nearest';
+import { distanceText, type WithDistance } from '@belfry/core/geo/nearest';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
-import { Inline } from '@/components/Layout';
+import { Stack } from '@/components/Layout';
 import { LocationBanner } from '@/components/map/LocationBanner';
 import { PinMap } from '@/components/map/PinMap';
 import { QueryList } from '@/components/QueryList';
@@ -15,6 +16,7 @@ import { useFeature } from '@/hooks/useConfig';
 import { useOnline } from '@/hooks/useOnline';
 import { usePosition } from '@/hooks/usePosition';
 import { useStrings } from '@/hooks/useStrings';
+import { themedStyles } from '@/hooks/useTheme';
 import { useLanguage } from '@/store/languageStore';
 import { useDefibrillators } from './defibrillators.service';
 import { Emergency } from './Emergency';
@@ -22,6 +24,27 @@ import { pinOf, statusLooks, StatusPill } from './status';
 import { defibrillatorStrings } from './strings';
 
 const open = (id: string): void => router.push(`/defibrillators/${id}`);
+
+function DefibrillatorRow({ item }: { item: WithDistance<Defibrillator> }): ReactNode {
+  const styles = useStyles();
+  const language = useLanguage();
+  const { status, metres } = item;
+  return (
+    <Row
+      {...statusLooks[status]}
+      title={item.name}
+      subtitle={item.address}
+      style={status === 'out_of_order' && styles.greyed}
+      trailing={
+        <Stack gap={2} style={styles.trailing}>
+          {metres !== null && <Text variant="button">{distanceText(metres, language)}</Text>}
+          {status !== 'working' && <StatusPill status={status} />}
+        </Stack>
+      }
+      onPress={() => open(item.id)}
+    />
+  );
+}
 
 export function DefibrillatorsScreen(): ReactNode {
   const t = useStrings(defibrillatorStrings);
@@ -39,7 +62,7 @@ export function DefibrillatorsScreen(): ReactNode {
   return (
     <Screen title={label} scroll={false}>
       <Emergency />
-      <QueryList<(typeof listed)[number]>
+      <QueryList<WithDistance<Defibrillator>>
         query={query}
         items={listed}
         header={
@@ -59,22 +82,13 @@ export function DefibrillatorsScreen(): ReactNode {
         }
         empty={{ icon, title: t('empty'), hint: t('emptyHint') }}
         sectionOf={() => t(located.position ? 'nearest' : 'byName')}
-        renderItem={({ id, name, address, status, metres }) => (
-          <Row
-            {...statusLooks[status]}
-            title={name}
-            subtitle={address}
-            trailing={metres !== null && <Text variant="button">{distanceText(metres, language)}</Text>}
-            onPress={() => open(id)}
-          >
-            {status !== 'working' && (
-              <Inline>
-                <StatusPill status={status} />
-              </Inline>
-            )}
-          </Row>
-        )}
+        renderItem={(item) => <DefibrillatorRow item={item} />}
       />
     </Screen>
   );
 }
+
+const useStyles = themedStyles((colours) => ({
+  greyed: { backgroundColor: colours.page, borderColor: colours.outline, borderStyle: 'dashed' },
+  trailing: { alignItems: 'flex-end', maxWidth: '100%' },
+}));

@@ -3,7 +3,7 @@ import { defineStrings } from '@/services/i18n';
 export const defibrillatorStrings = defineStrings('defibrillators', {
   en: {
     byName: 'By name',
-    call: 'Emergency: call 112',
+    call: 'Emergency: call\u00A0112',
     empty: 'No defibrillators listed yet',
     emptyHint: 'In an emergency, call 112: the operator will guide you.',
     gone: 'This defibrillator is no longer listed',
@@ -17,7 +17,7 @@ export const defibrillatorStrings = defineStrings('defibrillators', {
   },
   fr: {
     byName: 'Par nom',
-    call: 'Urgence : appeler le 112',
+    call: 'Urgence\u00A0: appeler le\u00A0112',
     empty: 'Aucun défibrillateur recensé',
     emptyHint: 'En cas d’urgence, appelez le 112 : l’opérateur vous guidera.',
     gone: 'Ce défibrillateur n’est plus recensé',

@@ -71,7 +71,11 @@ export function NoticesScreen({ feature }: { feature: NoticeFeature }): ReactNod
           <Row
             {...rowOf(notice)}
             tone={notice.phase === 'current' ? 'action' : 'neutral'}
-            trailing={<AttributePills attributes={attributes} values={notice.attributes} />}
+            trailing={
+              <Inline wrap>
+                <AttributePills attributes={attributes} values={notice.attributes} />
+              </Inline>
+            }
             onPress={() => open(notice.id)}
           />
         )}

@@ -7,12 +7,12 @@ import { useQueued } from '@/services/outbox/outboxStore';
 import { useMyReports } from './reports.service';
 import { myReportsStrings } from './strings';
 
-/** The way to My reports, once this device has any. */
-export function MyReportsRow(): ReactNode {
+/** The way to My reports. Unless `always`, it shows only once this device has any. */
+export function MyReportsRow({ always }: { always?: boolean }): ReactNode {
   const t = useStrings(myReportsStrings);
   const sent = useMyReports().data?.length ?? 0;
   const count = useQueued('reports').length;
-  if (sent + count === 0) return null;
+  if (!always && sent + count === 0) return null;
   return (
     <Row
       icon="megaphone-outline"

@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { useNotifyPermission, wayToAllow } from '@/services/notifications/permission';
 import { reportFormStrings } from './formStrings';
 import { MyReportsRow } from './MyReportsRow';
 import { MyReportsScreen } from './MyReportsScreen';
@@ -15,6 +16,7 @@ import { ReportForm } from './ReportForm';
 
 function Confirmation({ receipt, onAnother }: { receipt: Receipt; onAnother(): void }): ReactNode {
   const t = useStrings(reportFormStrings);
+  const allow = useNotifyPermission() === 'unasked' && wayToAllow('unasked');
   return (
     <>
       <EmptyState icon="checkmark-circle-outline" tone="good" title={t('sent')} hint={t('sentHint')}>
@@ -26,6 +28,7 @@ function Confirmation({ receipt, onAnother }: { receipt: Receipt; onAnother(): v
             {receipt.ref}
           </Text>
         </Card>
+        {allow && <Button kind="plain" icon="notifications-outline" {...allow} />}
       </EmptyState>
       <Button label={t('seeMine')} onPress={() => router.replace('/my-reports')} />
       <Button kind="secondary" label={t('another')} onPress={onAnother} />
@@ -40,7 +43,7 @@ export function ReportScreen(): ReactNode {
   if (step === 'queued') return <MyReportsScreen />;
   return step === 'writing' ? (
     <Screen title={label}>
-      <MyReportsRow />
+      <MyReportsRow always />
       <ReportForm onSent={(receipt) => setStep(receipt ?? 'queued')} />
     </Screen>
   ) : (

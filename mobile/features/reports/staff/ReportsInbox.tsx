@@ -12,6 +12,7 @@ import { TwoPanes } from '@/components/staff/TwoPanes';
 import { Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
 import { useStrings } from '@/hooks/useStrings';
+import { useIsWide } from '@/hooks/useWindow';
 import { useLanguage } from '@/store/languageStore';
 import { StatusPill } from '../ReportCard';
 import { ReportDetails } from '../ReportDetails';
@@ -19,7 +20,7 @@ import { InboxList } from './InboxList';
 import { ReplyForm } from './ReplyForm';
 import { inboxStrings } from './strings';
 
-function Handling({ report }: { report: StaffReport }): ReactNode {
+function Contents({ report }: { report: StaffReport }): ReactNode {
   const t = useStrings(inboxStrings);
   const position = positionOf(report);
   if (report.anonymised) return <Banner tone="neutral" icon="eye-off-outline" text={t('anonymised')} />;
@@ -34,7 +35,6 @@ function Handling({ report }: { report: StaffReport }): ReactNode {
           <DirectionsButton kind="plain" to={position} />
         </Inline>
       )}
-      <ReplyForm report={report} />
     </>
   );
 }
@@ -46,14 +46,19 @@ function ReportPane({ id }: { id: string }): ReactNode {
   const query = useApi(getReport, { params: { id } });
   const { data } = query;
   const sender = data?.contactEmail ? [t('from', { email: data.contactEmail })] : [];
+  const reply = data && !data.anonymised && <ReplyForm report={data} />;
+  // On a phone, a fixed form would leave no room for the report.
+  const wide = useIsWide();
   return (
     <Screen
       title={data ? categoryLabels[data.category][language] : section.title}
       subtitle={data && [data.ref, ...sender].join(' · ')}
       actions={data && <StatusPill status={data.status} />}
       back="/staff/reports"
+      footer={wide && reply}
     >
-      <QueryView query={query}>{(report) => <Handling report={report} />}</QueryView>
+      <QueryView query={query}>{(report) => <Contents report={report} />}</QueryView>
+      {!wide && reply}
     </Screen>
   );
 }
