@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Chip, Chips, type Option } from '../Chips';
+import { Chip, type Option } from '../Chips';
+import { Choice } from '../Choice';
 import { Inline } from '../Layout';
-import { Select } from '../Select';
 import { Switch } from '../Switch';
 import { Field, useField, type FieldProps } from './Field';
 
@@ -12,16 +12,21 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
   options: readonly Option<unknown>[];
 }
 
-/** One of the options: chips when they are few, a searchable sheet when they are many. */
+/** One of the options. */
 export function ChoiceField<Values extends FieldValues>({ options, ...props }: Props<Values>): ReactNode {
   const { field, frame } = useField(props);
-  const Control = options.length > MOST_CHIPS ? Select : Chips;
   // Choosing the same option again clears an optional field.
   const choose = (value: unknown): void =>
     field.onChange(props.optional && value === field.value ? null : value);
   return (
     <Field {...frame}>
-      <Control<unknown> label={frame.label} options={options} value={field.value} onChange={choose} />
+      <Choice<unknown>
+        mostChips={MOST_CHIPS}
+        label={frame.label}
+        options={options}
+        value={field.value}
+        onChange={choose}
+      />
     </Field>
   );
 }

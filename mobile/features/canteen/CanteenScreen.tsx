@@ -2,10 +2,9 @@ import type { CanteenView } from '@belfry/core/canteen/api';
 import { dayOf } from '@belfry/core/time/days';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Chips } from '@/components/Chips';
+import { Choice } from '@/components/Choice';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { Select } from '@/components/Select';
 import { Text } from '@/components/Text';
 import { useFeature, useTown } from '@/hooks/useConfig';
 import { useNow } from '@/hooks/useNow';
@@ -14,20 +13,17 @@ import { rememberSchool, useCanteen } from './canteen.service';
 import { MenuCard } from './MenuCard';
 import { canteenStrings } from './strings';
 
-const MOST_CHIPS = 4;
-
 function SchoolPicker({ view, school }: { view: CanteenView; school: string | undefined }): ReactNode {
   const t = useStrings(canteenStrings);
   const options = view.schools.map((name) => ({ value: name, label: name }));
   if (view.hasCommonMenus) options.push({ value: '', label: t('otherSchools') });
-  const Control = options.length > MOST_CHIPS ? Select : Chips;
 
   function choose(name: string): void {
     rememberSchool(name);
     router.setParams({ school: undefined });
   }
 
-  return <Control<string> label={t('school')} options={options} value={school} onChange={choose} />;
+  return <Choice<string> label={t('school')} options={options} value={school} onChange={choose} />;
 }
 
 export function CanteenScreen(): ReactNode {

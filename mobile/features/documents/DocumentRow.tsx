@@ -3,11 +3,11 @@ import type { Shelf } from '@belfry/core/documents/manifest';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Picture } from '@/components/Picture';
-import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { radius } from '@/constants/layout';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { useTextScale } from '@/hooks/useWindow';
 import { useLanguage } from '@/store/languageStore';
 import { openDocument } from './documents.service';
 import { documentsStrings } from './strings';
@@ -15,10 +15,10 @@ import { documentsStrings } from './strings';
 interface Props {
   document: TownDocument;
   shelf: Shelf;
-  isLatest: boolean;
+  featured: boolean;
 }
 
-export function DocumentRow({ document, shelf: { datedBy, kinds }, isLatest }: Props): ReactNode {
+export function DocumentRow({ document, shelf: { datedBy, kinds }, featured }: Props): ReactNode {
   const { title, kind, reference, fileUrl, link, coverUrl, lastDay } = document;
   const t = useStrings(documentsStrings);
   const formats = useFormats();
@@ -33,7 +33,9 @@ export function DocumentRow({ document, shelf: { datedBy, kinds }, isLatest }: P
       : t('displayedFrom', { day }),
   };
   const form = fileUrl ? t(opening ? 'opening' : 'pdf') : t(link ? 'link' : 'atTownHall');
-  const featured = isLatest && datedBy === 'issue';
+  // Large text needs the whole width.
+  const illustrated = useTextScale() < 1.5;
+  const icon = !fileUrl && link ? 'open-outline' : 'document-text-outline';
 
   function open(): void {
     if (opening) return;
@@ -43,9 +45,9 @@ export function DocumentRow({ document, shelf: { datedBy, kinds }, isLatest }: P
 
   return (
     <Row
-      icon={!fileUrl && link ? 'open-outline' : 'document-text-outline'}
+      icon={illustrated ? icon : undefined}
       leading={
-        coverUrl ? (
+        illustrated && coverUrl ? (
           <Picture url={coverUrl} alt="" thumbnail style={[styles.cover, featured && styles.featured]} />
         ) : undefined
       }
@@ -54,7 +56,6 @@ export function DocumentRow({ document, shelf: { datedBy, kinds }, isLatest }: P
         dates[datedBy],
         [kind && kinds?.[kind]?.[language], reference, form].filter(Boolean).join(' · '),
       ]}
-      trailing={featured && <Pill tone="action" label={t('latest')} />}
       onPress={fileUrl || link ? open : undefined}
     />
   );

@@ -2,11 +2,10 @@ import type { TownDocument } from '@belfry/core/documents/api';
 import { shelfOf, standingOf, type DocumentsKey } from '@belfry/core/documents/shelves';
 import { dayOf } from '@belfry/core/time/days';
 import { useState, type ReactNode } from 'react';
-import { Chips } from '@/components/Chips';
+import { Choice } from '@/components/Choice';
 import { SearchBox } from '@/components/Input';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { Select } from '@/components/Select';
 import { useFeature, useFormats, useTown } from '@/hooks/useConfig';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useNow } from '@/hooks/useNow';
@@ -16,8 +15,6 @@ import { useLanguage } from '@/store/languageStore';
 import { DocumentRow } from './DocumentRow';
 import { useDocuments, useDocumentYears } from './documents.service';
 import { documentsStrings } from './strings';
-
-const MOST_CHIPS = 3;
 
 export default function DocumentsEngine(props: EngineScreenProps): ReactNode {
   const feature = props.feature as DocumentsKey;
@@ -33,9 +30,11 @@ export default function DocumentsEngine(props: EngineScreenProps): ReactNode {
   const filtered = q !== '' || year !== undefined;
   const years = useDocumentYears(feature);
   const { query, documents } = useDocuments(feature, q, year);
-  const YearPicker = years.length > MOST_CHIPS ? Select : Chips;
+  const shown = documents.filter((document) => standingOf(document, shelf, today) === 'shown');
+  const latestId = shelf.datedBy === 'issue' && !filtered ? shown[0]?.id : undefined;
 
-  function sectionOf({ day }: TownDocument): string {
+  function sectionOf({ id, day }: TownDocument): string {
+    if (id === latestId) return t('latest');
     if (shelf.datedBy === 'meeting')
       return t(day > today ? 'nextMeeting' : 'meeting', { day: formats.day(day) });
     return shelf.datedBy === 'issue' ? day.slice(0, 4) : '';
@@ -45,13 +44,13 @@ export default function DocumentsEngine(props: EngineScreenProps): ReactNode {
     <Screen title={label} scroll={false}>
       <QueryList
         query={query}
-        items={documents.filter((document) => standingOf(document, shelf, today) === 'shown')}
+        items={shown}
         header={
           (filtered || documents.length > 0 || years.length > 0) && (
             <>
               <SearchBox label={t('search')} value={search} onChange={setSearch} />
               {years.length > 1 && (
-                <YearPicker<number | undefined>
+                <Choice<number | undefined>
                   label={t('year')}
                   options={[undefined, ...years].map((value) => ({
                     value,
@@ -67,8 +66,8 @@ export default function DocumentsEngine(props: EngineScreenProps): ReactNode {
         filtered={filtered}
         empty={{ icon, title: shelf.empty[language], hint: t('emptyHint') }}
         sectionOf={sectionOf}
-        renderItem={(document, index) => (
-          <DocumentRow document={document} shelf={shelf} isLatest={index === 0 && !filtered} />
+        renderItem={(document) => (
+          <DocumentRow document={document} shelf={shelf} featured={document.id === latestId} />
         )}
       />
     </Screen>

@@ -33,8 +33,11 @@ const isBlank = (value: unknown): boolean =>
 
 /** A blank cell or a missing column erases nothing. */
 function laidOver<Item extends object>(stored: object, item: Item): Item {
-  const given = Object.entries(item).filter(([, value]) => !isBlank(value));
-  return { ...item, ...stored, ...Object.fromEntries(given) };
+  const merged = Object.assign({}, stored, item);
+  for (const key in item) {
+    if (isBlank(item[key]) && key in stored) merged[key] = (stored as typeof merged)[key];
+  }
+  return merged;
 }
 
 /**

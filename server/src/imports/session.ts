@@ -92,16 +92,16 @@ export function openSession(context: Context, language: Language, options: Impor
 
 const BATCH = 2000;
 
-/** Residents' requests are served between two batches. */
+/** Keeps each statement of a large import to a modest size. */
 export async function inBatches<Item>(
   items: readonly Item[],
   work: (batch: Item[]) => unknown,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH) {
-    await work(items.slice(start, start + BATCH));
-    await breathe();
-  }
+  for (let start = 0; start < items.length; start += BATCH) await work(items.slice(start, start + BATCH));
 }
+
+/** Milliseconds of reading after which residents' requests get their turn. */
+const TURN = 15;
 
 /** Reads each row or event. One that gives null is passed over; one that throws `LeftOut` is reported. */
 export async function readEach<Source extends { line: number }, Item extends object>(
@@ -111,19 +111,19 @@ export async function readEach<Source extends { line: number }, Item extends obj
 ): Promise<Lined<Item>[]> {
   const { problems } = session.report;
   const items: Lined<Item>[] = [];
-  await inBatches(sources, (batch) => {
-    for (const source of batch) {
-      const problemsBefore = problems.length;
-      try {
-        const item = read(source);
-        if (item) items.push({ ...item, line: source.line });
-      } catch (thrown) {
-        if (!(thrown instanceof LeftOut)) throw thrown;
-        // Its lesser problems no longer matter.
-        problems.length = problemsBefore;
-        session.leaveOut(source.line, thrown.text);
-      }
+  let turnStart = performance.now();
+  for (const source of sources) {
+    if (performance.now() - turnStart > TURN) turnStart = await breathe().then(() => performance.now());
+    const problemsBefore = problems.length;
+    try {
+      const item = read(source);
+      if (item) items.push({ ...item, line: source.line });
+    } catch (thrown) {
+      if (!(thrown instanceof LeftOut)) throw thrown;
+      // Its lesser problems no longer matter.
+      problems.length = problemsBefore;
+      session.leaveOut(source.line, thrown.text);
     }
-  });
+  }
   return items;
 }

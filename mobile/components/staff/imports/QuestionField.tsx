@@ -1,10 +1,7 @@
 import type { Question } from '@belfry/core/imports/staffApi';
 import type { ReactNode } from 'react';
-import { Chips } from '../../Chips';
+import { Choice } from '../../Choice';
 import { Field } from '../../form/Field';
-import { Select } from '../../Select';
-
-const MOST_CHIPS = 6;
 
 interface Props {
   question: Question;
@@ -12,10 +9,9 @@ interface Props {
 }
 
 export function QuestionField({ question: { key, text, choices, answer }, onAnswer }: Props): ReactNode {
-  const Control = choices.length > MOST_CHIPS ? Select : Chips;
   return (
     <Field label={text}>
-      <Control<string>
+      <Choice<string>
         label={text}
         options={choices}
         value={answer ?? undefined}

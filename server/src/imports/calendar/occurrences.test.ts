@@ -65,6 +65,12 @@ test('a zone that the file defines, a bare date and a count are honoured', async
   expect(starts).toEqual(['2027-06-01T08:00', '2026-12-31T23:00', '2027-01-01T23:00']);
 });
 
+test("an unknown zone is taken for the town's, and the clerk is told", async () => {
+  const { starts, notes } = await read(event('DTSTART;TZID=Romance Standard Time:20270601T120000'));
+  expect(starts).toEqual(['2027-06-01T10:00']);
+  expect(notes).toEqual([expect.stringContaining('“Romance Standard Time” is unknown')]);
+});
+
 test('a bad, cancelled or explosive event is left out with its line, and spoils no other', async () => {
   const { occurrences, problems } = await read(
     event('DTSTART:20270101T100000Z', 'RRULE:FREQ=SECONDLY'),

@@ -34,6 +34,13 @@ const unreadable = new LeftOut({
   fr: 'Cet événement est illisible. Vérifiez ses dates et sa règle de répétition.',
 });
 
+/** Counting dates does not catch rules that search for decades and find none. */
+const MOST_TIME_ON_RULES = 10_000;
+const tooIntricate = {
+  en: 'These events’ repeat rules take too long to work out. Give them an end date, or split the file.',
+  fr: 'Les règles de répétition sont trop longues à calculer. Donnez-leur une date de fin, ou scindez le fichier.',
+};
+
 /** The end of next year: a town plans by calendar years, and imports each new one. */
 const horizonOf = ({ now, town }: Session): Day =>
   `${Number(dayOf(now, town.timeZone).slice(0, 4)) + 1}-12-31`;
@@ -41,11 +48,14 @@ const horizonOf = ({ now, town }: Session): Day =>
 function readEntries(calendar: string, session: Session): Promise<Entry[]> {
   const blocks = blocksIn(calendar, 'VEVENT');
   if (blocks.length === 0) throw emptyFile();
-  const readMoment = momentReader(calendar, session.town.timeZone);
+  const readMoment = momentReader(calendar, session);
   const horizon = millis(horizonOf(session)) + DAY - 1000;
   const most = session.formats.number(IMPORT_MAX_ROWS);
   let count = 0;
+  let timeOnRules = 0;
   return readEach(blocks, session, (block) => {
+    if (timeOnRules > MOST_TIME_ON_RULES) throw badFile(tooIntricate);
+    const startedAt = performance.now();
     try {
       const event = parseBlock(block);
       const schedule = scheduleOf(event, readMoment, horizon);
@@ -60,6 +70,8 @@ function readEntries(calendar: string, session: Session): Promise<Entry[]> {
       return { ...schedule, details: detailsOf(event), cancelled };
     } catch (thrown) {
       throw thrown instanceof LeftOut || thrown instanceof Refusal ? thrown : unreadable;
+    } finally {
+      if (/^RRULE/im.test(block.text)) timeOnRules += performance.now() - startedAt;
     }
   });
 }

@@ -1,6 +1,6 @@
 import { clockTimeOf, dayOf, instantAt, isTimeZone, millis } from '@belfry/core/time/days';
 import ICAL from 'ical.js';
-import { LeftOut } from '../session';
+import type { Session } from '../session';
 import { blocksIn, parseBlock } from './events';
 
 /**
@@ -43,7 +43,10 @@ function definedZone(timezone: ICAL.Timezone): Zone {
 }
 
 /** Makes the function that reads a time of this calendar. One with no zone is on the town's clocks. */
-export function momentReader(calendar: string, townZone: string): (time: ICAL.Time, tzid?: string) => Moment {
+export function momentReader(
+  calendar: string,
+  { town: { timeZone: townZone }, note }: Session,
+): (time: ICAL.Time, tzid?: string) => Moment {
   // Clocks change yearly. Any other rule would be expanded without limit.
   const definitions = blocksIn(calendar, 'VTIMEZONE').filter(
     ({ text }) => !/FREQ=(?!YEARLY)|BY(HOUR|MINUTE|SECOND)/i.test(text),
@@ -56,7 +59,11 @@ export function momentReader(calendar: string, townZone: string): (time: ICAL.Ti
       .map(parseBlock)
       .find((zone) => zone.getFirstPropertyValue('tzid') === tzid);
     if (definition) return definedZone(new ICAL.Timezone(definition));
-    throw new LeftOut({ en: 'Its time zone is unknown.', fr: 'Son fuseau horaire est inconnu.' });
+    note({
+      en: `The time zone “${tzid}” is unknown, so its times are read on the town’s clocks.`,
+      fr: `Le fuseau « ${tzid} » est inconnu : ses horaires sont lus à l’heure de la commune.`,
+    });
+    return namedZone(townZone);
   }
 
   return (time, tzid = townZone) => {

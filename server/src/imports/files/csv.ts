@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { badFile, tooManyRows } from './refusals';
-import { isFilled, MOST_ROWS, type Sheet, type SheetRow } from './sheet';
+import { MOST_ROWS, saysSomething, type Sheet, type SheetRow } from './sheet';
 
 const DELIMITERS = [';', '\t', ',', '|', '; ', ', '];
 const SAMPLE_LENGTH = 100_000;
@@ -37,7 +37,7 @@ export function readCsv(text: string): Sheet {
           fr: `La ligne ${line} ouvre un guillemet (") sans bien le refermer. Corrigez-la, puis réessayez.`,
         });
       }
-      if (cells.some(isFilled) && rows.push({ line, cells }) > MOST_ROWS) throw tooManyRows();
+      if (saysSomething(cells) && rows.push({ line, cells }) > MOST_ROWS) throw tooManyRows();
       line += lineBreaks;
       offset = meta.cursor;
     },

@@ -28,7 +28,7 @@ const workbook = (sheetData, extra = {}) =>
 test.each([';', ',', '\t', ', '])(
   'rows split by “%s” keep the lines that they start on',
   async (separator) => {
-    const csv = 'List, as of May\r\n\r\nName|X\r\n"Two\nlines"|"3,5"\r\n|\rLast|"4,5"'.replaceAll(
+    const csv = 'List, as of May\r\n\r\nName|X\r\n"Two\nlines"|"3,5"\r\n---|\rLast|"4,5"'.replaceAll(
       '|',
       separator,
     );

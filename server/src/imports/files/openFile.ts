@@ -15,6 +15,7 @@ export interface ImportFile {
 const ZIP = 'PK\x03\x04';
 /** A PDF, a web page, or the control bytes of an old .xls or a picture. */
 const OTHER_FORMAT = /^\s*(%PDF|<[!?h])|[\x01-\x08]/i;
+const JSON_START = /^\s*(\[\s*)?\{|"FeatureCollection"[,\s]/;
 
 function decode(bytes: Buffer): string {
   try {
@@ -32,5 +33,5 @@ export async function openFile(bytes: Buffer): Promise<ImportFile> {
   const start = text.slice(0, 1000);
   if (OTHER_FORMAT.test(start)) throw unknownFormat();
   if (/^\s*BEGIN:VCALENDAR/im.test(start)) return { sheets: [], calendar: text };
-  return { sheets: [/^\s*(\[\s*)?\{/.test(start) ? readGeoJson(text) : readCsv(text)], calendar: null };
+  return { sheets: [JSON_START.test(start) ? readGeoJson(text) : readCsv(text)], calendar: null };
 }

@@ -20,4 +20,8 @@ export const MOST_ROWS = IMPORT_MAX_ROWS + HEADER_WITHIN;
 export const MOST_COLUMNS = 1000;
 export const MOST_CELLS = 5_000_000;
 
+/** A ruled line or a row of dashes says nothing. */
+export const saysSomething = (cells: readonly string[]): boolean =>
+  cells.some((cell) => /[\p{L}\d]/u.test(cell));
+
 export const isFilled = (cell: string): boolean => /\S/.test(cell);

@@ -3,7 +3,7 @@ import { MEGABYTE } from '@belfry/core/files/api';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { tooManyCells, tooManyRows, unknownFormat } from './refusals';
-import { isFilled, MOST_CELLS, MOST_ROWS, type Sheet } from './sheet';
+import { MOST_CELLS, MOST_ROWS, saysSomething, type Sheet } from './sheet';
 
 const MOST_UNPACKED_BYTES = 64 * MEGABYTE;
 const EXCEL_LAST_ROW = 1_048_576;
@@ -54,7 +54,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
       typed: true,
       rows: data
         .map((values, index) => ({ line: index + 1, cells: values.map(textOf) }))
-        .filter(({ cells }) => cells.some(isFilled)),
+        .filter(({ cells }) => saysSomething(cells)),
     }));
   } catch (error) {
     throw error instanceof Refusal ? error : unknownFormat();

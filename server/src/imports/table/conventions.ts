@@ -4,6 +4,9 @@ import { cleanText } from '../cells/text';
 import type { Session } from '../session';
 import type { Table } from './findTable';
 
+/** Dates, numbers and addresses are not looked for in longer text, where their patterns would be slow. */
+export const LONGEST_VALUE = 2000;
+
 /** How each column writes what a single cell can leave in doubt. */
 export interface Conventions {
   dateOrder(key: string): DateOrder;
@@ -20,7 +23,7 @@ function onceEach<Value>(compute: (key: string) => Value): (key: string) => Valu
 export function conventionsOf({ rows, mapping, typed }: Table, session: Session): Conventions {
   const doubts: { line: number; text: string }[] = [];
   const textsOf = (key: string): string[] =>
-    rows.map(({ cells }) => cleanText(cells[mapping.get(key) ?? -1] ?? ''));
+    rows.map(({ cells }) => cleanText(cells[mapping.get(key) ?? -1] ?? '').slice(0, LONGEST_VALUE));
   const spelledOut = (text: string, order: DateOrder): string =>
     session.formats.day(readDay(text, order, 'UTC') ?? '');
 

@@ -28,6 +28,13 @@ export const isNot = (expected: Expected, text: string): Localized => ({
 
 export const blank: Localized = { en: 'the cell is empty.', fr: 'la cellule est vide.' };
 
+export const noPosition: Localized = { en: 'It has no position.', fr: 'La position manque.' };
+
+export const noPositionColumns: Localized = {
+  en: `${noPosition.en} No columns were recognised as latitude and longitude, and an address is not enough.`,
+  fr: `${noPosition.fr} Aucune colonne n’a été reconnue comme latitude et longitude, et une adresse ne suffit pas.`,
+};
+
 export const about = ({ label }: Column, problem: Localized): Localized => ({
   en: `${label.en}: ${problem.en}`,
   fr: `${label.fr} : ${problem.fr}`,

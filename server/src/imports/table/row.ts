@@ -11,9 +11,9 @@ import { readBoolean, readEmail, readPhone, readWebAddress } from '../cells/valu
 import type { SheetRow } from '../files/sheet';
 import { LeftOut, type Session } from '../session';
 import type { Columns } from './columns';
-import type { Conventions } from './conventions';
+import { LONGEST_VALUE, type Conventions } from './conventions';
 import type { Mapping } from './mapping';
-import { about, blank, ignored, isNot, type Expected } from './problems';
+import { about, blank, ignored, isNot, noPosition, noPositionColumns, type Expected } from './problems';
 
 interface Reading<Key extends string> {
   columns: Columns<Key>;
@@ -134,7 +134,8 @@ export class Row<Key extends string = string> {
   position(options: { required: true }): Position;
   position({ required = false } = {}): Position | null {
     const { town } = this.reading.session;
-    const [lat, lng, pair] = [this.cell('lat'), this.cell('lng'), this.cell('position')];
+    const keys = ['lat', 'lng', 'position'] as Key[];
+    const [lat, lng, pair = ''] = keys.map((key) => this.cell(key).slice(0, LONGEST_VALUE));
     // Programs write 0, 0 for a position that they lack.
     const read = [readLatLng(lat, lng), readPair(pair, town)].filter((position) => position !== undefined);
     const given = read.filter((position) => position.lat !== 0 || position.lng !== 0);
@@ -144,7 +145,8 @@ export class Row<Key extends string = string> {
     const unreadable = read.length === 0 && [lat, lng, pair].filter(Boolean).join(' ');
     const problem =
       (given[0] && objectionTo(given[0], town)) ?? (unreadable ? isNot('position', unreadable) : null);
-    if (required) this.leaveOut(problem ?? { en: 'It has no position.', fr: 'La position manque.' });
+    if (required)
+      this.leaveOut(problem ?? (keys.some((key) => this.has(key)) ? noPosition : noPositionColumns));
     if (problem) this.warn(ignored(problem));
     return null;
   }
@@ -176,7 +178,8 @@ export class Row<Key extends string = string> {
     read: (text: string) => Value | undefined,
   ): Value | null {
     const text = this.text(key);
-    return text ? (read(text) ?? this.reject(key, isNot(expected, text))) : null;
+    if (!text) return null;
+    return (text.length > LONGEST_VALUE ? undefined : read(text)) ?? this.reject(key, isNot(expected, text));
   }
 
   private reject(key: Key, problem: Localized): null {
