@@ -57,8 +57,12 @@ test('9. Declined payment', async ({ open, town }) => {
   await expect(shown(page, 'The card has insufficient funds.')).toBeVisible();
 
   await button(page, PAY).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await town.setFeature('family', 'off');
   await giveCard(page, testCards.succeeding);
-  await expect(shown(page, /^Paid$/)).toBeVisible();
+  await page.goto('/settings');
+  await button(page, /My invoices/).click();
+  await expect(button(page, /€12\.50.*Paid$/)).toBeVisible();
 });
 
 test('the family space asks to sign in, keeps its tab when the session ends, and is cleared by signing out', async ({
@@ -98,8 +102,8 @@ test('the family space asks to sign in, keeps its tab when the session ends, and
 
   const onDisk = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(onDisk).toContain('Léa');
+  await tab(page, 'Children').click();
   await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
   await expect.poll(onDisk).not.toMatch(/Léa|May 2026|parent@home/);
 });

@@ -70,7 +70,7 @@ test('rooms: a request within the hall’s capacity is accepted, and its time th
   const page = await open('/rooms');
   await button(page, /Village hall.*Up to 80 people/).click();
   await pick(page, 'From', '14:00');
-  await pick(page, 'Until', '19:30');
+  await page.getByLabel('Until, time').fill('19:30');
   await textbox(page, 'Number of people').fill('120');
   await send(page);
   await expect(shown(page, 'There is room for at most 80.')).toBeVisible();

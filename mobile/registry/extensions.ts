@@ -1,6 +1,7 @@
 import { alertsExtension } from '@/features/alerts/extension';
 import { canteenExtension } from '@/features/canteen/extension';
 import { eventsExtension } from '@/features/events/extension';
+import { familyExtension } from '@/features/family/extension';
 import { ideasExtension } from '@/features/ideas/extension';
 import { officialsExtension } from '@/features/officials/extension';
 import { privacyExtension } from '@/features/privacy/extension';
@@ -15,6 +16,7 @@ export const extensions: readonly Extension[] = [
   officialsExtension,
   reportsExtension,
   requestsExtension,
+  familyExtension,
   eventsExtension,
   rotasExtension,
   canteenExtension,

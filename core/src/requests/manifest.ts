@@ -26,6 +26,9 @@ export const requesterData: FeatureManifest['personalData'] = [
       en: 'Your name, e-mail address and request, and your phone number if you give it',
       fr: 'Votre nom, votre adresse e-mail et votre demande, et votre téléphone si vous l’indiquez',
     },
-    why: { en: 'So that the town hall can answer you', fr: 'Pour que la mairie puisse vous répondre' },
+    why: {
+      en: 'So that the town hall can answer you. Erasing them cancels what is still to come.',
+      fr: 'Pour que la mairie puisse vous répondre. Les effacer annule ce qui est encore à venir.',
+    },
   },
 ];

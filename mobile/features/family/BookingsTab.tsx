@@ -1,3 +1,4 @@
+import { capitalised } from '@belfry/core/text/capitalised';
 import { useState, type ReactNode } from 'react';
 import { Chips } from '@/components/Chips';
 import { QueryList } from '@/components/QueryList';
@@ -22,7 +23,7 @@ export function BookingsTab(): ReactNode {
       query={useBookings(when)}
       header={<Chips label={t('bookings')} options={periods} value={when} onChange={setWhen} />}
       empty={{ icon: 'calendar-outline', title: t('noBookings'), hint: t('noBookingsHint') }}
-      sectionOf={({ date }) => formats.day(date, when === 'past' ? 'full' : 'weekday')}
+      sectionOf={({ date }) => capitalised(formats.day(date, when === 'past' ? 'full' : 'weekday'))}
       renderItem={(booking) => <Row {...bookingRow(booking, language)} />}
     />
   );

@@ -2,41 +2,15 @@ import { useNavigationState } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useColumnStyle } from '@/components/ScreenHeader';
 import { Segmented } from '@/components/Segmented';
 import { SignedIn } from '@/components/signIn/SignedIn';
 import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
-import { defineStrings } from '@/services/i18n';
-import { signOut } from '@/services/session.service';
-import { confirm } from '@/store/confirmStore';
-import { useUser } from '@/store/sessionStore';
 import { familyStrings } from './strings';
 
 const TABS = ['children', 'bookings', 'invoices'] as const;
-
-const signOutStrings = defineStrings('familySignOut', {
-  en: {
-    action: 'Sign out',
-    body: 'Your children, bookings and invoices are removed from this device.',
-    title: 'Sign out?',
-  },
-  fr: {
-    action: 'Se déconnecter',
-    body: 'Vos enfants, réservations et factures seront retirés de cet appareil.',
-    title: 'Se déconnecter ?',
-  },
-});
-
-function SignOutButton(): ReactNode {
-  const t = useStrings(signOutStrings);
-  async function ask(): Promise<void> {
-    if (await confirm({ title: t('title'), body: t('body'), action: t('action') })) signOut();
-  }
-  return <IconButton icon="log-out-outline" colour="muted" label={t('action')} onPress={ask} />;
-}
 
 interface FrameProps {
   tab: string | undefined;
@@ -50,7 +24,7 @@ function Frame({ tab, onSelect, children }: FrameProps): ReactNode {
   const tabs = TABS.map((value) => ({ value, label: t(value) }));
   return (
     <SignedIn reason={t('signInReason')}>
-      <Screen title={label} subtitle={useUser()?.email} actions={<SignOutButton />} scroll={false}>
+      <Screen title={label} scroll={false}>
         <View style={[useColumnStyle(), styles.bar]}>
           <Segmented<string> label={label} options={tabs} value={tab} onChange={onSelect} />
         </View>

@@ -37,7 +37,7 @@ export function PayActions({ invoice, payment }: Props): ReactNode {
     <>
       {declineReason && <Banner tone="bad" text={t('declined', { reason: t(declineReason) })} />}
       {isPayable(invoice) && <PayButton invoice={invoice} payment={payment} />}
-      {attemptId ? (
+      {attemptId && !payment.sheet ? (
         <>
           <Banner
             icon="time-outline"

@@ -75,7 +75,7 @@ export function IdeasScreen(): ReactNode {
         header={
           <>
             <MyIdeasRow />
-            {ideas.length !== 0 || query.error ? (
+            {ideas.length > 0 || query.error ? (
               <Chips label={t('order')} options={orders} value={order} onChange={setOrder} />
             ) : null}
           </>

@@ -1,7 +1,9 @@
 import { MOST_OTHER_TIMES, requestInput, sendRequest } from '@belfry/core/requests/api';
 import { requestsManifest, type RequestsKey } from '@belfry/core/requests/features';
+import { after, HOUR, millis } from '@belfry/core/time/days';
+import { instant } from '@belfry/core/validation/fields';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/form/DateFields';
@@ -48,8 +50,26 @@ function PreferredTimes({ form }: FieldsProps): ReactNode {
   );
 }
 
+const USUAL_HIRE = 4 * HOUR;
+
+/** As in a calendar, moving the start moves the end, so that nobody picks the same day twice. */
+function useEndFollowingStart({ control, getValues, setValue }: FieldsProps['form']): void {
+  const startsAt = instant.safeParse(useWatch({ control, name: 'startsAt' })).data;
+  const previous = useRef(startsAt);
+  useEffect(() => {
+    if (!startsAt || startsAt === previous.current) return;
+    const endsAt = instant.safeParse(getValues('endsAt')).data;
+    const length = endsAt && previous.current ? millis(endsAt) - millis(previous.current) : 0;
+    previous.current = startsAt;
+    setValue('endsAt', after(startsAt, length > 0 ? length : USUAL_HIRE).toISOString(), {
+      shouldValidate: true,
+    });
+  }, [startsAt, getValues, setValue]);
+}
+
 function HirePeriod({ form }: FieldsProps): ReactNode {
   const t = useStrings(offerStrings);
+  useEndFollowingStart(form);
   return (
     <>
       <DateTimeField form={form} name="startsAt" label={t('startsAt')} defaultTime="14:00" />

@@ -13,10 +13,9 @@ import {
   invoiceResource,
   recordCounterPayment,
 } from '@belfry/core/family/staffApi';
+import { deleteMyAccount } from '@belfry/core/privacy/api';
 import { test } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
-import { openContext } from '../context';
-import { familyModule } from './module';
 
 const CAMILLE = 'camille@home.example';
 const bill = { parentEmail: CAMILLE, period: 'March 2031', amountCents: 1250 };
@@ -90,8 +89,7 @@ test('deleting an account takes its children and bookings, and leaves the town i
 }) => {
   const { invoice } = await enrol(town);
   const camille = await town.signedIn('parent', CAMILLE);
-  await familyModule.eraseUser(await openContext(town.runtime), await camille.call(getMe));
-  await town.db.run(`delete from users where email = $1`, [CAMILLE]);
+  await camille.call(deleteMyAccount);
   expect((await town.staff.call(childResource.list)).items).toEqual([]);
   expect((await town.staff.call(bookingResource.list)).items).toEqual([]);
   expect((await town.staff.call(invoiceResource.list)).items).toEqual([invoice]);

@@ -9,11 +9,9 @@ import {
 } from '@belfry/core/ideas/api';
 import { listProposals, reviewIdea } from '@belfry/core/ideas/staffApi';
 import { after, DAY } from '@belfry/core/time/days';
+import { eraseMyData } from '@belfry/core/privacy/api';
 import { test } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
-import { openContext } from '../context';
-import { deviceIdOf } from '../http/caller';
-import { eraseIdeasOf } from './queries';
 
 const propose = (device, title) =>
   device.call(proposeIdea, { body: { title, body: 'It would help everyone.' } });
@@ -78,6 +76,6 @@ test('a device supports an idea once however it taps, and erasing it takes back 
   await Promise.all([calm, calm].map((device) => device.call(withdrawSupport, { params: benches })));
   expect(await ranking('latest')).toEqual(['More trees 0', 'More benches 1']);
 
-  await eraseIdeasOf(await openContext(town.runtime), deviceIdOf(eager.headers['X-Device-Id']));
+  await eager.call(eraseMyData);
   expect(await ranking('popular')).toEqual(['More benches 0']);
 });

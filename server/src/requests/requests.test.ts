@@ -11,11 +11,9 @@ import {
 import { decideRequest, getRequest, listRequests, offerResource } from '@belfry/core/requests/staffApi';
 import { updateColleague } from '@belfry/core/team/api';
 import { testLogins } from '@belfry/dev/logins';
+import { eraseMyData } from '@belfry/core/privacy/api';
 import { test } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
-import { openContext } from '../context';
-import { deviceIdOf } from '../http/caller';
-import { eraseRequestsOf } from './erasure';
 
 const sender = { name: 'Camille Roy', email: 'camille@home.example', note: 'For my daughter' };
 const at = (hour) => `2031-03-08T${hour}:00:00.000Z`;
@@ -160,7 +158,7 @@ test('a request is anonymised once it has been closed for the retention period, 
     decide(declined, { status: 'declined', answer: 'Sorry, Ms Roy' }),
   ]);
 
-  await eraseRequestsOf(await openContext(town.runtime), deviceIdOf(phone.headers['X-Device-Id']));
+  await phone.call(eraseMyData);
   expect(await read(erased)).toMatchObject({ status: 'cancelled', name: null });
   expect(await taken()).toEqual([{ startsAt: at(12), endsAt: at(13) }]);
 

@@ -1,6 +1,7 @@
 import { bookingStatusLabels, serviceLabels } from '@belfry/core/family/labels';
 import { bookingResource } from '@belfry/core/family/staffApi';
 import type { Localized } from '@belfry/core/i18n/language';
+import { capitalised } from '@belfry/core/text/capitalised';
 import type { ReactNode } from 'react';
 import type { Option } from '@/components/Chips';
 import { ChoiceField } from '@/components/form/ChoiceFields';
@@ -27,7 +28,7 @@ export function BookingsEditor({ toolbar }: { toolbar: ReactNode }): ReactNode {
       at={['bookings']}
       toolbar={toolbar}
       texts={{ add: t('addBooking'), empty: family('noBookings'), emptyHint: t('bookingsHint') }}
-      sectionOf={({ date }) => formats.day(date, 'full')}
+      sectionOf={({ date }) => capitalised(formats.day(date, 'full'))}
       row={(booking) => ({
         ...bookingRow(booking, language),
         subtitle: [serviceLabels[booking.service][language], booking.parentEmail],
