@@ -5,7 +5,7 @@ import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { ImapFlow } from 'imapflow';
 import { vi } from 'vitest';
-import { freePort } from '../testing/freePort';
+import { freePort } from '../testing/serverProcess';
 
 const LOGIN = { user: 'replies@town.example', pass: 'p@ss/word' };
 
@@ -55,7 +55,10 @@ function configuration(folder: string, port: number): string {
 }
 
 export async function startDovecot(): Promise<Dovecot> {
-  const [folder, port] = await Promise.all([mkdtemp(join(tmpdir(), 'belfry-dovecot-')), freePort()]);
+  const [folder, port] = await Promise.all([
+    mkdtemp(join(tmpdir(), 'belfry-dovecot-')),
+    freePort().then(Number),
+  ]);
   const configPath = join(folder, 'dovecot.conf');
   await writeFile(configPath, configuration(folder, port));
   await mkdir(join(folder, 'home'));

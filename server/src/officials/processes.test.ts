@@ -5,9 +5,8 @@ import { sendMessage } from '@belfry/core/officials/api';
 import { createClient } from '@belfry/dev/client';
 import { startMailbox } from '@belfry/dev/mailbox/mailbox';
 import { replyTo } from '@belfry/dev/mailbox/reply';
-import { devSettings } from '@belfry/dev/server';
-import { freePort } from '@belfry/dev/testing/freePort';
 import { addOfficial, INES, lastMailTo, MESSAGE, writeTo } from '@belfry/dev/testing/messages';
+import { freePort, startServerProcess } from '@belfry/dev/testing/serverProcess';
 import { newDatabase } from '@belfry/dev/testing/town';
 import { test } from '@belfry/dev/testing/vitest';
 import { pino } from 'pino';
@@ -15,18 +14,11 @@ import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished } from 'vitest';
 import { openDatabase } from '../db/database';
 
-function run(entry, args, settings) {
-  const child = spawn(process.execPath, ['--import', 'tsx', `server/src/${entry}.ts`, ...args], {
-    env: { ...process.env, ...settings },
-    stdio: ['pipe', 'pipe', 'ignore'],
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return child;
-}
-
 test('admin receive-mail takes a raw mail on standard input', async ({ town }) => {
   const sent = await writeTo(town, await addOfficial(town));
-  const admin = run('admin', ['receive-mail'], town.runtime.settings);
+  const admin = spawn(process.execPath, ['--import', 'tsx', 'server/src/admin.ts', 'receive-mail'], {
+    env: { ...process.env, ...town.runtime.settings },
+  });
   // A mail server that pipes puts the envelope first.
   admin.stdin.write(`From ${INES.email} Wed Jan  6 18:02:11 2027\n`);
   admin.stdin.end(await replyTo(await lastMailTo(town, INES.email), 'Piped.'));
@@ -36,22 +28,12 @@ test('admin receive-mail takes a raw mail on standard input', async ({ town }) =
 
 test('with SMTP down, then the server killed mid-send, each message is stored once and all its mail goes out', async () => {
   const [DATABASE_URL, PORT, smtpPort] = await Promise.all([newDatabase(), freePort(), freePort()]);
-  const PUBLIC_URL = `http://127.0.0.1:${PORT}`;
-  const settings = {
-    ...devSettings,
-    DATABASE_URL,
-    PORT,
-    PUBLIC_URL,
-    SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
-  };
+  const settings = { DATABASE_URL, PORT, SMTP_URL: `smtp://127.0.0.1:${smtpPort}` };
   const db = openDatabase(DATABASE_URL, pino({ level: 'error' }));
   onTestFinished(() => db.close());
   async function startServer() {
-    const server = run('main', [], settings);
-    server.stdout.resume();
-    await expect
-      .poll(async () => (await fetch(`${PUBLIC_URL}/healthz`)).status, { timeout: 40_000 })
-      .toBe(200);
+    const server = await startServerProcess(settings);
+    onTestFinished(() => server.stop('SIGKILL'));
     return server;
   }
 
@@ -59,11 +41,11 @@ test('with SMTP down, then the server killed mid-send, each message is stored on
     `insert into officials (name, role, role_rank, email) values ('Inès', 'Mayor', 1, $1) returning id`,
     [INES.email],
   );
+  const server = await startServer();
   const senders = Array.from({ length: 12 }, (_, index) => {
-    const [device, body] = [createClient(PUBLIC_URL), { ...MESSAGE, replyEmail: `r${index}@home.example` }];
+    const [device, body] = [createClient(server.url), { ...MESSAGE, replyEmail: `r${index}@home.example` }];
     return () => device.call(sendMessage, { params, body, idempotencyKey: 'once' });
   });
-  const server = await startServer();
   const accepted = await Promise.all(senders.slice(0, 6).map((send) => send()));
   await expect
     .poll(() => db.run(`select from outgoing_mail where last_error is not null`))
@@ -77,8 +59,7 @@ test('with SMTP down, then the server killed mid-send, each message is stored on
   });
   const underWay = senders.slice(6).map((send) => send().catch(() => undefined));
   await Promise.race(underWay);
-  server.kill('SIGKILL');
-  await Promise.all([once(server, 'exit'), ...underWay]);
+  await Promise.all([server.stop('SIGKILL'), ...underWay]);
   stalling.server.close();
   expect(await db.run(`select from conversations where status <> 'received'`)).toBe(0);
 
@@ -86,7 +67,7 @@ test('with SMTP down, then the server killed mid-send, each message is stored on
   await db.run(`update job_runners set seen_at = seen_at - interval '30 seconds'`);
   const abandoned = `update graphile_worker._private_jobs set locked_at = locked_at - interval '30 seconds' where locked_at is not null`;
   expect(await db.run(abandoned)).toBeGreaterThan(0);
-  const mailbox = await startMailbox(smtpPort);
+  const mailbox = await startMailbox(Number(smtpPort));
   onTestFinished(() => mailbox.close());
   await startServer();
 
