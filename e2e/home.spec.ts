@@ -1,8 +1,23 @@
-import { button, heading } from './support/controls';
+import { catalogue } from '@belfry/core/catalogue/catalogue';
+import { button, heading, shown, textbox } from './support/controls';
 import { dragRow } from './support/drag';
 import { expect, test } from './support/fixtures';
-import { tilesOf } from './support/home';
+import { publish, returnToForeground, tilesOf } from './support/home';
 
+const USUAL = [
+  'News',
+  'Events',
+  'Town info',
+  'Report',
+  'Defibrillators',
+  'Family',
+  'Officials',
+  'Polls',
+  'Settings',
+];
+const STATES = ['off', 'preview', 'on', 'paused'];
+
+const tab = (page, name) => page.getByRole('tab', { name });
 const rowsOf = (page) => page.getByRole('group').evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 
 test('1. Arrange home', async ({ open }) => {
@@ -27,4 +42,176 @@ test('1. Arrange home', async ({ open }) => {
 
   await page.goto('/');
   await expect.poll(() => tilesOf(page)).toEqual(arranged);
+});
+
+test('a resident’s order and hidden tiles outlast new names, a new order and a new language', async ({
+  open,
+  town,
+}) => {
+  const page = await open('/');
+  await expect.poll(() => tilesOf(page)).toEqual(USUAL);
+  const off = ['town-info', 'reports', 'defibrillators', 'family'].map((key) => ({ key, state: 'off' }));
+  await publish(town.staff, off, { order: ['polls', 'news'] });
+  await returnToForeground(page);
+  await expect.poll(() => tilesOf(page)).toEqual(['Polls', 'Events', 'Officials', 'News', 'Settings']);
+
+  await button(page, 'Arrange').click();
+  await button(page, 'Move News up').click();
+  await page.getByRole('switch', { name: 'Show Events' }).click();
+  await button(page, 'Back').click();
+  const changes = [
+    { key: 'news', names: { en: 'Gazette', fr: 'La Gazette' } },
+    { key: 'numbers', state: 'on' },
+  ];
+  await publish(town.staff, changes, { order: ['numbers', 'officials', 'events', 'news', 'polls'] });
+  await returnToForeground(page);
+  await expect
+    .poll(() => tilesOf(page))
+    .toEqual(['Polls', 'Gazette', 'Officials', 'Settings', 'Useful numbers, New']);
+  await button(page, 'Useful numbers, New').click();
+  await button(page, 'Back').click();
+
+  await tab(page, 'Services').click();
+  await page.getByRole('searchbox').fill('CALENDAR');
+  await expect(button(page, /^Events.*Hidden from Home/)).toBeVisible();
+  await expect(button(page, /^Polls/)).toHaveCount(0);
+  await tab(page, 'Settings').click();
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await tab(page, 'Accueil').click();
+  await expect
+    .poll(() => tilesOf(page))
+    .toEqual(['Sondages', 'La Gazette', 'Élus', 'Réglages', 'Numéros utiles']);
+
+  await button(page, 'Organiser').click();
+  await button(page, 'Réinitialiser').click();
+  await button(page.getByRole('dialog'), 'Réinitialiser').click();
+  await button(page, 'Retour').click();
+  await expect
+    .poll(() => tilesOf(page))
+    .toEqual(['Numéros utiles', 'Élus', 'Agenda', 'La Gazette', 'Sondages', 'Réglages']);
+});
+
+test('a first start needs the network once; then Home opens without it, and a bad answer changes nothing', async ({
+  open,
+}) => {
+  const page = await open('/healthz');
+  const answerWith = (handler) => page.route('**/api/v1/config*', handler);
+  await answerWith((route) => route.abort());
+  await page.goto('/');
+  await expect(heading(page, 'Connect once to get started')).toBeVisible();
+  await Promise.all([page.waitForEvent('requestfailed'), button(page, 'Retry').click()]);
+  await answerWith((route) => route.continue());
+  await returnToForeground(page);
+  await expect.poll(() => tilesOf(page)).toEqual(USUAL);
+
+  const good = await (await page.request.get('/api/v1/config')).json();
+  const [news, events, ...others] = good.features;
+  const fromNewerServer = [
+    { ...news, key: 'drones' },
+    { ...news, state: 'archived' },
+    { ...events, names: { en: 'Diary', fr: 'Agenda' } },
+  ];
+  const withDiary = USUAL.map((name) => name.replace('Events', 'Diary'));
+  for (const answer of [
+    { json: { ...good, features: [...fromNewerServer, ...others] } },
+    { json: { ...good, features: [] } },
+    { body: '<h1>Sign in to the Wi-Fi</h1>' },
+  ]) {
+    await answerWith((route) => route.fulfill(answer));
+    await expect(() =>
+      Promise.all([page.waitForResponse('**/config*', { timeout: 1000 }), returnToForeground(page)]),
+    ).toPass();
+    await expect.poll(() => tilesOf(page)).toEqual(withDiary);
+  }
+
+  await page.route('**/api/**', () => undefined);
+  await page.reload();
+  await expect.poll(() => tilesOf(page)).toEqual(withDiary);
+});
+
+test('a pause keeps what someone is typing, and a refusal tells the app of one at once', async ({
+  open,
+  town,
+}) => {
+  const page = await open('/');
+  await button(page, 'Report').click();
+  await textbox(page, 'Description').fill('The lamp outside the sch');
+  await publish(town.staff, [{ key: 'reports', state: 'paused', pauseReason: 'The team is away.' }]);
+  await returnToForeground(page);
+  await expect(shown(page, 'What you typed is still here. The team is away.')).toBeVisible();
+  await page.keyboard.type('ool');
+  await expect(textbox(page, 'Description')).toHaveValue('The lamp outside the school');
+
+  await button(page, 'Back').click();
+  const pause = {
+    pauseReason: 'Election period.',
+    pauseLink: '01 99 00 12 34',
+    endsAt: '2131-06-01T07:00:00Z',
+  };
+  await publish(town.staff, [{ key: 'news', state: 'paused', ...pause }]);
+  await button(page, /^News/).click();
+  await expect(shown(page, 'Back on Friday 1 June at 09:00')).toBeVisible();
+  await expect(shown(page, 'Election period.')).toBeVisible();
+  await expect(button(page, 'Call 01 99 00 12 34')).toBeVisible();
+});
+
+/** Follows a link without loading the page again, and tells which state the screen with that title is in. */
+async function stateBehindLink(page, path, titles) {
+  await page.evaluate((address) => {
+    history.replaceState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  const screen = await page.waitForFunction(
+    (wanted) =>
+      [...document.querySelectorAll('h1')].some(
+        (title) => title.checkVisibility() && wanted.includes(title.innerText),
+      ) && document.body.innerText,
+    titles,
+  );
+  const text = await screen.jsonValue();
+  const signs = {
+    off: 'This service is not available',
+    paused: 'This service is paused',
+    preview: 'Staff preview',
+  };
+  return Object.keys(signs).find((state) => text.includes(signs[state])) ?? 'on';
+}
+
+test('the tile and the link of every feature obey every state, for guests, parents and staff', async ({
+  open,
+  town,
+}) => {
+  const pages = {
+    guest: await open('/'),
+    parent: await open('/', { as: 'parent' }),
+    staff: await open('/', { as: 'staff' }),
+  };
+  const marks = { on: '', paused: ', Paused', preview: ', Preview' };
+  for (const round of STATES.keys()) {
+    const features = catalogue.map(({ key, name }, index) => ({
+      key,
+      name: name.en,
+      state: STATES[(index + round) % STATES.length],
+    }));
+    await publish(town.staff, features);
+
+    const checkAs = async ([role, page]) => {
+      const seen = features.map((feature) =>
+        feature.state === 'preview' && role !== 'staff' ? { ...feature, state: 'off' } : feature,
+      );
+      const tiles = seen.filter(({ state }) => state !== 'off').map(({ name, state }) => name + marks[state]);
+      await stateBehindLink(page, '/', ['Valmont-sur-Aure']);
+      await expect(async () => {
+        await returnToForeground(page);
+        const names = (await tilesOf(page)).map((name) => name.replace(', New', ''));
+        expect(names.sort()).toEqual([...tiles, 'Settings'].sort());
+      }).toPass({ timeout: 10_000 });
+      for (const { key, name, state } of seen) {
+        const titles = key === 'family' && role === 'guest' ? [name, 'Sign in'] : [name];
+        expect(await stateBehindLink(page, `/${key}`, titles), `${key} as ${role}`).toBe(state);
+      }
+    };
+    await Promise.all(Object.entries(pages).map(checkAs));
+  }
+  expect(await pages.staff.evaluate(() => localStorage['belfry.config'])).not.toContain('preview');
 });

@@ -1,3 +1,5 @@
+import { listFeatures, publishFeatures } from '@belfry/core/config/staffApi';
+
 /** What a screen reader calls each tile of Home, in order. */
 export const tilesOf = (page) =>
   page
@@ -8,3 +10,8 @@ export const tilesOf = (page) =>
 
 export const returnToForeground = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+
+export async function publish(staff, changes, rest) {
+  const { revision } = await staff.call(listFeatures);
+  await staff.call(publishFeatures, { body: { revision, changes, ...rest } });
+}

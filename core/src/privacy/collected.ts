@@ -12,10 +12,13 @@ export const alwaysCollected: FeatureManifest['personalData'] = [
   },
   {
     what: {
-      en: 'This device’s notification address, language and topics',
-      fr: 'L’adresse de notification de cet appareil, sa langue et ses thèmes',
+      en: 'This device’s notification address, topics, language, app version and account',
+      fr: 'L’adresse de notification de cet appareil, ses thèmes, sa langue, sa version et son compte',
     },
-    why: { en: 'To send you the alerts that you chose.', fr: 'Pour vous envoyer les alertes choisies.' },
+    why: {
+      en: 'To send you the alerts that you chose. Notifications are kept for 90 days.',
+      fr: 'Pour vous envoyer les alertes choisies. Les notifications sont conservées 90 jours.',
+    },
   },
   {
     what: { en: 'Your e-mail address, if you sign in', fr: 'Votre adresse e-mail, si vous vous connectez' },

@@ -22,14 +22,14 @@ function useWarningBeforeClose(): void {
 }
 
 export function Console(): ReactNode {
-  const [asked, ...path] = [useLocalSearchParams<{ path?: string[] }>().path ?? []].flat();
-  // A new town gets its set-up, and no menu until that is done.
+  const [key, ...path] = [useLocalSearchParams<{ path?: string[] }>().path ?? []].flat();
   const { setUp } = useTown();
-  const key = setUp ? asked : 'town';
   const menu = useMenu(key);
   const wide = useIsWide() && setUp;
   useWarningBeforeClose();
 
+  // A new town finds its set-up there, and has no menu until that is done.
+  if (!setUp && key !== 'features') return <Redirect href="/staff/features" />;
   const entry = menu.find((candidate) => candidate.key === key);
   if (!entry)
     return wide ? (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Crest } from '@/components/Crest';
 import { Icon, type IconName } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
@@ -23,17 +23,24 @@ interface LinkProps {
   children?: ReactNode;
 }
 
+/** With many features on, the open section can be below the fold. */
+function reveal(row: View | null): void {
+  if (Platform.OS === 'web') (row as unknown as Element | null)?.scrollIntoView({ block: 'nearest' });
+}
+
 function SidebarLink({ title, icon, current, onPress, children }: LinkProps): ReactNode {
   const styles = useStyles();
   const colour = current ? 'action' : 'neutral';
   return (
-    <Touchable aria-current={current} onPress={onPress} style={[styles.link, current && styles.current]}>
-      <Icon name={icon} colour={colour} />
-      <Text variant="label" colour={colour} grow>
-        {title}
-      </Text>
-      {children}
-    </Touchable>
+    <View ref={current ? reveal : undefined}>
+      <Touchable aria-current={current} onPress={onPress} style={[styles.link, current && styles.current]}>
+        <Icon name={icon} colour={colour} />
+        <Text variant="label" colour={colour} grow>
+          {title}
+        </Text>
+        {children}
+      </Touchable>
+    </View>
   );
 }
 

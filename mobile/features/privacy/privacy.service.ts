@@ -7,8 +7,8 @@ import { forgetSession } from '@/services/session.service';
 import { showDone, showFailure } from '@/services/toast';
 import { resetSavedStores } from '@/store/savedStore';
 
-/** None of these says anything about the person. The device id stays so that erasing is no way round a limit. */
-const KEPT = ['config', 'language', 'session', 'device'];
+/** Erasing is no way round a limit per device, and does not bring back the alerts that someone switched off. */
+const KEPT = ['config', 'language', 'session', 'device', 'topics'];
 
 // The server goes first: if it cannot be reached, the device still shows what is left to erase.
 async function eraseEverywhere(): Promise<void> {

@@ -12,7 +12,7 @@ export const privacyStrings = defineStrings('privacy', {
     deleted: 'Your account has been deleted',
     erase: 'Erase my data',
     eraseBody:
-      'Removes your personal data from all that you sent from this device. Drafts, anything still waiting to be sent, reminders and your choices in the app go too.',
+      'Removes your personal data from all that you sent from this device. Drafts, anything still waiting to be sent, reminders and your arrangement of Home go too.',
     eraseTitle: 'Erase your data for good?',
     erased: 'Your data has been erased',
     kept_one: 'Personal data in closed messages and reports is removed after {{count}} month.',
@@ -33,7 +33,7 @@ export const privacyStrings = defineStrings('privacy', {
     deleted: 'Votre compte a été supprimé',
     erase: 'Effacer mes données',
     eraseBody:
-      'Retire vos données personnelles de tout ce que vous avez envoyé depuis cet appareil. Les brouillons, les envois en attente, les rappels et vos choix dans l’application disparaissent aussi.',
+      'Retire vos données personnelles de tout ce que vous avez envoyé depuis cet appareil. Les brouillons, les envois en attente, les rappels et l’organisation de votre accueil disparaissent aussi.',
     eraseTitle: 'Effacer définitivement vos données ?',
     erased: 'Vos données ont été effacées',
     kept_one:

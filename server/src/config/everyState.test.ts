@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { featureKeys } from '@belfry/core/catalogue/catalogue';
-import { getConfig } from '@belfry/core/config/api';
+import { countOpen, getConfig } from '@belfry/core/config/api';
 import { listFeatures, publishFeatures } from '@belfry/core/config/staffApi';
 import { test } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
@@ -28,6 +28,11 @@ async function featureRefusalOf(client, endpoint, feature) {
     ? `${status} ${body.error.code}`
     : undefined;
 }
+
+test('every feature has a route of its own that obeys its state', () => {
+  const obeys = (endpoint) => endpoint !== countOpen && !isExempt(endpoint);
+  expect(featureKeys.filter((key) => !endpointsOf(key).some(obeys))).toEqual([]);
+});
 
 test('every route of every feature obeys every state, for guests, parents and staff', async ({ town }) => {
   const clients = { guest: town.guest(), parent: await town.signedIn('parent'), staff: town.staff };

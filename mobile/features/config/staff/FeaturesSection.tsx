@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/Layout';
 import { useSection } from '@/components/staff/section';
+import { useTown } from '@/hooks/useConfig';
 import { useIsWide } from '@/hooks/useWindow';
 import { CatalogueScreen } from './catalogue/CatalogueScreen';
 import { OrderScreen } from './catalogue/OrderScreen';
 import { HistoryScreen } from './draft/HistoryScreen';
 import { Workbench } from './draft/Workbench';
 import { FeatureScreen } from './feature/FeatureScreen';
+import { SetUpScreen } from './town/SetUpScreen';
 
 function screenAt(place: string): ReactNode {
   if (place === 'order') return <OrderScreen />;
@@ -19,6 +21,7 @@ export function FeaturesSection(): ReactNode {
   const [place] = useSection().path;
   // At a desk no stack of screens keeps the catalogue's search and scroll, so it stays mounted.
   const keepsCatalogue = useIsWide() || !place;
+  if (!useTown().setUp) return <SetUpScreen />;
   return (
     <Workbench>
       {keepsCatalogue && (

@@ -49,6 +49,8 @@ export function FeatureCard({
   const name = setting.names[language];
   const live = settingIn(published.features, key);
   const liveState = live && stateAt(live.schedule, now);
+  const inUse = stateAt(setting.schedule, now) !== 'off';
+  const lackColour = inUse ? 'warning' : 'muted';
 
   // Switching back returns to what is published, with its pause or its dates.
   function toggle(on: boolean): void {
@@ -58,7 +60,7 @@ export function FeatureCard({
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <Inline gap={12}>
+      <Inline gap={12} style={styles.top}>
         {scale <= ICON_UP_TO && <IconSquare name={iconNamed(setting.icon)} />}
         <Stack gap={2} grow>
           <Text variant="strong">{name}</Text>
@@ -66,7 +68,7 @@ export function FeatureCard({
             {summaryOf(setting, language)}
           </Text>
         </Stack>
-        <Switch bare label={name} value={stateAt(setting.schedule, now) !== 'off'} onChange={toggle} />
+        <Switch bare label={name} value={inUse} onChange={toggle} />
       </Inline>
       <Inline wrap style={styles.status}>
         <Pill {...statusOf(setting)} />
@@ -76,10 +78,10 @@ export function FeatureCard({
             style={[styles.lack, note]}
             onPress={() => openEditor(key)}
           >
-            <Text variant="tile" colour="warning" numberOfLines={2} style={styles.lackText}>
+            <Text variant="tile" colour={lackColour} numberOfLines={2} style={styles.lackText}>
               {lack}
             </Text>
-            <Icon name="chevron-forward" size={14} colour="warning" />
+            <Icon name="chevron-forward" size={14} colour={lackColour} />
           </Touchable>
         ) : (
           <Text variant="caption" colour="muted" style={note}>
@@ -100,6 +102,7 @@ export function FeatureCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, paddingBottom: 4 },
+  top: { alignItems: 'flex-start' },
   status: { rowGap: 0 },
   lack: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 2 },
   lackText: { flexShrink: 1 },

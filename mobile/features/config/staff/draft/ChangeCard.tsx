@@ -3,6 +3,7 @@ import type { Difference } from '@belfry/core/config/describe';
 import { settingIn } from '@belfry/core/config/featureSetting';
 import { effectOnResidents } from '@belfry/core/config/schedule';
 import type { Insight } from '@belfry/core/config/staffApi';
+import { capitalised } from '@belfry/core/text/capitalised';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { iconNamed } from '@/components/Icon';
@@ -11,8 +12,6 @@ import { Text } from '@/components/Text';
 import { useStrings } from '@/hooks/useStrings';
 import { useEditor } from './editor';
 import { draftStrings } from './strings';
-
-const asSentence = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** What a change touches beyond itself. */
 function useConsequences(key: string, insight: Insight | undefined): { warnings: string[]; notes: string[] } {
@@ -42,7 +41,7 @@ export function ChangeCard(props: { difference: Difference; insight: Insight | u
     <Row
       icon={key === 'town' ? 'business-outline' : iconNamed(icon ?? 'swap-vertical-outline')}
       title={subject}
-      subtitle={details.map(asSentence)}
+      subtitle={details.map(capitalised)}
     >
       {warnings.length > 0 && <Banner tone="warning" text={warnings.join('\n')} />}
       {notes.length > 0 && (

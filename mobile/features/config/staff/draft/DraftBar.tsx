@@ -27,6 +27,7 @@ export function DraftBar({ offersPreview }: { offersPreview: boolean }): ReactNo
   const { bottom } = useSafeAreaInsets();
   const { differences, retrySaving, discard } = useEditor();
   const [sheet, setSheet] = useState<'preview' | 'review' | null>(null);
+  const count = differences.length;
   const close = (): void => setSheet(null);
 
   async function askToDiscard(): Promise<void> {
@@ -39,15 +40,15 @@ export function DraftBar({ offersPreview }: { offersPreview: boolean }): ReactNo
       {retrySaving && (
         <Banner tone="bad" text={t('notSaved')} action={{ label: common('retry'), onPress: retrySaving }} />
       )}
-      <Inline wrap>
-        <Stack gap={0} role="status" style={styles.summary}>
-          <Text variant="button">{t('unpublished', { count: differences.length })}</Text>
-          {wide && (
+      <Inline>
+        {wide && (
+          <Stack gap={0} grow role="status">
+            <Text variant="button">{t('unpublished', { count })}</Text>
             <Text variant="caption" colour="muted" numberOfLines={1}>
               {linesOf(differences).join(' · ')}
             </Text>
-          )}
-        </Stack>
+          </Stack>
+        )}
         {offersPreview && (
           <IconButton
             icon="eye-outline"
@@ -56,8 +57,16 @@ export function DraftBar({ offersPreview }: { offersPreview: boolean }): ReactNo
             onPress={() => setSheet('preview')}
           />
         )}
-        <Button kind="secondary" label={common('discard')} onPress={askToDiscard} />
-        <Button label={t('review')} style={!wide && styles.fill} onPress={() => setSheet('review')} />
+        {wide ? (
+          <Button kind="secondary" label={common('discard')} onPress={askToDiscard} />
+        ) : (
+          <IconButton icon="trash-outline" colour="action" label={common('discard')} onPress={askToDiscard} />
+        )}
+        <Button
+          label={wide ? t('review') : t('reviewCount', { count })}
+          style={!wide && styles.fill}
+          onPress={() => setSheet('review')}
+        />
       </Inline>
       {sheet === 'review' && <ReviewSheet onClose={close} />}
       {sheet === 'preview' && (
@@ -80,7 +89,6 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.surface,
   },
   wide: { paddingHorizontal: 24 },
-  summary: { flexGrow: 100, flexShrink: 1, flexBasis: 360 },
-  fill: { flexGrow: 1 },
+  fill: { flex: 1 },
   preview: { height: 600 },
 }));

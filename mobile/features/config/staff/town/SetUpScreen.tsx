@@ -3,7 +3,6 @@ import { selections, type Selection } from '@belfry/core/catalogue/manifest';
 import { publishFeatures } from '@belfry/core/config/staffApi';
 import { townChanges, type TownChanges } from '@belfry/core/config/town';
 import { latitude, longitude } from '@belfry/core/validation/fields';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -73,7 +72,6 @@ export function SetUpScreen(): ReactNode {
       const changes = featuresIn(selection).map(({ key }) => ({ key, state: 'on' as const }));
       await request(publishFeatures, { body: { revision, changes, town: details } }).finally(refreshAll);
       showDone(t('ready'));
-      router.replace('/staff/features');
     },
   });
   return (

@@ -4,7 +4,6 @@ import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
 import { FileField } from '@/components/staff/FileField';
 import { useSection } from '@/components/staff/section';
-import { useTown } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useEditor } from '../draft/editor';
 import { useLiveForm } from '../draft/useLiveForm';
@@ -13,7 +12,6 @@ import { Panel } from '../Panel';
 import { ClosedDaysFields } from './ClosedDaysFields';
 import { ColourFields } from './ColourFields';
 import { HallFields, RetentionPanel } from './HallFields';
-import { SetUpScreen } from './SetUpScreen';
 import { townStrings } from './strings';
 
 function TownForm(): ReactNode {
@@ -49,7 +47,6 @@ function TownScreen(): ReactNode {
 }
 
 export function TownSection(): ReactNode {
-  if (!useTown().setUp) return <SetUpScreen />;
   return (
     <Workbench>
       <TownScreen />
