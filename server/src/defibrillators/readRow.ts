@@ -2,6 +2,7 @@ import type { DefibrillatorStatus } from '@belfry/core/defibrillators/api';
 import { statusLabels } from '@belfry/core/defibrillators/labels';
 import { defibrillatorInput, type DefibrillatorInput } from '@belfry/core/defibrillators/staffApi';
 import type { Language } from '@belfry/core/i18n/language';
+import { fold } from '@belfry/core/text/search';
 import type { Row } from '../imports/table/row';
 import { readableHours } from './accessHours';
 import type { ColumnKey } from './columns';
@@ -46,6 +47,13 @@ function requireInPlace(row: Row<ColumnKey>): void {
     });
 }
 
+/** The street's cell often holds the number and the town already. */
+function addressOf(row: Row<ColumnKey>): string {
+  const [street, town] = [row.text('address'), row.text('town')];
+  const numbered = /^\d/.test(street) ? street : joined(' ', row.text('streetNumber'), street);
+  return fold(street).endsWith(fold(town)) ? numbered : joined(', ', numbered, town);
+}
+
 function floorText(floor: string, language: Language): string {
   if (floor === '0') return { en: 'Ground floor', fr: 'Rez-de-chaussée' }[language];
   return /^-?\d+$/.test(floor) ? { en: `Floor ${floor}`, fr: `Étage ${floor}` }[language] : floor;
@@ -56,7 +64,7 @@ export function readDefibrillator(row: Row<ColumnKey>, language: Language): List
   const input = row.valid(details, {
     ...row.position({ required: true }),
     name: row.text('name') || undefined,
-    address: joined(', ', joined(' ', row.text('streetNumber'), row.text('address')), row.text('town')),
+    address: addressOf(row),
     accessHours: joined(' · ', readableHours(row.text('accessHours'), language), row.text('hoursNote')),
     locationNote: joined(
       ' · ',

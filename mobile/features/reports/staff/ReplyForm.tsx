@@ -2,6 +2,7 @@ import type { ReportStatus } from '@belfry/core/reports/api';
 import { changeReport, LONGEST_NOTE, nextStatuses, type StaffReport } from '@belfry/core/reports/staffApi';
 import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
@@ -9,6 +10,7 @@ import { Inline } from '@/components/Layout';
 import { commonStrings } from '@/constants/strings';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useStrings } from '@/hooks/useStrings';
+import { useIsWide } from '@/hooks/useWindow';
 import { request } from '@/services/api';
 import { refreshAll } from '@/services/queryClient';
 import { showDone } from '@/services/toast';
@@ -19,6 +21,7 @@ import { inboxStrings } from './strings';
 export function ReplyForm({ report }: { report: StaffReport }): ReactNode {
   const t = useStrings(inboxStrings);
   const common = useStrings(commonStrings);
+  const stretched = !useIsWide() && styles.stretched;
   const wanted = useRef<ReportStatus>(undefined);
   const form = useApiForm({
     schema: changeReport.body,
@@ -55,25 +58,27 @@ export function ReplyForm({ report }: { report: StaffReport }): ReactNode {
         optional
       />
       {form.problem ? <Banner tone="bad" text={form.problem} /> : null}
-      <Inline wrap spread>
+      <Inline wrap style={styles.actions}>
         <Button
           kind="secondary"
+          style={stretched}
           label={t('sendNote')}
           disabled={!hasNote || form.sending}
           onPress={() => send()}
         />
-        <Inline wrap>
-          {nextStatuses[report.status].map((status) => (
-            <Button
-              key={status}
-              kind={status === 'rejected' ? 'danger' : 'primary'}
-              label={t(`to.${status}`)}
-              busy={form.sending}
-              onPress={() => send(status)}
-            />
-          ))}
-        </Inline>
+        {nextStatuses[report.status].map((status) => (
+          <Button
+            key={status}
+            kind={status === 'rejected' ? 'danger' : 'primary'}
+            style={stretched}
+            label={t(`to.${status}`)}
+            busy={form.sending}
+            onPress={() => send(status)}
+          />
+        ))}
       </Inline>
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end' }, stretched: { flexGrow: 1 } });
