@@ -1,5 +1,6 @@
 import { topics } from '@belfry/core/notifications/api';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Switch } from '@/components/Switch';
@@ -34,7 +35,7 @@ export function TopicSettings(): ReactNode {
     <>
       <Heading>{t('alerts')}</Heading>
       <Hindrance />
-      <Card role="group" aria-label={t('alerts')}>
+      <Card role="group" aria-label={t('alerts')} style={styles.topics}>
         {topics.map((topic) => (
           <Switch
             key={topic}
@@ -48,3 +49,5 @@ export function TopicSettings(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ topics: { gap: 16 } });
