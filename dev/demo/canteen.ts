@@ -24,6 +24,6 @@ export async function fillCanteen(demo: Demo): Promise<void> {
   for (let offset = 0; offset < 14; offset += 1) {
     if (weekdayOf(demo.day(offset)) > 5) continue;
     await add(offset, null, offset);
-    if (offset % 2 === 1) await add(offset, 'Les Tilleuls nursery school', offset + 2);
+    if (offset % 2 === 1) await add(offset, 'Les Tilleuls', offset + 2);
   }
 }

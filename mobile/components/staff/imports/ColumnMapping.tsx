@@ -14,6 +14,8 @@ interface Props {
   onChange(key: string, column: number): void;
 }
 
+const MOST_PILLS = 6;
+
 const isMissing = ({ required, column }: MappedField): boolean => required && column === 0;
 
 /** Which of the file's columns fills which field. Until it is opened, it asks only for what is missing. */
@@ -22,6 +24,7 @@ export function ColumnMapping({ report: { columns, fields }, onChange }: Props):
   const [open, setOpen] = useState(false);
   if (fields.length === 0) return null;
   const nameOf = (number: number): string => columns[number - 1]?.name || t('columnNumber', { number });
+  const mapped = fields.filter(({ column }) => column > 0);
   const options = columns.map((_, index) => ({ value: index + 1, label: nameOf(index + 1) }));
 
   return (
@@ -35,11 +38,13 @@ export function ColumnMapping({ report: { columns, fields }, onChange }: Props):
           onPress={() => setOpen(!open)}
         />
       </Inline>
-      {!open && (
+      {!open && mapped.length > 0 && (
         <Inline wrap gap={6}>
-          {fields.map(
-            ({ key, label, column }) =>
-              column > 0 && <Pill key={key} label={`${nameOf(column)} → ${label}`} />,
+          {mapped.slice(0, MOST_PILLS).map(({ key, label, column }) => (
+            <Pill key={key} label={`${nameOf(column)} → ${label}`} />
+          ))}
+          {mapped.length > MOST_PILLS && (
+            <Pill label={t('andMore', { number: mapped.length - MOST_PILLS })} />
           )}
         </Inline>
       )}

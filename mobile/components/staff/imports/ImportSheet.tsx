@@ -57,6 +57,9 @@ export function ImportSheet({ feature, file, onChooseAnother, onClose }: Props):
         </>
       )}
       {outcome && <Counts report={outcome} />}
+      {outcome?.notes.map((note) => (
+        <Banner key={note} text={note} />
+      ))}
       {progress && <Progress {...progress} />}
       {outcome && !done && !progress && (
         <Button
