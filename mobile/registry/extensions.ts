@@ -12,7 +12,6 @@ import type { Extension } from './extension';
 
 /** In the order of their sections in Settings. */
 export const extensions: readonly Extension[] = [
-  alertsExtension,
   officialsExtension,
   reportsExtension,
   requestsExtension,
@@ -21,5 +20,6 @@ export const extensions: readonly Extension[] = [
   rotasExtension,
   canteenExtension,
   ideasExtension,
+  alertsExtension,
   privacyExtension,
 ];

@@ -7,7 +7,7 @@ import { defineStrings } from '@/services/i18n';
 
 const strings = defineStrings('privacySection', {
   en: { heading: 'Your data', hint: 'What is collected, and how to erase it', title: 'Privacy' },
-  fr: { heading: 'Vos données', hint: 'Ce qui est collecté, et comment l’effacer', title: 'Confidentialité' },
+  fr: { heading: 'Vos données', hint: 'Ce qui est collecté, et comment l’effacer', title: 'Vie privée' },
 });
 
 export function PrivacySection(): ReactNode {

@@ -44,6 +44,6 @@ export const privacyStrings = defineStrings('privacy', {
     permissionsHint:
       'Chacune n’est demandée que lorsque vous utilisez un service qui en a besoin. Vous pouvez refuser.',
     rights: 'Effacement',
-    title: 'Confidentialité',
+    title: 'Vie privée',
   },
 });

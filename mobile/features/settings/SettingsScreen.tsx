@@ -18,8 +18,6 @@ export function SettingsScreen(): ReactNode {
   const tab = useStrings(tabStrings);
   return (
     <Screen title={tab('settings')} back={false}>
-      <Heading>{t('account')}</Heading>
-      <AccountSection />
       <Heading>{t('language')}</Heading>
       <Chips
         label={t('language')}
@@ -27,6 +25,8 @@ export function SettingsScreen(): ReactNode {
         value={useLanguage()}
         onChange={chooseLanguage}
       />
+      <Heading>{t('account')}</Heading>
+      <AccountSection />
       {extensions.map(({ SettingsSection }, index) => SettingsSection && <SettingsSection key={index} />)}
       <Text variant="caption" colour="muted" centred>
         {t('version', { version: APP_VERSION ?? '' })}

@@ -1,6 +1,4 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Stack } from '@/components/Layout';
+import { Activity, type ReactNode } from 'react';
 import { useSection } from '@/components/staff/section';
 import { useTown } from '@/hooks/useConfig';
 import { useIsWide } from '@/hooks/useWindow';
@@ -25,13 +23,11 @@ export function FeaturesSection(): ReactNode {
   return (
     <Workbench>
       {keepsCatalogue && (
-        <Stack grow style={place !== undefined && styles.behind}>
+        <Activity mode={place ? 'hidden' : 'visible'}>
           <CatalogueScreen />
-        </Stack>
+        </Activity>
       )}
       {place ? screenAt(place) : null}
     </Workbench>
   );
 }
-
-const styles = StyleSheet.create({ behind: { display: 'none' } });

@@ -41,7 +41,7 @@ export const draftStrings = defineStrings('configDraft', {
   fr: {
     byline: '{{author}} · {{when}}',
     carryOver: 'Garder mes modifications et les relire',
-    collects: 'Il collecte des données personnelles, que la page Confidentialité indiquera.',
+    collects: 'Il collecte des données personnelles, que la page Vie privée indiquera.',
     current: 'Actuelle',
     discardBody: 'Ce que voient les habitants ne change pas.',
     discardTitle: 'Abandonner votre brouillon ?',
