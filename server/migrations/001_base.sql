@@ -36,12 +36,31 @@ end $$;
 create function contains_search(haystack text, search text) returns boolean language sql stable
   return search is null or strpos(lower(unaccent(haystack)), lower(unaccent(search))) > 0;
 
--- The columns and their order are those that rate-limiter-flexible expects.
+-- Times are in milliseconds since 1970.
 create unlogged table rate_limits (
   key varchar(255) primary key,
   points integer not null default 0,
   expire bigint
 );
+
+-- Counts a request against its limits in one round trip. It stops at the first that is used up, and gives that one.
+create function count_request(keys text[], mosts integer[], periods bigint[], at bigint) returns setof rate_limits
+language plpgsql as $$
+declare
+  counter rate_limits;
+begin
+  for n in 1..cardinality(keys) loop
+    insert into rate_limits as known values (keys[n], 1, at + periods[n])
+    on conflict (key) do update set
+      points = case when known.expire > at then known.points + 1 else 1 end,
+      expire = case when known.expire > at then known.expire else excluded.expire end
+    returning * into counter;
+    if counter.points > mosts[n] then
+      return next counter;
+      return;
+    end if;
+  end loop;
+end $$;
 
 create table idempotent_results (
   request_hash text primary key,

@@ -16,13 +16,17 @@ function tooLarge(maxBytes: number): Refusal {
   });
 }
 
-export const sizeLimitOf = ({ upload }: Endpoint): MiddlewareHandler =>
-  bodyLimit({
-    maxSize: upload ? upload.maxBytes + MULTIPART_OVERHEAD : JSON_MAX_BYTES,
+export function sizeLimitOf({ upload }: Endpoint): MiddlewareHandler {
+  const maxSize = upload ? upload.maxBytes + MULTIPART_OVERHEAD : JSON_MAX_BYTES;
+  const limit = bodyLimit({
+    maxSize,
     onError: () => {
       throw tooLarge(upload?.maxBytes ?? JSON_MAX_BYTES);
     },
   });
+  // Node holds a body to its declared length, and `bodyLimit` builds a costly web stream only to read that header.
+  return (http, next) => (Number(http.req.header('content-length')) <= maxSize ? next() : limit(http, next));
+}
 
 const readJson = (request: HonoRequest): Promise<unknown> =>
   request.json().catch(() => {

@@ -1,6 +1,6 @@
 import { Refusal } from '@belfry/core/api/refusal';
 import { HOUR, MINUTE } from '@belfry/core/time/days';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { LRUCache } from 'lru-cache';
 import type { Runtime } from '../context';
 import { keyedHash } from '../secrets';
 
@@ -21,28 +21,26 @@ export class TooManyRequests extends Refusal {
   }
 }
 
-export type Limiter = (limit: Limit, whom: string) => Promise<void>;
+/** A limit, and whom it counts. */
+export type Counted = readonly [Limit, string];
+
+export type Limiter = (limits: readonly Counted[]) => Promise<void>;
 
 export function createLimiter({ db, settings }: Pick<Runtime, 'db' | 'settings'>): Limiter {
-  const counters = new Map<string, RateLimiterPostgres>();
-  return async ({ name, most, per }, whom) => {
-    const counter =
-      counters.get(name) ??
-      new RateLimiterPostgres({
-        storeClient: db.pool,
-        storeType: 'pool',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: name,
-        points: most,
-        duration: per / 1000,
-        // Once someone is over the limit, their flood no longer reaches the database.
-        inMemoryBlockOnConsumed: most + 1,
-      });
-    counters.set(name, counter);
-    await counter.consume(keyedHash(settings, whom)).catch((error: unknown) => {
-      throw error instanceof RateLimiterRes ? new TooManyRequests(error.msBeforeNext) : error;
-    });
+  // Once someone is over a limit, their flood no longer reaches the database.
+  const blockedUntil = new LRUCache<string, number>({ max: 10_000 });
+  return async (limits) => {
+    if (limits.length === 0) return;
+    const now = Date.now();
+    const keys = limits.map(([{ name }, whom]) => `${name}:${keyedHash(settings, whom)}`);
+    const wait = Math.max(...keys.map((key) => blockedUntil.get(key) ?? 0)) - now;
+    if (wait > 0) throw new TooManyRequests(wait);
+    const usedUp = await db.first<{ key: string; expire: number }>(
+      `select * from count_request($1, $2, $3, $4)`,
+      [keys, limits.map(([{ most }]) => most), limits.map(([{ per }]) => per), now],
+    );
+    if (!usedUp) return;
+    blockedUntil.set(usedUp.key, usedUp.expire);
+    throw new TooManyRequests(usedUp.expire - now);
   };
 }

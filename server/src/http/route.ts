@@ -2,7 +2,7 @@ import type { Endpoint, ResponseOf, Validated } from '@belfry/core/api/endpoint'
 import type { User } from '@belfry/core/auth/api';
 import type { Language } from '@belfry/core/i18n/language';
 import type { Context } from '../context';
-import type { Limit } from './limits';
+import type { Counted } from './limits';
 
 export interface Upload {
   name: string;
@@ -24,13 +24,15 @@ export interface Call<E extends Endpoint> extends Context {
   network: () => string;
   /** For a route without a `body` that reads the request as it came, such as a signed webhook. */
   request: Request;
+  /** Stands for its Idempotency-Key, if it has one. */
+  requestHash?: string;
 }
 
 export type Answer<E extends Endpoint> = E['response'] extends 'download' ? Response : ResponseOf<E>;
 
 export interface RouteOptions<E extends Endpoint> {
   /** Each limit with whom it counts, the narrowest first, so that one flooder does not use up a shared allowance. */
-  limits?(call: Call<E>): readonly (readonly [Limit, string])[];
+  limits?(call: Call<E>): readonly Counted[];
   /**
    * For a read that is the same for every caller with that language: the tables that it comes from.
    * The answer is kept, with an ETag, until one of them changes or the clock reaches the next second.
@@ -38,6 +40,8 @@ export interface RouteOptions<E extends Endpoint> {
   cachedFrom?: readonly string[];
   /** A write runs in one transaction, unless this is false. */
   transaction?: false;
+  /** For a write in one statement that also keeps its result under `call.requestHash`, and so needs no transaction. */
+  savesOwnResult?: true;
 }
 
 export interface Route<E extends Endpoint = Endpoint> extends RouteOptions<E> {

@@ -53,11 +53,11 @@ async function perform(
 ): Promise<Response> {
   const { endpoint, cachedFrom } = route;
   if (!worksInEveryState(endpoint)) requireFeature(endpoint, caller, http);
-  const call = Object.assign(caller, await readInput(endpoint, http.req)) as Call<Endpoint>;
+  const call = Object.assign(caller, await readInput(endpoint, http.req), { requestHash }) as Call<Endpoint>;
   const writes = endpoint.method !== 'get';
 
-  for (const [limit, whom] of route.limits?.(call) ?? []) await limiter(limit, whom);
-  if (writes && !route.limits && endpoint.access !== 'staff') await limiter(writesPerNetwork, call.network());
+  const usualLimits = writes && endpoint.access !== 'staff' ? [writesPerNetwork] : [];
+  await limiter(route.limits?.(call) ?? usualLimits.map((limit) => [limit, call.network()]));
 
   // Staff also get what is in preview, which must reach neither the shared cache nor their browser's.
   if (cachedFrom && call.user?.role !== 'staff') {
@@ -74,7 +74,7 @@ async function perform(
 
   const run = async (within: Call<Endpoint>): Promise<unknown> => {
     const result = await resultOf(route, within);
-    if (requestHash) await saveResult(within, requestHash, result);
+    if (requestHash && !route.savesOwnResult) await saveResult(within, requestHash, result);
     return result;
   };
   const result = await (writes && route.transaction !== false ? inTransaction(call, run) : run(call));

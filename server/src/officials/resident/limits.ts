@@ -1,7 +1,6 @@
 import { DAY, HOUR } from '@belfry/core/time/days';
-import type { Limit } from '../../http/limits';
+import type { Counted } from '../../http/limits';
 
-type Counted = readonly [Limit, string];
 interface Sender {
   deviceId: string;
   network: () => string;

@@ -29,7 +29,11 @@ export const residentRoutes = [
     limits: (call) => uploadLimits(call.deviceId, call.network()),
     transaction: false,
   }),
-  route(api.sendMessage, takeMessage, { limits: (call) => writingLimits(call, call.body.replyEmail) }),
+  route(api.sendMessage, takeMessage, {
+    transaction: false,
+    savesOwnResult: true,
+    limits: (call) => writingLimits(call, call.body.replyEmail),
+  }),
 
   route(api.listMyMessages, ({ db, deviceId, query }) => selectOwn(db, deviceId, query)),
   route(api.getMyConversation, async (call) => asSenderSees(call.db, await findOwn(call))),

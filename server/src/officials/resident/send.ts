@@ -1,5 +1,5 @@
 import type { ResponseOf } from '@belfry/core/api/endpoint';
-import { notFound, Refusal } from '@belfry/core/api/refusal';
+import { Refusal } from '@belfry/core/api/refusal';
 import type { sendMessage } from '@belfry/core/officials/api';
 import { dayOf } from '@belfry/core/time/days';
 import { inTransaction } from '../../context';
@@ -29,7 +29,11 @@ export const announceMessage = job<{ id: string }>('announce-message', (context,
 );
 
 const refusals = {
-  not_found: notFound,
+  not_found: () =>
+    new Refusal(404, 'not_found', {
+      en: 'This person is no longer on the council. Choose someone else.',
+      fr: 'Cette personne ne siège plus au conseil. Choisissez un autre élu.',
+    }),
   sender_blocked: senderBlocked,
   handling_changed: () =>
     new Refusal(409, 'handling_changed', {
@@ -41,26 +45,27 @@ const refusals = {
 export async function takeMessage(call: Call<typeof sendMessage>): Promise<Receipt> {
   const { db, body, deviceId, now, town } = call;
   await requireOwnUploads(db, body.attachmentIds, deviceId, 'attachmentIds');
-  const dueOn = dueDateFromNow(call);
-  const { refusal, ...sent } = await db.one<
-    Omit<Receipt, 'dueOn'> & { refusal: keyof typeof refusals | null }
-  >(`select * from send_message($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`, [
-    call.params.id,
-    body.handling,
-    deviceId,
-    body.replyEmail,
-    keyedHash(call.settings, body.replyEmail),
-    body.senderName,
-    call.language,
-    body.subject,
-    body.body,
-    body.attachmentIds,
-    now,
-    dayOf(now, town.timeZone).slice(0, 4),
-    dueOn,
-    announceMessage.name,
-    MOST_ATTEMPTS,
-  ]);
+  const { refusal, receipt } = await db.one<{ refusal: keyof typeof refusals | null; receipt: Receipt }>(
+    `select * from send_message($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)`,
+    [
+      call.params.id,
+      body.handling,
+      deviceId,
+      body.replyEmail,
+      keyedHash(call.settings, body.replyEmail),
+      body.senderName,
+      call.language,
+      body.subject,
+      body.body,
+      body.attachmentIds,
+      now,
+      dayOf(now, town.timeZone).slice(0, 4),
+      dueDateFromNow(call),
+      announceMessage.name,
+      MOST_ATTEMPTS,
+      call.requestHash,
+    ],
+  );
   if (refusal) throw refusals[refusal]();
-  return { ...sent, dueOn };
+  return receipt;
 }
