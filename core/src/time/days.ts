@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
 /** A calendar day, YYYY-MM-DD. Days compare correctly as text. */
 export type Day = string;
@@ -17,7 +17,7 @@ export const millis = (instant: Instant): number => new Date(instant).getTime();
 export const after = (instant: Instant, duration: number): Date => new Date(millis(instant) + duration);
 
 const wallClock = (instant: Instant, timeZone: string): string =>
-  new TZDate(millis(instant), timeZone).toISOString();
+  after(instant, tzOffset(timeZone, new Date(instant)) * MINUTE).toISOString();
 
 export const dayOf = (instant: Instant, timeZone: string): Day => wallClock(instant, timeZone).slice(0, 10);
 
