@@ -1,3 +1,4 @@
+import { capitalised } from '@belfry/core/text/capitalised';
 import { daysBetween, weekdayOf, type Day } from '@belfry/core/time/days';
 import { clockIn, dayIn, wallTimeOf, type WallTime } from '@belfry/core/time/periods';
 import { defineStrings } from '@/services/i18n';
@@ -29,10 +30,7 @@ export function useTownClock(): TownClock {
   return {
     now,
     today,
-    dayName(day) {
-      const name = nearWord(day) ?? formats.day(day, 'weekday');
-      return name.charAt(0).toUpperCase() + name.slice(1);
-    },
+    dayName: (day) => capitalised(nearWord(day) ?? formats.day(day, 'weekday')),
     moment(time) {
       const day = dayIn(time);
       const name =

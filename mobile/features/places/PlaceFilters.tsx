@@ -49,7 +49,7 @@ export function PlaceFilters({ manifest, places, located, wishes, onChange }: Pr
           value={wishes.filters}
           onChange={(filters) => onChange({ ...wishes, filters })}
         />
-        {isLost && !askedForNearest && (
+        {isLost && !askedForNearest && manifest.hours !== 'sessions' && (
           <Button
             kind="plain"
             icon="navigate-outline"

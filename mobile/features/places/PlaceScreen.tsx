@@ -77,4 +77,4 @@ export function PlaceScreen({ feature, id }: { feature: PlacesKey; id: string })
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 12 }, action: { flexGrow: 1, minWidth: '40%' } });
+const styles = StyleSheet.create({ card: { gap: 12 }, action: { flexGrow: 1, minWidth: '45%' } });

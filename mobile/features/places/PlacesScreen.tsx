@@ -17,6 +17,9 @@ import { PlaceFilters } from './PlaceFilters';
 import { pinsOf, useArrangedPlaces, usePlaces } from './places.service';
 import { placesStrings } from './strings';
 
+/** A few pins are all worth seeing. Among many, those around the resident matter. */
+const MOST_PINS_FITTED = 20;
+
 export function PlacesScreen({ feature }: { feature: PlacesKey }): ReactNode {
   const t = useStrings(placesStrings);
   const language = useLanguage();
@@ -49,7 +52,13 @@ export function PlacesScreen({ feature }: { feature: PlacesKey }): ReactNode {
       )}
       <PlaceFilters manifest={manifest} places={all} located={located} wishes={wishes} onChange={setWishes} />
       {mapOpen && anyPlaced && (
-        <PinMap label={t('mapOf', { name: label })} pins={pins} here={located.position} onOpen={open} />
+        <PinMap
+          label={t('mapOf', { name: label })}
+          pins={pins}
+          here={located.position}
+          fit={pins.length <= MOST_PINS_FITTED}
+          onOpen={open}
+        />
       )}
     </>
   );

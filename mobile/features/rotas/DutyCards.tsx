@@ -86,4 +86,4 @@ export function NextDuty({ duty: { rota, start, end } }: { duty: Duty }): ReactN
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 12 }, action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { gap: 12 }, action: { flexGrow: 1, minWidth: '45%' } });

@@ -6,24 +6,34 @@ import type {
   Choice,
 } from '@belfry/core/attributes/attribute';
 import { valuesSchemaOf } from '@belfry/core/attributes/schema';
-import type { Column } from '../imports/table/columns';
+import { column, type Column } from '../imports/table/columns';
 import { shortened } from '../imports/table/problems';
 import type { Row } from '../imports/table/row';
 import { choiceFinder } from './choiceFinder';
 
 type Choices = Readonly<Record<string, Choice>>;
 
-const namedAs = (name: string, names = [name]): Column => ({ label: { en: name, fr: name }, names });
+/** The first goes by the choice's own name, so that a clerk's column "Glass" is read as that tag is. */
+const tagColumns = ({ label, tags = [] }: Choice): [string, Column][] =>
+  tags.map((tag, index) => [
+    tag,
+    index === 0
+      ? { label, names: [tag] }
+      : column(`${label.en} ${index + 1}`, `${label.fr} ${index + 1}`, tag),
+  ]);
 
 function columnsFor(key: string, attribute: Attribute): [string, Column][] {
   const { label, synonyms = [] } = attribute;
   const own: [string, Column] = [key, { label, names: [...synonyms, key] }];
   if (attribute.type === 'switch' && attribute.antonyms)
-    return [own, [`${key}Not`, namedAs(attribute.antonyms.join(' / '), [...attribute.antonyms])]];
-  if (attribute.type === 'choices') {
-    const tags = Object.values(attribute.choices).flatMap((choice) => choice.tags ?? []);
-    return [own, ...tags.map((tag): [string, Column] => [tag, namedAs(tag)])];
-  }
+    return [
+      own,
+      [
+        `${key}Not`,
+        column(`${label.en}: the opposite`, `${label.fr} : le contraire`, attribute.antonyms.join()),
+      ],
+    ];
+  if (attribute.type === 'choices') return [own, ...Object.values(attribute.choices).flatMap(tagColumns)];
   if (attribute.type !== 'choice') return [own];
   // OpenStreetMap spreads one kind over two tags: a library is an amenity, and a park is leisure.
   const second = { en: `${label.en}, second column`, fr: `${label.fr}, seconde colonne` };

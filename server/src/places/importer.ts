@@ -32,7 +32,10 @@ const SHORTEST_IDENTIFIER = 7;
 function hoursIn(row: Row): Pick<PlaceFields, 'hours' | 'hoursNote'> {
   const text = row.paragraphs('hours');
   const { hours, complete } = readHours(text.length > LONGEST_HOURS ? '' : text);
-  return { hours, hoursNote: [!complete && text, row.text('hoursNote')].filter(Boolean).join('\n') };
+  return {
+    hours,
+    hoursNote: [...(complete ? [] : text.split('\n')), row.text('hoursNote')].filter(Boolean).join('; '),
+  };
 }
 
 function whereaboutsIn(row: Row, { mayBeNowhere }: PlacesManifest): Partial<PlaceFields> {

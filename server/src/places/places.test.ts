@@ -81,6 +81,9 @@ test('recycling points come in from OpenStreetMap without names, and a second im
   expect(await bring(town, 'recycling', file)).toMatchObject({ created: 0, updated: 3 });
   expect(await byPosition()).toEqual([points[0], points[1], edited]);
   expect((await bring(town, 'recycling', geoJson({ id: 1, at: [3.9, 43.6] }))).created).toBe(1);
+
+  await bring(town, 'recycling', 'Nom;Adresse;Verre;Papier\nAbbaye;1 rue Haute;non;oui');
+  expect((await listed(town, 'recycling'))[0].attributes).toEqual({ materials: ['paper'] });
 });
 
 test('tags give a trade and hours, and what cannot be read is kept in words', async ({ town }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { binColours, rotaDetails, type BinColour, type RotasKey } from '@belfry/core/rotas/api';
 import { MOST_DATES } from '@belfry/core/rotas/staffApi';
 import { fold } from '@belfry/core/text/search';
-import type { Day } from '@belfry/core/time/days';
+import { dayOf, type Day } from '@belfry/core/time/days';
 import type { Db } from '../db/database';
 import { calendarImporter } from '../imports/calendar/calendarImporter';
 import type { Occurrence } from '../imports/calendar/occurrences';
@@ -82,10 +82,19 @@ async function saveCollections(db: Db, feature: RotasKey, collections: readonly 
   );
 }
 
+const allPast = {
+  en: 'This calendar has no date still to come, so residents will see none of it.',
+  fr: 'Ce calendrier n’a aucune date à venir : les habitants n’en verront rien.',
+};
+
 export const roundsImporter = (feature: RotasKey): Importer =>
   calendarImporter<Collection, ZoneFinder>({
     feature,
-    prepare: (occurrences, session, calendarName) => askZone(session, feature, occurrences, calendarName),
+    prepare(occurrences, session, calendarName) {
+      const today = dayOf(session.now, session.town.timeZone);
+      if (occurrences.every(({ day }) => day < today)) session.note(allPast);
+      return askZone(session, feature, occurrences, calendarName);
+    },
     read: readCollection,
     stored: async ({ db }) =>
       (await allRotas(db, feature)).flatMap(({ id, zoneName, sourceName, dates }) =>

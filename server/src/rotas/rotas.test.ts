@@ -89,7 +89,8 @@ test('a corrected calendar replaces its own dates, and keeps the names and moved
 }) => {
   await town.setFeature('waste', 'on');
   const on = (...days) => days.map((day) => ['Bac jaune', day]);
-  await bring(town, 'Secteur A', ...on('20241230'));
+  const { notes } = await bring(town, 'Secteur A', ...on('20241230'));
+  expect(notes).toEqual([expect.stringContaining('no date still to come')]);
   await bring(town, 'Secteur A', ...on('20250106', '20250113', '20250120'));
   const [zone] = (await town.guest().call(listZones, { params })).items;
   const [rota] = (await town.staff.call(staffRotas.list, { params })).items;

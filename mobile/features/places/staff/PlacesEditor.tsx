@@ -4,7 +4,6 @@ import type { PlacesManifest } from '@belfry/core/places/manifest';
 import { placeInputOf, staffPlaces } from '@belfry/core/places/staffApi';
 import { useMemo, type ReactNode } from 'react';
 import { AttributeFields } from '@/components/attributes/AttributeFields';
-import { FieldPair } from '@/components/form/FieldPair';
 import { PositionField } from '@/components/form/PositionField';
 import { TextField } from '@/components/form/TextField';
 import { iconNamed } from '@/components/Icon';
@@ -32,10 +31,8 @@ function PlaceFields({
       <TextField form={form} name="description" kind="text" label={t('description')} optional />
       <TextField form={form} name="address" label={t('address')} optional={manifest.mayBeNowhere} />
       <PositionField form={form} label={t('position')} hint={t('positionHint')} optional />
-      <FieldPair>
-        <TextField form={form} name="phone" kind="phone" label={t('phone')} optional />
-        <TextField form={form} name="email" kind="email" label={t('email')} optional />
-      </FieldPair>
+      <TextField form={form} name="phone" kind="phone" label={t('phone')} optional />
+      <TextField form={form} name="email" kind="email" label={t('email')} optional />
       <TextField form={form} name="website" kind="url" label={t('website')} optional />
       {manifest.hours !== 'none' && (
         <>

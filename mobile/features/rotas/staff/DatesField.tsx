@@ -2,6 +2,7 @@ import type { Day } from '@belfry/core/time/days';
 import { day as validDay } from '@belfry/core/validation/fields';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Field, useField, type FieldProps } from '@/components/form/Field';
 import { FieldPair } from '@/components/form/FieldPair';
@@ -22,6 +23,7 @@ export function DatesField<Values extends FieldValues>(props: FieldProps<Values>
   const { field, frame } = useField(props);
   const [picked, setPicked] = useState<Day | null>(null);
   const [showsAll, setShowsAll] = useState(false);
+  const isPicked = validDay.safeParse(picked).success;
   const days: Day[] = field.value ?? [];
   const shown =
     showsAll || days.length <= FIRST_SHOWN ? days : days.filter((day) => day >= today).slice(0, FIRST_SHOWN);
@@ -35,14 +37,9 @@ export function DatesField<Values extends FieldValues>(props: FieldProps<Values>
     <Field {...frame}>
       <FieldPair>
         <MomentInput mode="date" label={frame.label} value={picked} onChange={setPicked} />
-        <Button
-          kind="secondary"
-          icon="add"
-          label={t('addThisDate')}
-          disabled={!validDay.safeParse(picked).success}
-          onPress={add}
-        />
+        <Button kind="secondary" icon="add" label={t('addThisDate')} disabled={!isPicked} onPress={add} />
       </FieldPair>
+      {isPicked && <Banner tone="warning" text={t('notAdded')} />}
       <Inline wrap>
         {shown.map((day) => (
           <Button

@@ -8,13 +8,13 @@ import { TimeRangeFields } from '@/components/form/TimeRangeFields';
 import { ContentEditor } from '@/components/staff/ContentEditor';
 import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { useSection } from '@/components/staff/section';
-import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useLanguage } from '@/store/languageStore';
 import { BinSquare } from '../BinSquare';
 import { RecurrenceFields, type RotaForm } from './RecurrenceFields';
 import { useZoneOptions, type ListProps } from './staffRotas.service';
 import { rotasStaffStrings } from './strings';
+import { useRecurrenceText } from './useRecurrenceText';
 
 function RoundFields({ form, feature }: { form: RotaForm; feature: RotasKey }): ReactNode {
   const t = useStrings(rotasStaffStrings);
@@ -51,7 +51,7 @@ function DutyFields({ form }: { form: RotaForm }): ReactNode {
 export function RotasEditor({ toolbar, ...list }: ListProps): ReactNode {
   const t = useStrings(rotasStaffStrings);
   const language = useLanguage();
-  const formats = useFormats();
+  const describeRecurrence = useRecurrenceText();
   const { icon } = useSection();
   const { feature } = list.scope;
   const { shape, texts } = rotasManifestOf(feature);
@@ -76,12 +76,7 @@ export function RotasEditor({ toolbar, ...list }: ListProps): ReactNode {
         title: rota.name,
         icon,
         leading: isDuty ? undefined : <BinSquare colour={rota.colour} icon={icon} />,
-        subtitle: [
-          rota.repeats === 'dates'
-            ? t('dateCount', { count: rota.dates.length })
-            : `${t(rota.repeats)} · ${rota.weekdays.map((weekday) => formats.weekday(weekday, 'short')).join(', ')}`,
-          isDuty && `${rota.startTime}–${rota.endTime}`,
-        ],
+        subtitle: [describeRecurrence(rota), isDuty && `${rota.startTime}–${rota.endTime}`],
       })}
       blank={{
         name: '',
