@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { useTextScale } from '@/hooks/useWindow';
 import { Card, type CardProps } from './Card';
@@ -32,10 +32,12 @@ export function Row({
 }: RowProps): ReactNode {
   const lines = [subtitle].flat().filter(Boolean);
   const flexBasis = 110 * useTextScale();
+  // With large text on a small phone, the icon gives up its room so that words stay whole.
+  const cramped = useWindowDimensions().width < 2 * flexBasis;
   return (
     <Card {...card}>
       <Inline gap={12}>
-        {leading ?? (icon && <IconSquare name={icon} tone={tone} />)}
+        {leading ?? (icon && !cramped && <IconSquare name={icon} tone={tone} />)}
         <Inline grow wrap>
           <Stack gap={2} style={[styles.texts, { flexBasis }]}>
             <Text variant="strong">{title}</Text>
