@@ -1,11 +1,11 @@
 import { isUsable } from '@belfry/core/config/availability';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { commonStrings } from '@/constants/strings';
 import { useFeature, useFormats } from '@/hooks/useConfig';
 import { readDraft, writeDraft } from '@/hooks/useDraft';
 import { useStrings } from '@/hooks/useStrings';
+import { useUnderWay } from '@/services/outbox/deliver';
 import { retryItem } from '@/services/outbox/flush';
 import { removeItem, type QueuedItem } from '@/services/outbox/outboxStore';
 import { outboxStrings } from '@/services/outbox/strings';
@@ -22,7 +22,7 @@ function QueuedCard({ item }: { item: QueuedItem }): ReactNode {
   const common = useStrings(commonStrings);
   const formats = useFormats();
   const { availability } = useFeature(item.feature);
-  const retry = useMutation({ mutationFn: () => retryItem(item) });
+  const sending = useUnderWay((underWay) => underWay[item.id]);
   const refused = item.state === 'refused';
   // One that waits may have arrived already, its answer lost, and a changed copy would be a second one.
   const editable = refused && isUsable(availability);
@@ -50,7 +50,7 @@ function QueuedCard({ item }: { item: QueuedItem }): ReactNode {
   return (
     <Card role="group" aria-label={item.title}>
       <Inline wrap spread>
-        <Pill tone={refused ? 'bad' : 'warning'} label={t(item.state)} />
+        <Pill tone={refused ? 'bad' : 'warning'} label={t(sending ? 'sending' : item.state)} />
         <Text variant="caption" colour="muted">
           {formats.dateTime(item.createdAt)}
         </Text>
@@ -59,14 +59,19 @@ function QueuedCard({ item }: { item: QueuedItem }): ReactNode {
         {item.title}
       </Text>
       <Fact icon="attach-outline" text={item.upload?.files.map((file) => file.name).join(', ')} />
-      <Text variant="small" colour={refused ? 'bad' : 'muted'}>
-        {explanation()}
-      </Text>
-      <Inline wrap>
-        <Button kind="secondary" label={common('retry')} busy={retry.isPending} onPress={retry.mutate} />
-        {editable && <Button kind="secondary" label={common('edit')} onPress={edit} />}
-        <Button kind="danger" label={common('discard')} onPress={discard} />
-      </Inline>
+      {!sending && (
+        <>
+          {' '}
+          <Text variant="small" colour={refused ? 'bad' : 'muted'}>
+            {explanation()}
+          </Text>
+          <Inline wrap>
+            <Button kind="secondary" label={common('retry')} onPress={() => retryItem(item)} />
+            {editable && <Button kind="secondary" label={common('edit')} onPress={edit} />}
+            <Button kind="danger" label={common('discard')} onPress={discard} />
+          </Inline>
+        </>
+      )}
     </Card>
   );
 }

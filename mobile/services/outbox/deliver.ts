@@ -2,6 +2,7 @@ import { endpoint } from '@belfry/core/api/endpoint';
 import { storedFile } from '@belfry/core/files/api';
 import { MINUTE } from '@belfry/core/time/days';
 import { z } from 'zod';
+import { create } from 'zustand';
 import { send } from '../api';
 import { toApiError, type ApiError } from '../apiError';
 import { openAttachment } from './attachments';
@@ -50,25 +51,26 @@ function recordFailure({ id, putOff }: QueuedItem, error: ApiError): Outcome {
   return { is: 'waiting' };
 }
 
-const underWay = new Set<string>();
+/** Whether each item is on its way right now, by its id. */
+export const useUnderWay = create<Partial<Record<string, boolean>>>(() => ({}));
 
 /** One try. Every request keeps its key from try to try, so the server stores it once even when its answer is lost. */
 export async function deliver(id: string): Promise<Outcome> {
   const find = (): QueuedItem | undefined => queuedItems().find((item) => item.id === id);
   const item = find();
   if (!item) return { is: 'discarded' };
-  if (underWay.has(id)) return { is: 'waiting' };
-  underWay.add(id);
+  if (useUnderWay.getState()[id]) return { is: 'waiting' };
+  useUnderWay.setState({ [id]: true });
   try {
     const body = { ...item.body, ...(await uploadFiles(item)) };
     if (!find()) return { is: 'discarded' };
-    const create = endpoint({ ...post, path: item.path, response: z.looseObject({}) });
-    const answer = await send(create, { body, idempotencyKey: id });
+    const route = endpoint({ ...post, path: item.path, response: z.looseObject({}) });
+    const answer = await send(route, { body, idempotencyKey: id });
     removeItem(id);
     return { is: 'sent', answer };
   } catch (cause) {
     return recordFailure(item, toApiError(cause));
   } finally {
-    underWay.delete(id);
+    useUnderWay.setState({ [id]: false });
   }
 }

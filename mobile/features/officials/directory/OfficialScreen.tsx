@@ -15,6 +15,7 @@ import { BeforeWriting } from './BeforeWriting';
 import { draftFor, readdress } from './drafts';
 import { MessageForm, type Receipt } from './MessageForm';
 import { MessageSent } from './MessageSent';
+import { StreetProblemRow } from './StreetProblemRow';
 import { directoryStrings } from './strings';
 
 function NoLongerListed({ id, officials }: { id: string; officials: readonly Official[] }): ReactNode {
@@ -66,7 +67,12 @@ export function OfficialScreen(): ReactNode {
             );
           return (
             <>
-              {unsure ? <Banner tone="neutral" text={t('firstContact', { name: official.name })} /> : null}
+              {unsure ? (
+                <>
+                  <StreetProblemRow />
+                  <Banner tone="neutral" text={t('firstContact', { name: official.name })} />
+                </>
+              ) : null}
               <BeforeWriting
                 official={official}
                 cover={officials.find((other) => other.id === official.coverId)}

@@ -1,4 +1,3 @@
-import { isUsable } from '@belfry/core/config/availability';
 import {
   findOfficials,
   firstContactOf,
@@ -16,26 +15,16 @@ import { Pill } from '@/components/Pill';
 import { QueryList } from '@/components/QueryList';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { Select } from '@/components/Select';
 import { commonStrings } from '@/constants/strings';
 import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { MyMessagesRow } from '../MyMessagesRow';
 import { useOfficials, useToday } from '../officials.service';
+import { StreetProblemRow } from './StreetProblemRow';
 import { directoryStrings } from './strings';
 
-function StreetProblemRow(): ReactNode {
-  const t = useStrings(directoryStrings);
-  const { availability, icon, label } = useFeature('reports');
-  if (!isUsable(availability)) return null;
-  return (
-    <Row
-      icon={icon}
-      title={t('street')}
-      subtitle={t('streetHint', { feature: label })}
-      onPress={() => router.push('/reports')}
-    />
-  );
-}
+const MOST_CHIPS = 6;
 
 export function OfficialsScreen(): ReactNode {
   const t = useStrings(directoryStrings);
@@ -47,6 +36,7 @@ export function OfficialsScreen(): ReactNode {
   const [neighbourhood, setNeighbourhood] = useState<string | null>(null);
   const officials = query.data ?? [];
   const neighbourhoods = neighbourhoodsOf(officials).map((name) => ({ value: name, label: name }));
+  const Filter = neighbourhoods.length > MOST_CHIPS ? Select : Chips;
   const firstContact = firstContactOf(officials);
 
   return (
@@ -73,7 +63,7 @@ export function OfficialsScreen(): ReactNode {
             <MyMessagesRow />
             {officials.length > 0 && <SearchBox label={t('search')} value={search} onChange={setSearch} />}
             {neighbourhoods.length > 0 && (
-              <Chips
+              <Filter
                 label={t('neighbourhood')}
                 options={[{ value: null, label: common('all') }, ...neighbourhoods]}
                 value={neighbourhood}

@@ -13,11 +13,11 @@ import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useQueued } from '@/services/outbox/outboxStore';
 import { summaryStrings } from '../strings';
-import { Bubble } from '../thread/Bubble';
 import { StatusPill } from '../thread/StatusPills';
 import { AddressCard } from './AddressCard';
 import { ConsentCard } from './ConsentCard';
-import { useMarkRead, useMyConversation } from './conversation.service';
+import { followsUp, useMarkRead, useMyConversation } from './conversation.service';
+import { Entries } from './Entries';
 import { FollowUpForm } from './FollowUpForm';
 import { OwnDataActions } from './OwnDataActions';
 import { Progress } from './Progress';
@@ -26,7 +26,7 @@ import { messageStrings } from './strings';
 
 function Thread({ conversation, canWrite }: { conversation: MyConversation; canWrite: boolean }): ReactNode {
   const t = useStrings(messageStrings);
-  const queued = useQueued('officials').filter(({ form }) => form.href === `/messages/${conversation.id}`);
+  const queued = useQueued('officials').filter(followsUp(conversation.id));
   return (
     <>
       <Stack gap={2}>
@@ -38,9 +38,7 @@ function Thread({ conversation, canWrite }: { conversation: MyConversation; canW
       {conversation.handling === 'personal' && <Fact icon="lock-closed-outline" text={t('personal')} />}
       <ConsentCard conversation={conversation} />
       <Progress message={conversation} />
-      {conversation.entries.map((entry) => (
-        <Bubble key={entry.id} entry={entry} reader="resident" />
-      ))}
+      <Entries entries={conversation.entries} />
       <QueuedItems items={queued} />
       {conversation.status === 'closed' && <Banner tone="neutral" text={t('closed')} />}
       {canWrite ? <Rating conversation={conversation} /> : <Banner tone="neutral" text={t('noFollowUp')} />}

@@ -15,6 +15,7 @@ import { useTextScale } from '@/hooks/useWindow';
 import { attachments } from '@/services/outbox/attachments';
 import { sendOrQueue } from '@/services/outbox/sendOrQueue';
 import { MessageFiles } from '../thread/MessageFiles';
+import { followUpDraft } from './conversation.service';
 import { messageStrings } from './strings';
 
 const followUpForm = followUp.body.pick({ body: true }).extend({ files: attachments });
@@ -24,11 +25,11 @@ const LINES_WHILE_WRITING = 3;
 /** One line at the foot of a conversation, which grows and offers attachments once something is typed. */
 export function FollowUpForm({ id }: { id: string }): ReactNode {
   const t = useStrings(messageStrings);
-  const draftKey = `follow-up.${id}`;
+  const draft = followUpDraft(id);
   const form: FormOf<typeof followUpForm> = useApiForm({
     schema: followUpForm,
     initial: { body: '', files: [] },
-    draft: { key: draftKey, saved: true },
+    draft,
     async onSubmit({ body, files }, idempotencyKey) {
       await sendOrQueue(followUp, {
         params: { id },
@@ -36,7 +37,7 @@ export function FollowUpForm({ id }: { id: string }): ReactNode {
         idempotencyKey,
         title: body,
         upload: { endpoint: uploadAttachment, field: 'attachmentIds', files },
-        form: { href: `/messages/${id}`, draftKey },
+        form: { href: `/messages/${id}`, draftKey: draft.key },
       });
       form.discardDraft();
     },

@@ -8,7 +8,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '@/hooks/useApi';
+import { writeDraft, type DraftPlace } from '@/hooks/useDraft';
 import { request } from '@/services/api';
+import { queuedItems, removeItem, type QueuedItem } from '@/services/outbox/outboxStore';
 import { queryClient, refreshAll } from '@/services/queryClient';
 
 export const WATCH_FOR_ANSWERS = { refetchInterval: 20_000 };
@@ -24,8 +26,17 @@ export function useMarkRead(conversation: MyConversation | undefined): void {
   }, [id]);
 }
 
-/** Drops the copies of an erased conversation that were kept for reading offline. */
+export const followUpDraft = (id: string): DraftPlace => ({ key: `follow-up.${id}`, saved: true });
+
+export const followsUp =
+  (id: string) =>
+  (item: QueuedItem): boolean =>
+    item.form.draftKey === followUpDraft(id).key;
+
+/** Drops what this device holds of an erased conversation: the copies for reading offline, and what was not sent. */
 export function forgetConversation(id: string): void {
+  writeDraft(followUpDraft(id), undefined);
+  for (const item of queuedItems().filter(followsUp(id))) removeItem(item.id);
   queryClient.removeQueries({ queryKey: [getMyConversation.path, 'one', { id }] });
   void queryClient.resetQueries({ queryKey: [listMyMessages.path] });
 }

@@ -5,6 +5,7 @@ import {
 } from '@belfry/core/officials/inboxApi';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -14,6 +15,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { writeDraft } from '@/hooks/useDraft';
 import { useStrings } from '@/hooks/useStrings';
+import { useIsWide } from '@/hooks/useWindow';
 import { request } from '@/services/api';
 import { MessageFiles } from '../../thread/MessageFiles';
 import { threadStrings } from '../../thread/strings';
@@ -34,6 +36,7 @@ export function Composer({
   const t = useStrings(conversationStrings);
   const thread = useStrings(threadStrings);
   const tool = useStrings(toolStrings);
+  const wide = useIsWide();
   const [sheet, setSheet] = useState<'saved' | 'note'>();
   const closeSheet = (): void => setSheet(undefined);
   const { id } = conversation;
@@ -77,7 +80,12 @@ export function Composer({
           <Button kind="secondary" label={tool('saved')} onPress={() => setSheet('saved')} />
           <Button kind="secondary" label={t('addNote')} onPress={() => setSheet('note')} />
         </Inline>
-        <SubmitButton form={{ ...form, problem: null }} icon="send" label={thread('sendAnswer')} />
+        <SubmitButton
+          form={{ ...form, problem: null }}
+          icon="send"
+          label={thread('sendAnswer')}
+          style={!wide && styles.fullWidth}
+        />
       </Inline>
       {sheet === 'saved' && <SavedAnswerSheet onPick={insert} onClose={closeSheet} />}
       {sheet === 'note' && (
@@ -88,3 +96,5 @@ export function Composer({
     </>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { flexGrow: 1 } });

@@ -1,6 +1,6 @@
 import { getConversation, type StaffConversation } from '@belfry/core/officials/inboxApi';
 import { useRef, type ReactNode } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { Inline, Stack } from '@/components/Layout';
 import { Pending, shownData, Skeleton, StaleNotice } from '@/components/QueryView';
 import { Screen, useContentStyle } from '@/components/Screen';
@@ -12,6 +12,7 @@ import { useStrings } from '@/hooks/useStrings';
 import { useIsWide } from '@/hooks/useWindow';
 import { threadStrings } from '../../thread/strings';
 import { InboxPill, titleOf } from '../inbox/InboxCard';
+import { inboxStrings } from '../inbox/strings';
 import { StaffHeldMail } from '../tools/HeldMailScreen';
 import { AssignButton } from './AssignButton';
 import { Composer } from './Composer';
@@ -21,8 +22,10 @@ import { conversationStrings } from './strings';
 import { Timeline } from './Trail';
 
 const INBOX = '/staff/messages';
+/** In a lower window, a composer that stayed in place would leave no room to read. */
+const PINNED_FROM_HEIGHT = 700;
 
-/** Above a composer that stays in place, the latest of a conversation stays in view. */
+/** Keeps the latest of a conversation in view. */
 function FollowingScroller({ follow, children }: { follow: boolean; children: ReactNode }): ReactNode {
   const scroller = useRef<ScrollView>(null);
   return (
@@ -42,7 +45,7 @@ function partiesOf(conversation: StaffConversation): string {
   const { senderName, replyEmail, addressState, officialName } = conversation;
   const sender = [senderName, replyEmail].filter(Boolean).join(', ');
   const from = addressState && t('from', { sender, state: threadStrings()(addressState) });
-  return [from, t('to', { name: officialName })].filter(Boolean).join(' · ');
+  return [inboxStrings()('to', { name: officialName }), from].filter(Boolean).join(' · ');
 }
 
 export function ConversationPane({ id }: { id: string }): ReactNode {
@@ -50,6 +53,7 @@ export function ConversationPane({ id }: { id: string }): ReactNode {
   const formats = useFormats();
   const section = useSection();
   const wide = useIsWide();
+  const tall = useWindowDimensions().height >= PINNED_FROM_HEIGHT;
   const query = useApi(getConversation, { params: { id } }, { refetchInterval: 30_000 });
   // The composer starts from the saved draft, so it waits for a fresh one.
   const conversation = query.isFetchedAfterMount ? shownData(query) : undefined;
@@ -94,9 +98,12 @@ export function ConversationPane({ id }: { id: string }): ReactNode {
       subtitle={`${conversation.ref} · ${partiesOf(conversation)}`}
       actions={actions}
       scroll={false}
-      footer={composer}
+      footer={tall && composer}
     >
-      <FollowingScroller follow={conversation.entries.length > 1}>{thread}</FollowingScroller>
+      <FollowingScroller follow={conversation.entries.length > 1}>
+        {thread}
+        {!tall && composer}
+      </FollowingScroller>
     </Screen>
   ) : (
     <Screen title={conversation.ref} back={INBOX}>

@@ -32,7 +32,6 @@ export const conversationStrings = defineStrings('staffConversation', {
     phoneNote: 'What was said',
     received: 'Received {{when}}',
     senderBounced: 'Our e-mail to the resident came back. They can still read answers in the app.',
-    to: 'to {{name}}',
     trail: 'Trail',
     trailHint: 'Who read it, and who did what.',
     transfer: 'Transfer',
@@ -73,7 +72,6 @@ export const conversationStrings = defineStrings('staffConversation', {
     received: 'Reçu le {{when}}',
     senderBounced:
       'Notre e-mail à l’habitant nous est revenu. Il peut toujours lire les réponses dans l’application.',
-    to: 'à {{name}}',
     trail: 'Historique',
     trailHint: 'Qui l’a lue, et qui a fait quoi.',
     transfer: 'Transférer',

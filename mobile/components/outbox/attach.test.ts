@@ -1,0 +1,63 @@
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { shrinkPhoto } from '@/services/outbox/shrinkPhoto';
+import { fitFile, sourcesFor } from './attach';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'cache/new.jpg', fileSize: 9 }] })),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+// An upright photo that weighs a thousand bytes for each pixel of its height.
+jest.mock('@/services/outbox/fileShelf', () => ({ sizeAt: async (uri) => parseInt(uri, 10) * 1000 }));
+jest.mock('expo-image-manipulator', () => {
+  const context = (height) => ({
+    release: jest.fn(),
+    resize: (size) => context(size.height),
+    renderAsync: async () => ({
+      width: height / 2,
+      height,
+      release: jest.fn(),
+      saveAsync: async () => ({ uri: `${height}.jpg` }),
+    }),
+  });
+  return { SaveFormat: {}, ImageManipulator: { manipulate: () => context(4000) } };
+});
+
+const MB = 1024 * 1024;
+
+test('a photo is made smaller until it fits its limit', async () => {
+  const photo = { uri: 'big', name: 'hole.png', mediaType: 'image/png', size: 4 * MB };
+  expect(await shrinkPhoto(photo, MB)).toEqual({
+    uri: '700.jpg',
+    name: 'hole.jpg',
+    mediaType: 'image/jpeg',
+    size: 700_000,
+  });
+  expect((await shrinkPhoto(photo, 2 * MB)).uri).toBe('1600.jpg');
+});
+
+test('a PDF is refused past its limit, and where only photos are taken', async () => {
+  const pdf = { uri: 'plan', name: 'plan.pdf', mediaType: 'application/pdf', size: 10 * MB };
+  expect(await fitFile(pdf, { pdfBytes: 10 * MB })).toBe(pdf);
+  await expect(fitFile({ ...pdf, size: pdf.size + 1 }, { pdfBytes: 10 * MB })).rejects.toThrow(
+    '“plan.pdf” is too large. The limit is 10 MB.',
+  );
+  await expect(fitFile(pdf, { photoBytes: MB })).rejects.toThrow(
+    'is not a kind of file that can be sent here',
+  );
+});
+
+test('the camera opens only with its permission, and a refusal says what to do', async () => {
+  const camera = sourcesFor({}).find(({ label }) => label === 'takePhoto');
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await expect(camera.pick()).rejects.toThrow('allow the camera in your phone’s settings');
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  expect(await camera.pick()).toEqual({
+    uri: 'cache/new.jpg',
+    name: 'photo.jpg',
+    mediaType: 'image/jpeg',
+    size: 9,
+  });
+});
