@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import { button, heading, shown, textbox } from './support/controls';
 import { expect, test as base } from './support/fixtures';
 import {
+  attachPlan,
   BODY,
   chooseFile,
   dialog,
@@ -117,12 +118,7 @@ test('a personal message is answered by its link, and reaches the team only with
 
   const official = await open(`/answer/${linkIn(await lastMailTo(town, INES.email), 'answer').token}`);
   await expect(shown(official, BODY)).toBeVisible();
-  await chooseFile(official, 'Add a photo or PDF', {
-    name: 'plan.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.4'),
-  });
-  await expect(button(official, 'Remove plan.pdf')).toBeVisible();
+  await attachPlan(official);
   await sendAnswer(official, ANSWER);
   await button(official, 'Hand to the town hall team').click();
   await button(dialog(official), 'Hand over').click();

@@ -2,7 +2,7 @@ import { followUp } from '@belfry/core/officials/api';
 import { addOfficial, INES, lastMailTo, replyByMail, TAREK, writeTo } from '@belfry/dev/testing/messages';
 import { button, heading, shown, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { dialog, RESIDENT, SUBJECT } from './support/officials';
+import { attachPlan, dialog, RESIDENT, SUBJECT } from './support/officials';
 
 async function choose(page, menu, item) {
   await button(page, menu).click();
@@ -27,6 +27,7 @@ test('an answer to a conversation that changed is stopped, and its draft is kept
   await page.reload();
   await expect(textbox(page, 'Your answer')).toHaveValue('Thank you for telling us.');
 
+  await attachPlan(page);
   await resident.call(followUp, { params: { id }, body: { body: 'A child was nearly hit today.' } });
   await button(page, 'Send answer').click();
   await expect(shown(page, 'This conversation changed while you were writing')).toBeVisible();
@@ -40,7 +41,7 @@ test('an answer to a conversation that changed is stopped, and its draft is kept
   await button(page, 'Send answer').click();
   await expect(heading(page, 'Nothing to answer')).toBeVisible();
   const { text } = await lastMailTo(town, RESIDENT);
-  expect(text).toContain('Thank you for telling us.');
+  expect(text).toMatch(/Thank you for telling us\..*plan\.pdf/s);
   expect(text).not.toContain('works team');
 });
 

@@ -30,3 +30,12 @@ export async function sendAnswer(page, text) {
   await button(page, 'Send answer').click();
   await expect(textbox(page, 'Your answer')).toHaveValue('');
 }
+
+export async function attachPlan(page) {
+  await chooseFile(page, 'Add a photo or PDF', {
+    name: 'plan.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.4'),
+  });
+  await expect(button(page, 'Remove plan.pdf')).toBeVisible();
+}

@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
 import { Stack } from '@/components/Layout';
-import { QueryView, shownData } from '@/components/QueryView';
+import { shownData } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Heading, Text } from '@/components/Text';
 import { useApi, useApiAction } from '@/hooks/useApi';
@@ -13,6 +13,7 @@ import { useTown } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { Bubble } from '../thread/Bubble';
 import { HeldMailCard } from '../thread/HeldMailCard';
+import { LinkView } from '../thread/LinkView';
 import { DuePill } from '../thread/StatusPills';
 import { threadStrings } from '../thread/strings';
 import { LinkAnswerForm, type LinkProps } from './LinkAnswerForm';
@@ -86,7 +87,7 @@ export function AnswerScreen(): ReactNode {
       back={false}
       actions={open && <DuePill message={open} />}
     >
-      <QueryView query={link}>
+      <LinkView query={link}>
         {({ state, conversation }) => {
           if (state === 'expired') return <ExpiredLink token={token} />;
           if (!conversation)
@@ -108,7 +109,7 @@ export function AnswerScreen(): ReactNode {
             </>
           );
         }}
-      </QueryView>
+      </LinkView>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { MEGABYTE } from '@belfry/core/files/api';
 import { messageInput, sendMessage, uploadAttachment, type Official } from '@belfry/core/officials/api';
 import { ATTACHMENT_MAX_BYTES, BODY_MAX, MOST_ATTACHMENTS } from '@belfry/core/officials/conversation';
 import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
@@ -17,7 +18,7 @@ import { MessageFiles } from '../thread/MessageFiles';
 import { draftFor, rememberedSender, rememberSender } from './drafts';
 import { directoryStrings } from './strings';
 
-const messageForm = messageInput.omit({ attachmentIds: true, handling: true }).extend({ files: attachments });
+const messageForm = messageInput.omit({ attachmentIds: true }).extend({ files: attachments });
 
 export type Receipt = ResponseOf<typeof sendMessage>;
 
@@ -32,7 +33,15 @@ export function MessageForm({ official: { id, handling }, onDone }: Props): Reac
   const draft = draftFor(id);
   const form = useApiForm({
     schema: messageForm,
-    initial: { subject: '', body: '', replyEmail: '', senderName: '', files: [], ...rememberedSender() },
+    initial: {
+      subject: '',
+      body: '',
+      replyEmail: '',
+      senderName: '',
+      files: [],
+      handling,
+      ...rememberedSender(),
+    },
     draft,
     async onSubmit({ files, ...message }, idempotencyKey) {
       rememberSender({ replyEmail: message.replyEmail, senderName: message.senderName });
@@ -53,6 +62,8 @@ export function MessageForm({ official: { id, handling }, onDone }: Props): Reac
       }
     },
   });
+  // The draft remembers the handling under which it was begun.
+  const noLongerPersonal = form.hasDraft && form.getValues('handling') === 'personal' && handling === 'team';
 
   async function discard(): Promise<void> {
     if (await confirm({ title: t('discardDraftTitle'), action: common('discard'), destructive: true }))
@@ -77,6 +88,7 @@ export function MessageForm({ official: { id, handling }, onDone }: Props): Reac
         name="files"
         hint={t('filesHint', { most: MOST_ATTACHMENTS, size: ATTACHMENT_MAX_BYTES / MEGABYTE })}
       />
+      {noLongerPersonal && <Banner tone="warning" icon="eye-outline" text={t('nowTeam')} />}
       <SubmitButton form={form} icon="send" label={t('send')} />
       {form.hasDraft && <Button kind="plain" label={t('discardDraft')} onPress={discard} />}
     </>

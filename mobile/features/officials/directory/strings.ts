@@ -25,6 +25,8 @@ export const directoryStrings = defineStrings('officials', {
     meets: 'Meets residents: {{when}}',
     name: 'Your name',
     neighbourhood: 'Neighbourhood',
+    nowTeam:
+      'When you began, this message was personal. If you send it now, the town hall team will read it too.',
     notSure: 'Not sure whom to ask?',
     readBy_personal: 'Read only by {{name}}',
     readBy_team: 'Read by {{name}} and the town hall team',
@@ -63,6 +65,8 @@ export const directoryStrings = defineStrings('officials', {
     meets: 'Permanence : {{when}}',
     name: 'Votre nom',
     neighbourhood: 'Quartier',
+    nowTeam:
+      'Quand vous l’avez commencé, ce message était personnel. Si vous l’envoyez maintenant, l’équipe de la mairie le lira aussi.',
     notSure: 'Vous ne savez pas à qui écrire ?',
     readBy_personal: 'Lu uniquement par {{name}}',
     readBy_team: 'Lu par {{name}} et l’équipe de la mairie',

@@ -2,11 +2,11 @@ import { getNotMeLink, getResidentLink, openOnThisDevice, stopMail } from '@belf
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useApi, useApiAction } from '@/hooks/useApi';
 import { useTown } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { LinkView } from '../thread/LinkView';
 import { addressStrings } from './addressStrings';
 
 // The pages behind the links mailed to a resident. Mail scanners open links, so each waits for a press.
@@ -20,7 +20,7 @@ export function OpenLinkScreen(): ReactNode {
   });
   return (
     <Screen title={useTown().name}>
-      <QueryView query={link}>
+      <LinkView query={link}>
         {({ ref, officialName }) => (
           <EmptyState
             icon="chatbubbles-outline"
@@ -29,7 +29,7 @@ export function OpenLinkScreen(): ReactNode {
             action={{ label: t('open'), busy: opening.isPending, onPress: () => opening.mutate(target) }}
           />
         )}
-      </QueryView>
+      </LinkView>
     </Screen>
   );
 }
@@ -41,7 +41,7 @@ export function NotMeScreen(): ReactNode {
   const stopping = useApiAction(stopMail);
   return (
     <Screen title={useTown().name} back={false}>
-      <QueryView query={link}>
+      <LinkView query={link}>
         {({ ref, stopped }) =>
           stopped ? (
             <EmptyState
@@ -59,7 +59,7 @@ export function NotMeScreen(): ReactNode {
             />
           )
         }
-      </QueryView>
+      </LinkView>
     </Screen>
   );
 }
