@@ -7,7 +7,14 @@ begin
   );
 end $$;
 
--- Takes in a resident's message and queues the job that mails it. As a function it costs one round trip,
+-- The messages whose mails are still to be composed. While it has rows, a job is due to empty it. A job for
+-- each would cost a NOTIFY for each, and PostgreSQL commits transactions that notify one at a time.
+create table new_messages (
+  number bigint primary key generated always as identity,
+  conversation_id uuid not null
+);
+
+-- Takes in a resident's message and queues it for mailing. As a function it costs one round trip,
 -- and its statements are planned once per connection. It gives either a refusal or the sender's receipt.
 create function send_message(
   addressee uuid, shown handling, sender_device uuid, sender_email text, sender_hash text, sender text,
@@ -61,5 +68,8 @@ begin
     insert into idempotent_results (request_hash, device_id, result, created_at)
     values (request, sender_device, receipt, sent_at);
   end if;
-  perform graphile_worker.add_job(job_name, json_build_object('id', opened), max_attempts => job_attempts);
+  -- The lock keeps the job from finishing that row, and stopping, before it can see this one.
+  perform from new_messages order by number desc limit 1 for key share;
+  if not found then perform graphile_worker.add_job(job_name, max_attempts => job_attempts); end if;
+  insert into new_messages (conversation_id) values (opened);
 end $$;

@@ -15,8 +15,8 @@ import { sortStoredMail } from './incoming/receive';
 import { remindOfficials } from './letters/reminders';
 import { answerLinkRoutes } from './links/answerLinks';
 import { residentLinkRoutes } from './links/residentLinks';
+import { announceMessage, dispatchNewMessages } from './resident/announce';
 import { residentRoutes } from './resident/routes';
-import { announceMessage } from './resident/send';
 
 const unanswered = (count: number): Localized =>
   count === 1
@@ -34,7 +34,14 @@ export const officialsModule: ServerModule = {
     ...savedAnswerRoutes,
     ...figureRoutes,
   ],
-  jobs: [announceMessage, recordDelivery, sortStoredMail, remindOfficials, anonymiseOldMessages],
+  jobs: [
+    dispatchNewMessages,
+    announceMessage,
+    recordDelivery,
+    sortStoredMail,
+    remindOfficials,
+    anonymiseOldMessages,
+  ],
   commands: [receiveMailCommand],
   importers: [councilImporter],
   exporters: [councilExporter],

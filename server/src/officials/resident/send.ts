@@ -2,31 +2,15 @@ import type { ResponseOf } from '@belfry/core/api/endpoint';
 import { Refusal } from '@belfry/core/api/refusal';
 import type { sendMessage } from '@belfry/core/officials/api';
 import { dayOf } from '@belfry/core/time/days';
-import { inTransaction } from '../../context';
 import { requireOwnUploads } from '../../files/store';
 import type { Call } from '../../http/route';
-import { job, MOST_ATTEMPTS } from '../../jobs/job';
+import { MOST_ATTEMPTS } from '../../jobs/job';
 import { keyedHash } from '../../secrets';
 import { senderBlocked } from '../conversations/abuse';
 import { dueDateFromNow } from '../conversations/reopening';
-import { lockConversation, update } from '../conversations/store';
-import { passOn } from '../letters/toOfficial';
-import { acknowledge } from '../letters/toResident';
-import { tellTeam } from '../letters/toTeam';
+import { dispatchNewMessages } from './announce';
 
 type Receipt = ResponseOf<typeof sendMessage>;
-
-/** Composes a new message's mails, so that its sender does not wait for that. */
-export const announceMessage = job<{ id: string }>('announce-message', (context, { id }) =>
-  inTransaction(context, async (within) => {
-    const conversation = await lockConversation(within.db, id);
-    if (!conversation || conversation.announced || conversation.erased) return;
-    await update(within.db, conversation, { announced: true });
-    await acknowledge(within, conversation);
-    await passOn(within, conversation, 'new');
-    if (conversation.handling === 'team') await tellTeam(within, conversation, 'new');
-  }),
-);
 
 const refusals = {
   not_found: () =>
@@ -61,7 +45,7 @@ export async function takeMessage(call: Call<typeof sendMessage>): Promise<Recei
       now,
       dayOf(now, town.timeZone).slice(0, 4),
       dueDateFromNow(call),
-      announceMessage.name,
+      dispatchNewMessages.name,
       MOST_ATTEMPTS,
       call.requestHash,
     ],
