@@ -3,11 +3,11 @@ import { listDocuments, listDocumentYears, type DocumentInput } from '@belfry/co
 import { documentsKeys, shelfOf, type DocumentsKey } from '@belfry/core/documents/shelves';
 import { staffDocuments } from '@belfry/core/documents/staffApi';
 import { dayOf } from '@belfry/core/time/days';
+import { engineReadiness } from '../config/engineReadiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
 import {
-  countDocuments,
   deleteDocument,
   findDocument,
   insertDocument,
@@ -51,8 +51,5 @@ export const documentsModule: ServerModule = {
   ],
   importers: documentsKeys.map(importerOf),
   exporters: documentsKeys.map(exporterOf),
-  readiness: async ({ db }) =>
-    Object.fromEntries(
-      (await countDocuments(db, documentsKeys)).map(({ key, contentCount }) => [key, { contentCount }]),
-    ),
+  readiness: ({ db }) => engineReadiness(db, 'documents', documentsKeys),
 };

@@ -77,15 +77,6 @@ export const selectDocuments = (
 export const allDocuments = (db: Db, feature: DocumentsKey): Promise<TownDocument[]> =>
   db.rows(`select ${COLUMNS} from documents where feature = $1 order by ${ORDER.join()}`, [feature]);
 
-export const countDocuments = (
-  db: Db,
-  features: readonly DocumentsKey[],
-): Promise<{ key: DocumentsKey; contentCount: number }[]> =>
-  db.rows(
-    `select key, (select count(*) from documents where feature = key) as content_count from unnest($1::text[]) as key`,
-    [features],
-  );
-
 export const findDocument = (db: Db, { feature, id }: Address): Promise<TownDocument | undefined> =>
   db.first(`select ${COLUMNS} from documents where feature = $1 and id = $2`, [feature, id]);
 
