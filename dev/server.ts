@@ -37,7 +37,8 @@ export interface DevServer {
 }
 
 /** Metro serves the app from another port than the API's. */
-const forAnyOrigin = (site: Hono): Hono => new Hono().use(cors({ maxAge: 600 })).mount('/', site.fetch);
+export const forAnyOrigin = (site: Hono): Hono =>
+  new Hono().use(cors({ maxAge: 600 })).mount('/', site.fetch);
 
 /** The real server, with the stand-ins handed in. */
 export async function startDevServer({

@@ -27,12 +27,12 @@ const article = (mail: CaughtMail, index: number): unknown =>
   </article>`;
 
 /** The page that shows every mail sent, newest first, and lets anyone reply as its recipient. */
-export const createMailboxPage = ({ mails }: Mailbox, runtime: Runtime): Hono =>
+export const createMailboxPage = ({ mails }: Mailbox, runtime?: Runtime): Hono =>
   new Hono()
     .get('/mails.json', (http) => http.json(mails))
     .post('/mails/:index/replies', async (http) => {
       const mail = mails[Number(http.req.param('index'))];
-      if (!mail) return http.notFound();
+      if (!mail || !runtime) return http.notFound();
       const { text = '' } = await http.req.parseBody();
       return http.redirect(`/?outcome=${await deliver(runtime, await replyTo(mail, String(text)))}`, 303);
     })

@@ -1,6 +1,6 @@
-import { Refusal } from '@belfry/core/api/refusal';
 import { DONE } from '@belfry/core/api/shapes';
 import { endAllSessions, endSession, getMe, requestCode, verifyCode } from '@belfry/core/auth/api';
+import { wrongCode } from '@belfry/core/auth/refusals';
 import { DAY, HOUR, MINUTE } from '@belfry/core/time/days';
 import { bearerTokenOf } from '../http/caller';
 import type { Limit } from '../http/limits';
@@ -14,11 +14,6 @@ import { ensureUser } from './users';
 const codesPerAddress: Limit = { name: 'codes', most: 5, per: 15 * MINUTE };
 const dailyCodesPerAddress: Limit = { name: 'daily-codes', most: 20, per: DAY };
 const codesPerNetwork: Limit = { name: 'network-codes', most: 300, per: HOUR };
-
-const wrongCode = {
-  en: 'This code is wrong or has expired. Check it, or ask for a new one.',
-  fr: 'Ce code est incorrect ou a expiré. Vérifiez-le, ou demandez-en un nouveau.',
-};
 
 export const authModule: ServerModule = {
   routes: [
@@ -44,9 +39,7 @@ export const authModule: ServerModule = {
     route(
       verifyCode,
       async (call) => {
-        if (!(await spendCode(call, call.body.email, call.body.code))) {
-          throw new Refusal(400, 'wrong_code', wrongCode, (language) => ({ code: wrongCode[language] }));
-        }
+        if (!(await spendCode(call, call.body.email, call.body.code))) throw wrongCode();
         const user = await ensureUser(call.db, call.body.email);
         return { token: await openSession(call, user.id), role: user.role, user };
       },

@@ -28,7 +28,7 @@ function isFinal(error: unknown): boolean {
   return responseCode >= 500 && !needsLogin && (command === 'RCPT TO' || command === 'DATA');
 }
 
-export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
+export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const transport = createTransport({
     url: SMTP_URL,
     pool: true,
