@@ -3,6 +3,7 @@ import { authModule } from './auth/module';
 import { canteenModule } from './canteen/module';
 import { configModule } from './config/module';
 import { defibrillatorsModule } from './defibrillators/module';
+import { deliveryModule } from './delivery/module';
 import { documentsModule } from './documents/module';
 import { eventsModule } from './events/module';
 import { familyModule } from './family/module';
@@ -35,6 +36,7 @@ export const modules: readonly ServerModule[] = [
   filesModule,
   configModule,
   notificationsModule,
+  deliveryModule,
   alertsModule,
   importsModule,
   privacyModule,

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ScreenKind } from '@/components/ScreenHeader';
+import { DeliveryWarning } from '@/components/staff/DeliveryWarning';
 import { SectionContext } from '@/components/staff/section';
 import { useTown } from '@/hooks/useConfig';
 import { useIsWide } from '@/hooks/useWindow';
@@ -21,7 +22,7 @@ function useWarningBeforeClose(): void {
   }, [unsaved]);
 }
 
-export function Console(): ReactNode {
+function Sections(): ReactNode {
   const [key, ...path] = [useLocalSearchParams<{ path?: string[] }>().path ?? []].flat();
   const { setUp } = useTown();
   const menu = useMenu(key);
@@ -48,6 +49,15 @@ export function Console(): ReactNode {
         </ScreenKind>
       </View>
     </View>
+  );
+}
+
+export function Console(): ReactNode {
+  return (
+    <>
+      <DeliveryWarning />
+      <Sections />
+    </>
   );
 }
 
