@@ -1,4 +1,4 @@
-import { updateTown } from '@belfry/core/config/staffApi';
+import { listFeatures, publishFeatures, updateTown } from '@belfry/core/config/staffApi';
 import * as api from '@belfry/core/officials/api';
 import { answerMessage, listInbox } from '@belfry/core/officials/inboxApi';
 import { answerByLink } from '@belfry/core/officials/linkApi';
@@ -53,16 +53,21 @@ test('a message goes to the official, comes back answered, and is followed up, a
   expect(JSON.stringify([notifications, logged])).not.toMatch(/crossing|Two posts|camille|ines@/i);
 });
 
-test('"No" reopens an answered message with a new due date, and tells the official', async ({ town }) => {
+test('"No" reopens an answered message for the answer time that the town now promises, and tells the official', async ({
+  town,
+}) => {
   await town.setTime('2031-01-06T09:00:00Z');
   const sent = await writeTo(town, await addOfficial(town));
   const rate = (helpful) => sent.resident.attempt(api.rateAnswer, { ...sent, body: { helpful } });
   expect((await rate(false)).status).toBe(409);
   await town.staff.call(answerMessage, { ...sent, body: { body: 'We will see.' } });
   await town.setTime('2031-02-03T09:00:00Z');
+  const { revision } = await town.staff.call(listFeatures);
+  const changes = [{ key: 'officials', options: { answerDays: 5 } }];
+  await town.staff.call(publishFeatures, { body: { revision, changes } });
   await rate(false);
   expect((await lastMailTo(town, INES.email)).text).toMatch(/did not settle[^]*We will see/);
-  expect(await sent.asResident()).toMatchObject({ answered: false, helpful: false, dueOn: '2031-02-17' });
+  expect(await sent.asResident()).toMatchObject({ answered: false, helpful: false, dueOn: '2031-02-10' });
 });
 
 test('a message sent twice with one key is stored and mailed once, and many at once get distinct references', async ({
@@ -122,7 +127,7 @@ test('attachments reach the official as links, and another device gets nothing o
   ).toBe(400);
 });
 
-test('one device or address is stopped after twenty messages, while its neighbours on the same network are not', async ({
+test('one device or address is stopped after twenty messages, and their network only after six hundred', async ({
   town,
 }) => {
   const params = await addOfficial(town, { email: null });
@@ -136,6 +141,9 @@ test('one device or address is stopped after twenty messages, while its neighbou
   expect(await countAccepted((index) => send(flooder, `alias${index}@home.example`))).toBe(20);
   expect(await countAccepted(() => send(town.guest(), 'target@home.example'))).toBe(20);
   expect(await countAccepted((index) => send(town.guest(), `parent${index}@home.example`))).toBe(22);
+
+  await town.db.run(`update rate_limits set points = 595 where key like 'messages-network:%'`);
+  expect(await countAccepted((index) => send(town.guest(), `crowd${index}@home.example`))).toBe(5);
 });
 
 test('with the feature off nobody can write, but open messages are still answered, read and erased', async ({
