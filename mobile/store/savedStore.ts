@@ -39,6 +39,9 @@ export function savedStore<State extends object>(
   return Object.assign(store, { loaded });
 }
 
+/** Goes up each time that the resident erases their data. */
+export const useResetCount = create<number>(() => 0);
+
 /** Returns every store but these to its initial state, also those whose screens have not been loaded. */
 export async function resetSavedStores(kept: readonly string[]): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter(
@@ -46,4 +49,5 @@ export async function resetSavedStores(kept: readonly string[]): Promise<void> {
   );
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   for (const [name, reset] of resets) if (!kept.includes(name)) reset();
+  useResetCount.setState((count) => count + 1);
 }

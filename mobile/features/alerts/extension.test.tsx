@@ -117,7 +117,7 @@ test('if permission is refused, Settings shows that alerts are off and links to 
   expect(screen.queryByText(/Alerts are off/)).toBeNull();
 });
 
-test('a topic switched off without a network reaches the server later', async () => {
+test('a topic switched off without a network reaches the server later, and the others outlast “Erase my data”', async () => {
   render(
     <App>
       <SettingsSection />
@@ -128,6 +128,10 @@ test('a topic switched off without a network reaches the server later', async ()
   fireEvent.press(screen.getByRole('switch', { name: /Weather/ }));
   await settle(5000);
   expect(requests()).toEqual(Array(2).fill(['put /device/push/topics', { topics: ['roadworks', 'events'] }]));
+
+  await act(() => resetSavedStores(['topics']));
+  await settle();
+  expect(requests().at(-1)).toMatchObject(['put /device/push', { topics: ['roadworks', 'events'] }]);
 });
 
 const tappedPush = (data) => ({

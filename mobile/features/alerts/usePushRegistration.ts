@@ -6,6 +6,7 @@ import { useNotifyPermission } from '@/services/notifications/permission';
 import type { PushGateway } from '@/services/notifications/types';
 import { services } from '@/services/services';
 import { useLanguage } from '@/store/languageStore';
+import { useResetCount } from '@/store/savedStore';
 import { useUser } from '@/store/sessionStore';
 import { useTopicStore } from './topics';
 
@@ -26,6 +27,8 @@ export function usePushRegistration(): void {
   const permission = useNotifyPermission();
   const language = useLanguage();
   const userId = useUser()?.id;
+  // Erasing makes the server forget this device, whose owner still wants the alerts that Settings shows as on.
+  const erasures = useResetCount();
   const [token, setToken] = useState<string>();
   const allowed = notifier.inPage || permission === 'granted';
   const refused = !allowed && permission === 'denied';
@@ -37,5 +40,5 @@ export function usePushRegistration(): void {
     if (refused || !token) return;
     tell((gateway) => gateway.register(token, useTopicStore.getState().chosen));
     return useTopicStore.subscribe(({ chosen }) => tell((gateway) => gateway.setTopics(chosen)));
-  }, [tell, refused, token, language, userId]);
+  }, [tell, refused, token, language, userId, erasures]);
 }
