@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
 import { page, pageQuery } from '../api/shapes';
 import { topic } from '../notifications/api';
-import { idParams, instant, line, optional, text } from '../validation/fields';
+import { id, idParams, instant, line, optional, text } from '../validation/fields';
 import { alert } from './api';
 
 /** With these, a push stays under the 4 KB that Apple and Google carry. */
@@ -17,6 +17,10 @@ export const alertInput = z.object({
   endsAt: optional(instant),
 });
 
+/** `sentBy` is null once that account is removed. */
+const sentAlert = alert.extend({ sentBy: id.nullable() });
+export type SentAlert = z.infer<typeof sentAlert>;
+
 const forStaff = { access: 'staff', feature: null } as const;
 
 export const listSentAlerts = endpoint({
@@ -25,7 +29,7 @@ export const listSentAlerts = endpoint({
   path: '/staff/alerts',
   summary: 'Every alert sent, the latest first',
   query: pageQuery,
-  response: page(alert),
+  response: page(sentAlert),
 });
 
 export const getAlertReach = endpoint({
@@ -42,7 +46,7 @@ export const createAlert = endpoint({
   path: '/staff/alerts',
   summary: 'Show an alert on Home, and push it to the devices subscribed to its topic',
   body: alertInput,
-  response: alert,
+  response: sentAlert,
 });
 
 export const withdrawAlert = endpoint({
@@ -51,5 +55,5 @@ export const withdrawAlert = endpoint({
   path: '/staff/alerts/{id}/withdrawal',
   summary: 'Take an alert off Home and Updates, and stop pushing it',
   params: idParams,
-  response: alert,
+  response: sentAlert,
 });

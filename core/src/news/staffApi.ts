@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { staffResource } from '../api/resource';
 import { fileUrl } from '../files/api';
-import { instant, line, optional, text } from '../validation/fields';
+import { id, instant, line, optional, text } from '../validation/fields';
 import { newsItem } from './api';
 
 const newsInput = z.object({
@@ -13,10 +13,14 @@ const newsInput = z.object({
 });
 export type NewsInput = z.infer<typeof newsInput>;
 
+/** `authorId` is null once that account is removed. */
+const staffNewsItem = newsItem.extend({ authorId: id.nullable() });
+export type StaffNewsItem = z.infer<typeof staffNewsItem>;
+
 export const staffNews = staffResource({
   path: '/staff/news',
   feature: 'news',
   plural: 'news items',
   input: newsInput,
-  item: newsItem,
+  item: staffNewsItem,
 });

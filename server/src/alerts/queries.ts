@@ -1,4 +1,5 @@
 import type { Alert } from '@belfry/core/alerts/api';
+import type { SentAlert } from '@belfry/core/alerts/staffApi';
 import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -22,8 +23,8 @@ export const selectCurrentAlerts = (context: Context, query: PageQuery): Promise
 export const findAlert = (context: Context, id: string): Promise<Alert | undefined> =>
   context.db.first(`${VISIBLE} and id = $2`, [listedFeatures(context), id]);
 
-export const selectAllAlerts = (db: Db, query: PageQuery): Promise<Page<Alert>> =>
+export const selectAllAlerts = (db: Db, query: PageQuery): Promise<Page<SentAlert>> =>
   selectPage(db, { sql: 'select * from alerts', ...latestFirst }, query);
 
-export const markWithdrawn = (db: Db, id: string): Promise<Alert | undefined> =>
+export const markWithdrawn = (db: Db, id: string): Promise<SentAlert | undefined> =>
   db.first(`update alerts set withdrawn = true where id = $1 returning *`, [id]);

@@ -1,3 +1,4 @@
+import { getMe } from '@belfry/core/auth/api';
 import { getNewsItem, listNews } from '@belfry/core/news/api';
 import { staffNews } from '@belfry/core/news/staffApi';
 import { after, DAY } from '@belfry/core/time/days';
@@ -14,6 +15,7 @@ test('residents get the latest news first, see each change at once, and nothing 
   expect(await titles()).toEqual([]);
 
   const today = await publish('Today');
+  expect(today.authorId).toBe((await town.staff.call(getMe)).id);
   const yesterday = await publish('Yesterday', after(new Date(), -DAY));
   const tomorrow = await publish('Tomorrow', after(new Date(), DAY));
   await town.staff.call(staffNews.update, { params: yesterday, body: { title: 'Corrected', body: 'Text' } });

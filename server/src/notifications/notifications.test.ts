@@ -1,5 +1,6 @@
 import { getAlert, listCurrentAlerts } from '@belfry/core/alerts/api';
 import { createAlert, getAlertReach, withdrawAlert } from '@belfry/core/alerts/staffApi';
+import { getMe } from '@belfry/core/auth/api';
 import {
   listUpdates,
   registerDevice,
@@ -50,7 +51,8 @@ test('an alert is pushed only to the devices subscribed to its topic, once each'
   });
 
   const send = () => town.staff.call(createAlert, { body: storm, idempotencyKey: 'double-click' });
-  const [{ id }] = await Promise.all([send(), send()]);
+  const [{ id, sentBy }] = await Promise.all([send(), send()]);
+  expect(sentBy).toBe((await town.staff.call(getMe)).id);
   await town.jobsDone();
   expect(town.push.sent).toMatchObject([
     { tokens: ['reinstalled'], note: { id, title: 'Storm', body: 'Stay indoors.', link: `/alerts/${id}` } },

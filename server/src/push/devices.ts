@@ -29,14 +29,10 @@ export async function deleteTokens(db: Db, tokens: readonly string[]): Promise<v
   await db.run(`delete from devices where push_token = any($1)`, [tokens]);
 }
 
-export async function countSubscribers(db: Db): Promise<Record<Topic, number>> {
-  const { counts } = await db.one<{ counts: Record<Topic, number> }>(
-    `select json_object_agg(topic, (select count(*) from devices where topic = any(topics))) as counts
-     from unnest($1::text[]) as topic`,
-    [topics],
-  );
-  return counts;
-}
+const COUNTS = topics.map((topic) => `count(*) filter (where '${topic}' = any(topics)) as ${topic}`).join();
+
+export const countSubscribers = (db: Db): Promise<Record<Topic, number>> =>
+  db.one(`select ${COUNTS} from devices`);
 
 /** One device, or those subscribed to a topic. */
 export type Audience = { deviceId: string; topic?: null } | { deviceId?: null; topic: Topic };
