@@ -81,4 +81,12 @@ test('6. Faulty defibrillator', async ({ open, town }) => {
   await expect(staff.getByRole('group', { name: 'Status' })).toContainText('BatteryIt beeps every minute');
   await button(staff, 'Mark as out of order').click();
   await expect(rows(staff)).toContainText('Out of order');
+
+  await button(page, 'Back').click();
+  await rows(page).click();
+  await expect(shown(page, 'This defibrillator is out of order')).toBeVisible();
+  await button(page, 'Report faulty').click();
+  await page.getByRole('radio', { name: 'Missing' }).click();
+  await button(page, 'Send').click();
+  await expect(shown(page, 'already reported this defibrillator in the last 24 hours')).toBeVisible();
 });

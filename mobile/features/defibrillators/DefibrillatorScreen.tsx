@@ -39,14 +39,12 @@ function Details({ item }: { item: Defibrillator }): ReactNode {
       </Card>
       <DirectionsButton to={item} />
       {hasMap() && <PinMap fit label={t('map')} pins={[pinOf(item, language)]} />}
-      {item.status !== 'out_of_order' && (
-        <Button
-          kind="secondary"
-          icon="flag-outline"
-          label={t('reportFaulty')}
-          onPress={() => setReporting(true)}
-        />
-      )}
+      <Button
+        kind="secondary"
+        icon="flag-outline"
+        label={t('reportFaulty')}
+        onPress={() => setReporting(true)}
+      />
       {reporting && <FaultSheet id={item.id} title={t('reportFaulty')} onClose={() => setReporting(false)} />}
     </>
   );
