@@ -1,3 +1,4 @@
+import { staffNews } from '@belfry/core/news/staffApi';
 import { drawPicture } from '@belfry/dev/demo/pictures';
 import { button, heading, shown, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -38,4 +39,39 @@ test('staff publish news; a resident shares it, and reads it again offline after
   await expect(shown(page, 'You are offline')).toBeVisible();
   await expect(heading(page, 'The path is open')).toBeVisible();
   await expect(shown(page, 'Walk from the <b>mill</b> to Les Prés.')).toBeVisible();
+});
+
+test('a server error or 15 seconds of silence shows Retry, and never takes away what is being read', async ({
+  open,
+  town,
+}) => {
+  await town.staff.call(staffNews.create, { body: { title: 'The path is open', body: 'Walk to the mill.' } });
+  const page = await open('/');
+  const answerWith = (handler) => page.route(/api\/v1\/news/, handler);
+  await answerWith((route) => route.fulfill({ status: 500 }));
+  await button(page, /^News/).click();
+  await expect(shown(page, 'Something went wrong on our side. Please try again.')).toBeVisible();
+  await answerWith((route) => route.continue());
+  await button(page, 'Retry').click();
+  await expect(button(page, /The path is open/)).toBeVisible();
+
+  await answerWith((route) => route.fulfill({ status: 500 }));
+  await button(page, /The path is open/).click();
+  await expect(shown(page, 'This could not be refreshed')).toBeVisible();
+  await expect(heading(page, 'The path is open')).toBeVisible();
+
+  // A request's time limit does not follow the page's clock, so it is shortened instead.
+  await page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (this.timeout === 15_000) this.timeout = 100;
+      send.call(this, body);
+    };
+  });
+  await page.route('**/api/**', () => undefined);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(page, /^Polls/).click();
+  await expect(shown(page, 'The town hall is slow to answer. Please try again.')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeVisible();
 });

@@ -1,12 +1,15 @@
 import type { Query } from '@/components/QueryView';
-import { toApiError } from './apiError';
 
-/** Until an item's own answer has come, its copy in a list stands in, so that it opens at once and offline. */
-export const orListed = <Item extends { id: string }>(
+type Listed<Item> = Pick<Query<readonly Item[]>, 'data' | 'dataUpdatedAt'>;
+
+/** An item's copy in a list stands in while it is the fresher, so that it opens at once and whatever the network does. */
+export function orListed<Item extends { id: string }>(
   query: Query<Item>,
-  listed: readonly Item[] | undefined,
+  lists: readonly Listed<Item>[],
   id: string,
-): Query<Item> => {
-  const failed = query.error !== null && toApiError(query.error).kind !== 'offline';
-  return query.data || failed ? query : { ...query, data: listed?.find((item) => item.id === id) };
-};
+): Query<Item> {
+  return lists.reduce((freshest: Query<Item>, { data, dataUpdatedAt }) => {
+    const listed = dataUpdatedAt > freshest.dataUpdatedAt && data?.find((item) => item.id === id);
+    return listed ? { ...query, data: listed, dataUpdatedAt } : freshest;
+  }, query);
+}

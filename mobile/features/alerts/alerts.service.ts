@@ -14,12 +14,10 @@ export const useCurrentAlert = (now: Date): Alert | undefined =>
     (alert) => alertStatus(alert, now) === 'current',
   );
 
-export const useAlert = (id: string): Query<Alert> =>
-  orListed(
-    useApi(getAlert, { params: { id } }),
-    useApi(listCurrentAlerts, {}, { enabled: false }).data?.items,
-    id,
-  );
+export function useAlert(id: string): Query<Alert> {
+  const { data, dataUpdatedAt } = useApi(listCurrentAlerts, {}, { enabled: false });
+  return orListed(useApi(getAlert, { params: { id } }), [{ data: data?.items, dataUpdatedAt }], id);
+}
 
 /** A tab stays mounted, so it fetches anew each time that it is opened. */
 export function useUpdates(): UseInfiniteQueryResult<Update[]> {

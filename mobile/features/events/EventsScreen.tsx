@@ -1,7 +1,6 @@
 import { entriesIn, monthOf, type DayEntry } from '@belfry/core/events/calendar';
 import { capitalised } from '@belfry/core/text/capitalised';
 import { fold } from '@belfry/core/text/search';
-import { dayOf } from '@belfry/core/time/days';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
@@ -12,8 +11,8 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { commonStrings } from '@/constants/strings';
 import { useFeature, useFormats, useTown } from '@/hooks/useConfig';
-import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import { useEventsOf } from './events.service';
 import { MonthBar } from './MonthBar';
 import { eventStrings } from './strings';
@@ -44,7 +43,7 @@ export function EventsScreen(): ReactNode {
   const formats = useFormats();
   const { timeZone } = useTown();
   const { label, icon } = useFeature('events');
-  const today = dayOf(useNow(), timeZone);
+  const today = useToday();
   const [month, setMonth] = useState(monthOf(today));
   const [withEarlier, setWithEarlier] = useState(false);
   const [chosen, choose] = useState('');

@@ -10,7 +10,7 @@ export const useNews = (enabled = true): UseInfiniteQueryResult<NewsItem[]> =>
   useApiPages(listNews, {}, { enabled });
 
 export const useNewsItem = (id: string): Query<NewsItem> =>
-  orListed(useApi(getNewsItem, { params: { id } }), useNews(false).data, id);
+  orListed(useApi(getNewsItem, { params: { id } }), [useNews(false)], id);
 
 /** The link opens the item in the app where it is installed, and in a browser elsewhere. */
 export const shareNewsItem = ({ id, title }: NewsItem): Promise<void> =>

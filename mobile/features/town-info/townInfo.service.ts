@@ -7,4 +7,4 @@ export const useInfoPages = (enabled = true): Query<InfoPage[]> =>
   useApiWhole(listInfoPages, {}, { enabled });
 
 export const useInfoPage = (id: string): Query<InfoPage> =>
-  orListed(useApi(getInfoPage, { params: { id } }), useInfoPages(false).data, id);
+  orListed(useApi(getInfoPage, { params: { id } }), [useInfoPages(false)], id);
