@@ -50,7 +50,7 @@ test('2. Report while offline', async ({ open, town }) => {
   await page.unrouteAll();
 
   await page.context().setOffline(false);
-  await button(page, /Received.*R-\d{4}-0001/).click();
+  await button(page, /R-\d{4}-0001 Received/).click();
   await expect(button(page, 'Photo 1')).toBeVisible();
   const { items } = await town.staff.call(listReports);
   expect(items).toMatchObject([{ kind: 'problem', category: 'road', text: TEXT, status: 'received' }]);

@@ -13,10 +13,8 @@ export const nextStatuses: Record<ReportStatus, readonly Exclude<ReportStatus, '
   rejected: [],
 };
 
-export const inboxView = z.enum(['open', 'resolved', 'rejected', 'all']);
-export type InboxView = z.infer<typeof inboxView>;
-
-const inboxQuery = searchQuery.extend({ view: inboxView.default('all') });
+export const reportFilters = ['open', 'resolved', 'rejected', 'all'] as const;
+const inboxQuery = searchQuery.extend({ filter: z.enum(reportFilters).default('all') });
 export type InboxQuery = z.infer<typeof inboxQuery>;
 
 /** Once anonymised, a report keeps only its reference, category, status and dates. */

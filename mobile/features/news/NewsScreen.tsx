@@ -1,4 +1,5 @@
 import type { NewsItem } from '@belfry/core/news/api';
+import { excerpt } from '@belfry/core/text/clipped';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,7 +29,7 @@ function NewsCard({ item }: { item: NewsItem }): ReactNode {
         <Stack gap={4} style={[styles.texts, { flexBasis }]}>
           <Text variant="strong">{item.title}</Text>
           <Text variant="small" colour="neutral" numberOfLines={2}>
-            {item.body.slice(0, EXCERPT).replace(/\s+/g, ' ')}
+            {excerpt(item.body, EXCERPT)}
           </Text>
           <Text variant="caption" colour="muted">
             {formats.date(item.publishedAt)}

@@ -5,8 +5,8 @@ import { QueryView, shownData } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useStrings } from '@/hooks/useStrings';
 import { useLanguage } from '@/store/languageStore';
-import { StatusPill } from './ReportCard';
 import { ReportDetails } from './ReportDetails';
+import { StatusPill } from './reportRow';
 import { useMyReport } from './reports.service';
 import { myReportsStrings } from './strings';
 

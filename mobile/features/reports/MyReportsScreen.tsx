@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueuedItems } from '@/components/outbox/QueuedItems';
 import { QueryList } from '@/components/QueryList';
+import { Row } from '@/components/Row';
 import { Screen, Scroller } from '@/components/Screen';
 import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useQueued } from '@/services/outbox/outboxStore';
-import { ReportCard } from './ReportCard';
+import { useReportRow } from './reportRow';
 import { useMyReports } from './reports.service';
 import { myReportsStrings } from './strings';
 
@@ -15,6 +16,7 @@ export function MyReportsScreen(): ReactNode {
   const t = useStrings(myReportsStrings);
   const { availability, icon } = useFeature('reports');
   const reports = useMyReports();
+  const rowOf = useReportRow();
   const queued = useQueued('reports');
   const unsent = queued.length > 0 && <QueuedItems items={queued} />;
   const action = isUsable(availability)
@@ -30,7 +32,7 @@ export function MyReportsScreen(): ReactNode {
           header={unsent}
           empty={{ icon, title: t('empty'), hint: t('emptyHint'), action }}
           renderItem={(report) => (
-            <ReportCard report={report} onPress={() => router.push(`/my-reports/${report.id}`)} />
+            <Row {...rowOf(report)} onPress={() => router.push(`/my-reports/${report.id}`)} />
           )}
         />
       )}

@@ -55,7 +55,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
       {report.staffNote ? (
         <Card style={styles.reply}>
           <Text variant="caption" colour="neutral">
-            {[t('reply'), formats.dateTime(report.updatedAt)].join(' · ')}
+            {t('reply')}
           </Text>
           <Text selectable>{report.staffNote}</Text>
         </Card>

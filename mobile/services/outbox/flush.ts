@@ -1,3 +1,4 @@
+import { excerpt } from '@belfry/core/text/clipped';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { currentAvailability } from '@/hooks/useConfig';
 import { useConfigStore } from '@/store/configStore';
@@ -17,7 +18,7 @@ const isDue = ({ state, feature, putOff }: QueuedItem): boolean =>
 async function deliverAndTell(item: QueuedItem): Promise<void> {
   const outcome = await deliver(item.id);
   const t = outboxStrings();
-  const title = item.title.length > TITLE_IN_TOAST ? `${item.title.slice(0, TITLE_IN_TOAST)}…` : item.title;
+  const title = excerpt(item.title, TITLE_IN_TOAST);
   if (outcome.is === 'refused') showProblem(t('refusedToast', { title, reason: outcome.error.message }));
   if (outcome.is === 'sent') {
     showDone(t('sentToast', { title }));

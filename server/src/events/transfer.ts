@@ -1,4 +1,5 @@
 import { EVENT_TEXT_MAX } from '@belfry/core/events/staffApi';
+import { clipped } from '@belfry/core/text/clipped';
 import { clockTimeOf, dayOf } from '@belfry/core/time/days';
 import { calendarImporter } from '../imports/calendar/calendarImporter';
 import { csvExporter } from '../imports/exporter';
@@ -6,11 +7,9 @@ import { LeftOut } from '../imports/session';
 import { upsertById } from '../imports/upsert';
 import { allEvents, EVENT_FIELDS } from './queries';
 
-/** Text that the editor would refuse is cut, never in the middle of an emoji. */
-function fitted(field: keyof typeof EVENT_TEXT_MAX, text: string): string {
-  const most = EVENT_TEXT_MAX[field];
-  return text.length <= most ? text : `${text.slice(0, most - 1).replace(/\p{Surrogate}$/u, '')}…`;
-}
+/** Text that the editor would refuse is cut. */
+const fitted = (field: keyof typeof EVENT_TEXT_MAX, text: string): string =>
+  clipped(text, EVENT_TEXT_MAX[field]);
 
 export const eventsImporter = calendarImporter({
   feature: 'events',

@@ -60,7 +60,9 @@ export async function advanceReport(
   if (status === before.status && staffNote === before.staffNote) return before;
 
   const report = await saveProgress(context, { ...before, status, staffNote });
-  const news = status === before.status ? staffNote && replied : movedTo[status];
-  if (news) await tellResident(context, report, news);
+  // "We will come on Tuesday" must not be quoted again under "resolved".
+  const newNote = staffNote === before.staffNote ? null : staffNote;
+  const news = status === before.status ? newNote && replied : movedTo[status];
+  if (news) await tellResident(context, { ...report, staffNote: newNote }, news);
   return report;
 }

@@ -2,7 +2,7 @@ import { API_PREFIX } from '@belfry/core/api/endpoint';
 import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import type { Language } from '@belfry/core/i18n/language';
 import type { NewReport, Receipt, Report } from '@belfry/core/reports/api';
-import type { InboxQuery, InboxView, StaffReport } from '@belfry/core/reports/staffApi';
+import type { InboxQuery, StaffReport } from '@belfry/core/reports/staffApi';
 import { fold } from '@belfry/core/text/search';
 import { dayOf } from '@belfry/core/time/days';
 import type { Context } from '../context';
@@ -64,7 +64,7 @@ export const selectOwnReports = (db: Db, deviceId: string, query: PageQuery): Pr
 export const findOwnReport = (db: Db, deviceId: string, id: string): Promise<Report | undefined> =>
   db.first(`select ${FOR_RESIDENT} from reports where id = $1 and device_id = $2`, [id, deviceId]);
 
-const conditions: Record<InboxView, string> = {
+const conditions: Record<InboxQuery['filter'], string> = {
   open: 'is_open',
   resolved: `status = 'resolved'`,
   rejected: `status = 'rejected'`,
@@ -76,7 +76,7 @@ export const selectInbox = (db: Db, query: InboxQuery): Promise<Page<StaffReport
     db,
     {
       sql: `select ${FOR_STAFF} from reports
-            where ${conditions[query.view]} and ($1::text is null or lower(ref) || ' ' || search_text like $1)`,
+            where ${conditions[query.filter]} and ($1::text is null or lower(ref) || ' ' || search_text like $1)`,
       values: [query.q ? `%${fold(query.q).replace(/[\\%_]/g, '\\$&')}%` : null],
       ...NEWEST_FIRST,
     },

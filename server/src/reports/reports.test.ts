@@ -98,13 +98,17 @@ test('only staff change a status, only in order, and each change is told once', 
   expect(JSON.stringify(mails)).not.toContain('pothole');
 });
 
-test('when two clerks close a report at once, one of them is refused', async ({ town }) => {
-  const params = await send(town.guest());
-  await change(town, params, { status: 'in_progress' });
+test('of two clerks who close a report at once, one is refused, and an earlier note is not mailed again', async ({
+  town,
+}) => {
+  const params = await send(town.guest(), { contactEmail: 'camille@home.example' });
+  await change(town, params, { status: 'in_progress', staffNote: 'We will come on Tuesday' });
   const answers = await Promise.all(
     ['resolved', 'rejected'].map((status) => change(town, params, { status })),
   );
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+  const mails = await town.mailsTo('camille@home.example');
+  expect(mails.map(({ text }) => text.includes('Tuesday')).sort()).toEqual([false, true]);
 });
 
 test('a report and its photos are seen only by its device and by staff', async ({ town }) => {
@@ -133,7 +137,7 @@ test('the inbox filters, searches and exports', async ({ town }) => {
   const refs = async (query) => (await town.staff.call(listReports, { query })).items.map(({ ref }) => ref);
 
   expect(await refs({})).toEqual([open.ref, closed.ref]);
-  expect(await refs({ view: 'open' })).toEqual([open.ref]);
+  expect(await refs({ filter: 'open' })).toEqual([open.ref]);
   for (const q of ['ECOLE', closed.ref, 'camille@']) expect(await refs({ q })).toEqual([closed.ref]);
   expect(await refs({ q: '%' })).toEqual([]);
   const { body } = await town.staff.attempt(exportList, { params: { featureKey: 'reports' } });
