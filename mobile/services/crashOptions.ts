@@ -1,9 +1,11 @@
 interface CrashEvent {
-  errors: { errorMessage: string }[];
+  errors: { errorMessage: string; stacktrace: { file: string }[] }[];
   context?: string;
-  request: object;
-  clearMetadata(section: string): void;
+  device: { id?: string };
+  setUser(): void;
 }
+
+const SCRIPT = /\.(jsbundle|bundle|[jt]sx?)\b/;
 
 /** A crash report holds the error's class, its stack and the kind of device, and nothing that anyone wrote or opened. */
 export const crashOptions = {
@@ -11,19 +13,18 @@ export const crashOptions = {
   enabledBreadcrumbTypes: [],
   maxBreadcrumbs: 0,
   logger: null,
+  // All of the request, whose address can hold a mailed link's token, and all metadata, where a thrown object is copied.
+  redactedKeys: [/./],
   onError(event: CrashEvent): void {
-    // A message can quote the text that caused it, and an address can hold a mailed link's token.
-    for (const error of event.errors) error.errorMessage = '';
-    event.context = undefined;
-    event.request = {};
-    for (const section of [
-      'script',
-      'unhandledRejection handler',
-      'window onerror',
-      'error cause',
-      'notify()',
-    ]) {
-      event.clearMetadata(section);
+    for (const error of event.errors) {
+      // A message can quote the text that caused it.
+      error.errorMessage = '';
+      // A line of that text such as "at school, 8:20" is taken for a frame, and so is a page's address.
+      error.stacktrace = error.stacktrace.filter(({ file }) => SCRIPT.test(file));
     }
+    event.context = undefined;
+    // The library gives each phone a lasting id.
+    event.device.id = undefined;
+    event.setUser();
   },
 };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DehydratedState } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { useSessionStore } from '@/store/sessionStore';
 
 type SavedQuery = DehydratedState['queries'][number];
 
@@ -53,7 +54,8 @@ async function restore(): Promise<SavedQuery[]> {
     if (!json) return [];
     const query = JSON.parse(json) as SavedQuery;
     stored.set(key, { updatedAt: query.state.dataUpdatedAt, length: json.length });
-    return query;
+    // The app may have been closed between the end of a session and the erasing of its answers.
+    return query.meta?.scope === 'private' && !useSessionStore.getState().session ? [] : query;
   });
 }
 
