@@ -10,8 +10,13 @@ export function Crest({ size = 48 }: { size?: number }): ReactNode {
   const styles = useStyles();
   const { crestUrl } = useTown();
   const square = { width: size, height: size };
-  if (crestUrl)
-    return <Picture url={crestUrl} thumbnail contentFit="contain" style={[styles.crest, square]} />;
+  if (crestUrl) {
+    return (
+      <View style={[styles.plate, square]}>
+        <Picture url={crestUrl} thumbnail contentFit="contain" style={styles.crest} />
+      </View>
+    );
+  }
   return (
     <View style={[styles.disc, square]}>
       <Icon name="business" size={size / 2} />
@@ -20,7 +25,9 @@ export function Crest({ size = 48 }: { size?: number }): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  crest: { borderRadius: 8, backgroundColor: 'transparent' },
+  // Crests are drawn for white paper and stored on white, so in dark mode too they get a white plate.
+  plate: { padding: 3, borderRadius: 10, backgroundColor: colours.onHero },
+  crest: { flex: 1, borderRadius: 7, backgroundColor: 'transparent' },
   disc: {
     borderRadius: '50%',
     backgroundColor: colours.actionTint,

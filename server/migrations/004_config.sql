@@ -7,7 +7,8 @@ create table config_revisions (
   crest_id uuid generated always as (file_id(town ->> 'crestUrl')) stored references files,
   author_id uuid references users on delete set null,
   published_at timestamptz not null,
-  restored_from integer references config_revisions
+  restored_from integer references config_revisions,
+  town_only boolean not null default false
 );
 call watch_table('config_revisions');
 

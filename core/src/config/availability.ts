@@ -4,15 +4,17 @@ import { millis } from '../time/days';
 export const featureStates = ['off', 'preview', 'on', 'paused'] as const;
 export type FeatureState = (typeof featureStates)[number];
 
-/** What staff chose for a feature: `state` from `startsAt` to `endsAt`, and `stateBefore` until it starts. */
+/** What staff chose for a feature: `state` from `startsAt` to `endsAt`. */
 export interface Schedule {
   state: FeatureState;
-  stateBefore: FeatureState;
   startsAt: string | null;
   endsAt: string | null;
+  /** What holds until `startsAt`, with its own end if that comes first. */
+  stateBefore: FeatureState;
+  beforeEndsAt: string | null;
 }
 
-const afterItsEnd: Record<FeatureState, FeatureState> = {
+export const afterItsEnd: Record<FeatureState, FeatureState> = {
   on: 'off',
   paused: 'on',
   off: 'off',
@@ -20,9 +22,10 @@ const afterItsEnd: Record<FeatureState, FeatureState> = {
 };
 
 export function stateAt(schedule: Schedule, now: Date): FeatureState {
-  if (schedule.startsAt && now.getTime() < millis(schedule.startsAt)) return schedule.stateBefore;
-  if (schedule.endsAt && now.getTime() >= millis(schedule.endsAt)) return afterItsEnd[schedule.state];
-  return schedule.state;
+  const waiting = schedule.startsAt && now.getTime() < millis(schedule.startsAt);
+  const state = waiting ? schedule.stateBefore : schedule.state;
+  const end = waiting ? schedule.beforeEndsAt : schedule.endsAt;
+  return end && now.getTime() >= millis(end) ? afterItsEnd[state] : state;
 }
 
 export interface Viewer {

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { applyEdits, asOf, draft, editsBetween } from './changes';
 import { describeChanges } from './describe';
 import { resolveSettings, settingIn, toOverrides } from './featureSetting';
+import { statesAhead } from './schedule';
 
 const now = new Date('2027-03-01T10:00Z');
 const [PAST, JUNE, JULY] = [
@@ -71,6 +72,48 @@ test('the reason of one pause does not show on the next', () => {
   const ended = after(fresh, { key: 'news', state: 'paused', endsAt: JUNE, pauseReason: 'Election period' });
   const again = applyEdits(ended, { changes: [{ key: 'news', state: 'paused' }] }, new Date(JULY));
   expect(settingIn(again.features, 'news').pauseReason).toBeNull();
+});
+
+test.each([
+  ['on', 'on', ['on', 'off', 'on']],
+  ['on', 'paused', ['on', 'off', 'paused']],
+  ['on', 'off', ['on', 'off']],
+  ['paused', 'off', ['paused', 'on', 'off']],
+  ['paused', 'paused', ['paused', 'on', 'paused']],
+  ['paused', 'on', ['paused', 'on']],
+])('%s until June, then %s from July, goes through %j', (present, next, expected) => {
+  const { features } = after(
+    fresh,
+    { key: 'news', state: present, endsAt: JUNE },
+    { key: 'news', state: 'preview', startsAt: JULY },
+    { key: 'news', state: next, startsAt: JULY },
+  );
+  const news = settingIn(features, 'news');
+  expect(statesAhead(news.schedule, now)).toEqual(expected);
+  expect(statesAhead(asOf(news, new Date(JUNE)).schedule, new Date(JUNE))).toEqual(expected.slice(-2));
+});
+
+test('a pause keeps its reason when a clerk picks Off, and only then a date for it', () => {
+  const published = after(fresh, { key: 'news', state: 'paused', pauseReason: 'Election period' });
+  const edit = (drafted, change) =>
+    applyEdits(published, editsBetween(published, after(drafted, change), now), now);
+  const { features } = edit(edit(published, { key: 'news', state: 'off' }), { key: 'news', startsAt: JULY });
+  expect(settingIn(features, 'news').pauseReason).toBe('Election period');
+});
+
+test('the words tell of a plan that is dropped, and of what a restored schedule does at once', () => {
+  const detailsOf = (before, wanted) => describeChanges(before, wanted, now, 'en')[0].details;
+  const season = after(fresh, { key: 'news', endsAt: JULY });
+  expect(detailsOf(season, after(season, { key: 'news', state: 'paused' }))).toEqual([
+    'paused',
+    'cancels the closing planned for 1 July 2027, 18:30',
+  ]);
+  const off = after(season, { key: 'news', state: 'off' });
+  expect(detailsOf(season, off)).toEqual(['switched off']);
+  expect(detailsOf(off, after(fresh, { key: 'news', state: 'off', startsAt: JULY }))).toEqual([
+    'switched on',
+    'switched off from 1 July 2027, 18:30',
+  ]);
 });
 
 test('changes are told in words, with dates on the town’s clocks', () => {

@@ -4,7 +4,7 @@ import { choicesOf, featureChange, type FeatureChange } from './choices';
 import { departuresFrom, isSame } from './compare';
 import { defaultSettingOf, settingIn, type FeatureSetting } from './featureSetting';
 import { isLinkKey } from './links';
-import { remainderOf, statesAhead, unscheduled } from './schedule';
+import { remainderOf, rescheduled, statesAhead, unscheduled } from './schedule';
 import { townChanges, type Town } from './town';
 
 /** All that one revision holds. */
@@ -25,11 +25,22 @@ export type Edits = z.infer<typeof edits>;
 export const draft = edits.extend({ revision: z.number().int().min(0) });
 export type Draft = z.infer<typeof draft>;
 
+export interface LatestRevisions {
+  revision: number;
+  /** The last one that was about more than the town's details. */
+  featuresRevision: number;
+}
+
+/** Whether publishing could overwrite what the author never saw. New town details do not hold up edits to features. */
+export const isStale = (seen: number, editsTown: boolean, latest: LatestRevisions): boolean =>
+  seen > latest.revision || seen < (editsTown ? latest.revision : latest.featuresRevision);
+
+const hasPause = ({ schedule }: FeatureSetting, now: Date): boolean =>
+  statesAhead(schedule, now).includes('paused');
+
 /** A reason goes with its pause, so that it never shows on the next one. */
 const withoutOldPause = (setting: FeatureSetting, now: Date): FeatureSetting =>
-  statesAhead(setting.schedule, now).includes('paused')
-    ? setting
-    : { ...setting, pauseReason: null, pauseLink: null };
+  hasPause(setting, now) ? setting : { ...setting, pauseReason: null, pauseLink: null };
 
 /** A setting without the dates and reasons that are past. */
 export const asOf = (setting: FeatureSetting, now: Date): FeatureSetting =>
@@ -43,12 +54,11 @@ function changed(setting: FeatureSetting, change: FeatureChange, now: Date): Fea
     ...(change.state && unscheduled(change.state)),
     ...departuresFrom({}, change),
   };
-  const { state, startsAt, endsAt } = choices;
   const result = {
     ...current,
     names: { ...current.names, ...change.names },
     icon: choices.icon,
-    schedule: { state, stateBefore: current.schedule.stateBefore, startsAt, endsAt },
+    schedule: rescheduled(current.schedule, choices, now),
     pauseReason: choices.pauseReason || null,
     pauseLink: choices.pauseLink || null,
     url: choices.url || null,
@@ -91,7 +101,9 @@ function changeBetween(
   ];
   if (isSame(old, wanted)) return [];
   const { key, state, startsAt, endsAt } = wanted;
-  const departures = departuresFrom(old, wanted);
+  // A reason leaves with its pause by itself, and must stay if the clerk then puts that end off to a later date.
+  const { pauseReason, pauseLink, ...unpaused } = wanted;
+  const departures = departuresFrom(old, hasPause(after, now) ? wanted : unpaused);
   return [
     {
       key,

@@ -20,9 +20,10 @@ export const featureSetting = z.object({
   sinceAppVersion: z.string(),
   schedule: z.object({
     state: featureState,
-    stateBefore: featureState,
     startsAt: instant.nullable(),
     endsAt: instant.nullable(),
+    stateBefore: featureState,
+    beforeEndsAt: instant.nullable(),
   }),
   pauseReason: z.string().nullable(),
   /** Where residents can turn during a pause. */

@@ -34,14 +34,19 @@ export const listFeatures = endpoint({
   method: 'get',
   path: '/staff/features',
   summary: 'The whole catalogue and the link tiles, as the town has set them',
-  response: revision.extend({ town, items: config.shape.features, nextCursor: z.null() }),
+  response: revision.extend({
+    featuresRevision: z.number().int(),
+    town,
+    items: config.shape.features,
+    nextCursor: z.null(),
+  }),
 });
 
 export const publishFeatures = endpoint({
   ...base,
   method: 'patch',
   path: '/staff/features',
-  summary: 'Apply changes as one revision. Answers 409 when `revision` is not the latest.',
+  summary: 'Apply changes as one revision. Answers 409 when they could overwrite one later than `revision`.',
   body: draft,
   response: revision,
 });

@@ -28,8 +28,26 @@ test('a new town has the first eight features on, and is set up once it has a na
   expect((await town.staff.attempt(api.updateTown, { body: { timeZone: 'Mars/Olympus' } })).status).toBe(400);
   expect(await town.staff.call(api.updateTown, { body: { name: 'Aure' } })).toMatchObject({ setUp: true });
 
-  await town.staff.call(api.restoreRevision, { body: { revision: 1, restore: 0 } });
-  expect((await town.guest().call(getConfig)).town).toMatchObject({ name: 'Aure', setUp: true });
+  const hall = { timeZone: 'Indian/Reunion', lat: -21.1, lng: 55.5, closedDays: ['2131-12-20'] };
+  await town.staff.call(api.updateTown, { body: hall });
+  for (const restore of [1, 0]) {
+    await town.staff.call(api.restoreRevision, { body: { revision: await revisionOf(town.staff), restore } });
+    expect((await town.guest().call(getConfig)).town).toMatchObject({ ...hall, name: 'Aure', setUp: true });
+  }
+});
+
+test('new town details hold up only the changes that could overwrite them', async ({ town }) => {
+  const revision = await revisionOf(town.staff);
+  const statusOf = async (rest) =>
+    (await attempt(town.staff, [{ key: 'waste', state: 'on' }], { revision, ...rest })).status;
+  await town.staff.call(api.updateTown, { body: { name: 'Aure' } });
+  await town.staff.call(api.updateTown, { body: { name: 'Aure' } });
+  expect(await revisionOf(town.staff)).toBe(revision + 1);
+
+  expect(await statusOf({ town: { name: 'Valmont' } })).toBe(409);
+  expect(await statusOf({ revision: revision + 2 })).toBe(409);
+  expect([await statusOf(), await statusOf()]).toEqual([200, 409]);
+  expect((await town.guest().call(getConfig)).town.name).toBe('Aure');
 });
 
 test('one revision holds features, links, order and identity, and one step takes it back', async ({
@@ -100,10 +118,13 @@ test('a schedule takes effect with nobody there', async ({ town }) => {
   };
   expect(await statusesAt('2031-06-01T06:58Z')).toEqual([404, 200]);
   expect(await statusesAt('2031-06-01T07:00Z')).toEqual([200, 423]);
+  await publish(town.staff, [
+    { key: 'parking', endsAt: '2031-10-01T07:00:00Z' },
+    { key: 'family', state: 'off', startsAt: '2031-10-01T07:00:00Z' },
+  ]);
   expect((await open('family')).body.error.message).toBe('This service is paused. Closed for the summer.');
-  await publish(town.staff, [{ key: 'parking', endsAt: '2031-10-01T07:00:00Z' }]);
   expect(await statusesAt('2031-09-01T07:00Z')).toEqual([200, 200]);
-  expect(await statusesAt('2031-10-01T07:00Z')).toEqual([404, 200]);
+  expect(await statusesAt('2031-10-01T07:00Z')).toEqual([404, 404]);
 });
 
 test('residents cannot tell a staff preview from off, whoever asks first', async ({ town }) => {

@@ -7,11 +7,14 @@ import { selectPage } from '../db/pages';
 import type { Call } from '../http/route';
 import { publishRevision, toSetup, type Configuration, type StoredSetup } from './revisions';
 
-/** Restoring never undoes the set-up, nor changes how long data is kept: what a shorter time erases is gone for good. */
-const restored = (earlier: Setup, latest: Setup): Setup => ({
-  features: earlier.features,
-  town: earlier.town.setUp ? { ...earlier.town, retentionMonths: latest.town.retentionMonths } : latest.town,
-});
+/**
+ * Brings back the features and the town's identity. The town hall's details stay: an old time zone or old closed days
+ * would move every deadline, and what a shorter retention erases is gone for good.
+ */
+function restored({ features, town }: Setup, latest: Setup): Setup {
+  const { name, crestUrl, colour } = town;
+  return { features, town: { ...latest.town, name: name || latest.town.name, crestUrl, colour } };
+}
 
 type RevisionRow = StoredSetup &
   Omit<HistoryEntry, 'changed' | 'restoring'> & { previous: StoredSetup | null };
@@ -42,5 +45,7 @@ export async function restore(call: Call<typeof restoreRevision>): Promise<Confi
       restoredFrom,
     ]),
   );
-  return publishRevision(call, { basedOn, restoredFrom }, (latest) => restored(toSetup(earlier), latest));
+  return publishRevision(call, { scope: 'both', basedOn, restoredFrom }, (latest) =>
+    restored(toSetup(earlier), latest),
+  );
 }

@@ -23,6 +23,7 @@ import { deletePublishedDraft, findDraft, keepDraft } from './drafts';
 import { restore, selectHistory } from './history';
 import { addOpen, askModules, readInsights } from './insights';
 import { publishEdits } from './publish';
+import { revisionsUpTo } from './revisions';
 
 // Counted apart from other writes, so that a crowd opening the news never holds back a report.
 const opensPerNetwork: Limit = { name: 'opens', most: 600, per: MINUTE };
@@ -49,9 +50,9 @@ export const configModule: ServerModule = {
       },
       { limits: ({ network }) => [[opensPerNetwork, network()]], transaction: false },
     ),
-    route(listFeatures, (call) => {
-      const { features, ...rest } = configOf(call);
-      return { ...rest, items: features, nextCursor: null };
+    route(listFeatures, async (call) => {
+      const { revision, town, features } = configOf(call);
+      return { ...(await revisionsUpTo(call.db, revision)), town, items: features, nextCursor: null };
     }),
     route(publishFeatures, async (call) => {
       await deletePublishedDraft(call.db, call.user.id, call.body);

@@ -5,7 +5,7 @@ import { defaultSettingOf, settingIn } from '@belfry/core/config/featureSetting'
 import { isLinkKey } from '@belfry/core/config/links';
 import { MOST_LINK_TILES } from '@belfry/core/config/staffApi';
 import { z } from 'zod';
-import { publishRevision, type Configuration, type Publisher } from './revisions';
+import { publishRevision, type Configuration, type Publisher, type Scope } from './revisions';
 
 /** A change is judged by what it leads to: an end alone can still fall before the start in place. */
 function requireSound({ features }: Setup, change: FeatureChange, index: number): void {
@@ -23,9 +23,14 @@ function requireSound({ features }: Setup, change: FeatureChange, index: number)
   validate(z.object({ [field]: choicesFor(key) }), { [field]: choices });
 }
 
+function scopeOf({ changes, order, town }: Edits): Scope {
+  if (!town) return 'features';
+  return changes.length > 0 || order ? 'both' : 'town';
+}
+
 /** Publishes all of the edits as one revision, or none of them. */
 export const publishEdits = (publisher: Publisher, edits: Edits, basedOn?: number): Promise<Configuration> =>
-  publishRevision(publisher, { basedOn }, (latest) => {
+  publishRevision(publisher, { scope: scopeOf(edits), basedOn }, (latest) => {
     const next = applyEdits(latest, edits, publisher.now);
     edits.changes.forEach((change, index) => requireSound(next, change, index));
     if (next.features.filter(({ key }) => isLinkKey(key)).length > MOST_LINK_TILES) {

@@ -2,6 +2,7 @@ import { summaryOf } from '@belfry/core/catalogue/browse';
 import { stateAt } from '@belfry/core/config/availability';
 import { choicesOf, timingOf } from '@belfry/core/config/choices';
 import { settingIn, type FeatureSetting } from '@belfry/core/config/featureSetting';
+import { isInUse } from '@belfry/core/config/schedule';
 import type { Insight } from '@belfry/core/config/staffApi';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -49,12 +50,12 @@ export function FeatureCard({
   const name = setting.names[language];
   const live = settingIn(published.features, key);
   const liveState = live && stateAt(live.schedule, now);
-  const inUse = stateAt(setting.schedule, now) !== 'off';
+  const inUse = isInUse(setting.schedule, now);
   const lackColour = inUse ? 'warning' : 'muted';
 
   // Switching back returns to what is published, with its pause or its dates.
   function toggle(on: boolean): void {
-    const back = live && on === (liveState !== 'off');
+    const back = live && on === isInUse(live.schedule, now);
     edit({ changes: [{ key, ...(back ? timingOf(choicesOf(live)) : { state: on ? 'on' : 'off' }) }] });
   }
 

@@ -1,4 +1,5 @@
-import { statesAhead } from '@belfry/core/config/schedule';
+import { stateAt } from '@belfry/core/config/availability';
+import { isInUse } from '@belfry/core/config/schedule';
 import type { ReactNode } from 'react';
 import { DragList } from '@/components/DragList';
 import { iconNamed } from '@/components/Icon';
@@ -16,9 +17,8 @@ export function OrderScreen(): ReactNode {
   const statusOf = useStatus();
   const { edited, now, edit } = useEditor();
   const items = edited.features.flatMap((setting) => {
-    const states = statesAhead(setting.schedule, now);
-    if (states.every((state) => state === 'off')) return [];
-    const subtitle = states[0] === 'on' ? null : statusOf(setting).label;
+    if (!isInUse(setting.schedule, now)) return [];
+    const subtitle = stateAt(setting.schedule, now) === 'on' ? null : statusOf(setting).label;
     return { key: setting.key, title: setting.names[language], icon: iconNamed(setting.icon), subtitle };
   });
   return (

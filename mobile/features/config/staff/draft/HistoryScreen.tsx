@@ -24,7 +24,7 @@ function Restore({ entry, latest }: { entry: HistoryEntry; latest: number }): Re
   }
 
   if (revision === latest) return <Pill tone="good" label={t('current')} />;
-  if (restoring.length === 0) return <Pill label={t('sameAsNow')} />;
+  if (restoring.length === 0) return <Pill label={t('nothingToRestore')} />;
   return <Button kind="secondary" label={t('restore')} busy={restoration.isPending} onPress={restore} />;
 }
 

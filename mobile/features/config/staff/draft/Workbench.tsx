@@ -63,9 +63,9 @@ export function Workbench({ children }: { children: ReactNode }): ReactNode {
       </Screen>
     );
   }
-  const { revision, town, items: features } = latest.data;
+  const { revision, featuresRevision, town, items: features } = latest.data;
   return (
-    <Bench published={{ revision, town, features }} stored={kept.data.draft}>
+    <Bench published={{ revision, featuresRevision, town, features }} stored={kept.data.draft}>
       {children}
     </Bench>
   );

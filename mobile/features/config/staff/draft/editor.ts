@@ -1,4 +1,12 @@
-import { applyEdits, editsBetween, type Draft, type Edits, type Setup } from '@belfry/core/config/changes';
+import {
+  applyEdits,
+  editsBetween,
+  isStale,
+  type Draft,
+  type Edits,
+  type LatestRevisions,
+  type Setup,
+} from '@belfry/core/config/changes';
 import { isSame } from '@belfry/core/config/compare';
 import { describeChanges, type Difference } from '@belfry/core/config/describe';
 import { createContext, useContext, useState } from 'react';
@@ -8,7 +16,7 @@ import { useKeptDraft, type KeptDraft } from './draft.service';
 
 export interface Editor extends Pick<KeptDraft, 'draft' | 'retrySaving'> {
   now: Date;
-  published: Setup & { revision: number };
+  published: Setup & LatestRevisions;
   /** What publishing the draft would make of it. */
   edited: Setup;
   differences: Difference[];
@@ -31,10 +39,11 @@ export function useEditorOf(published: Editor['published'], stored: Draft | null
   const { revision } = published;
   const { change, retrySaving, ...kept } = useKeptDraft(stored ?? { ...NO_EDITS, revision });
 
-  /** Without what is true already. A draft with nothing left belongs to no earlier revision. */
+  /** Without what is true already. A draft that can overwrite nothing moves on to the latest revision. */
   function draftOf(wanted: Setup, startedAt: number): Draft {
     const edits = editsBetween(published, wanted, now);
-    return { ...edits, revision: isSame(edits, NO_EDITS) ? revision : startedAt };
+    const stale = !isSame(edits, NO_EDITS) && isStale(startedAt, !!edits.town, published);
+    return { ...edits, revision: stale ? startedAt : revision };
   }
 
   const edited = applyEdits(published, kept.draft, now);
