@@ -3,6 +3,7 @@ import { launchOptions } from './dev/testing/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: '**/e2e/release/**',
   globalSetup: './dev/testing/setup.ts',
   fullyParallel: true,
   forbidOnly: true,

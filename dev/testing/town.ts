@@ -53,6 +53,11 @@ export const newDatabase = (): Promise<string> => {
   return ensureDatabase(`${template}_${randomBytes(4).toString('hex')}`, template);
 };
 
+export async function jobsDoneIn(db: Database): Promise<void> {
+  const busy = `select from graphile_worker.jobs where locked_at is not null or (attempts = 0 and run_at <= now()) limit 1`;
+  while (await db.run(busy)) await sleep(15);
+}
+
 export async function startTown(options: TownOptions = {}): Promise<TestTown> {
   const { settings, setUp = true, web = new Hono(), log = pino({ level: 'error' }) } = options;
   const [mailbox, server] = await Promise.all([startMailbox(), listen(0, '127.0.0.1')]);
@@ -79,10 +84,7 @@ export async function startTown(options: TownOptions = {}): Promise<TestTown> {
   const staff = createClient(url, await bearerOf('staff'));
   if (setUp && !settings?.DATABASE_URL) await staff.call(updateTown, { body: DEMO_TOWN });
 
-  async function jobsDone(): Promise<void> {
-    const busy = `select from graphile_worker.jobs where locked_at is not null or (attempts = 0 and run_at <= now()) limit 1`;
-    while (await runtime.db.run(busy)) await sleep(15);
-  }
+  const jobsDone = (): Promise<void> => jobsDoneIn(runtime.db);
 
   return {
     ...devServer,

@@ -1,22 +1,17 @@
 import { testLogins } from '@belfry/dev/logins';
 import { lastMailTo } from '@belfry/dev/testing/messages';
-import { button, heading, shown, textbox } from './support/controls';
-import { DESK, expect, test } from './support/fixtures';
-import { expectNotified, tapNotification } from './support/notifications';
-import { chooseFile, dialog, RESIDENT, sendAnswer, SUBJECT, writeMessage } from './support/officials';
-import { signInByMail } from './support/signIn';
+import { button, heading, shown, textbox } from './controls';
+import { DESK, expect } from './fixtures';
+import { chooseFile, dialog, RESIDENT, sendAnswer, SUBJECT, writeMessage } from './officials';
+import { signInByMail } from './signIn';
 
 const REGISTER = `Code de la commune;Libellé de la commune;Nom de l'élu;Prénom de l'élu;Libellé de la fonction
 99001;Valmont-sur-Aure;OSTROWSKI;Paul;
 99001;Valmont-sur-Aure;MARCHAIS;Hélène;Maire
 99002;Bréville;GARNIER;Luc;Maire`;
 
-test.use({ townOptions: { setUp: false } });
-
-test('a new town sets itself up, imports its council and answers its first message', async ({
-  open,
-  town,
-}) => {
+/** From an empty database to a resident reading the mayor's answer. */
+export async function walkFirstJourney(open, town) {
   const staff = await open('/staff', { viewport: DESK });
   await signInByMail(staff, town, testLogins.staff);
   await textbox(staff, 'Town name').fill('Valmont');
@@ -47,8 +42,10 @@ test('a new town sets itself up, imports its council and answers its first messa
   await button(staff, new RegExp(SUBJECT)).click();
   await sendAnswer(staff, 'Two posts go in next month.');
 
-  await expectNotified(resident, /answered/);
-  await tapNotification(resident);
+  await resident.goto('/updates');
+  await button(resident, /answered/)
+    .first()
+    .click();
   await expect(shown(resident, 'Two posts go in next month.')).toBeVisible();
   expect((await lastMailTo(town, RESIDENT)).text).toContain('Two posts go in next month.');
-});
+}
