@@ -1,5 +1,4 @@
 import { strToU8, zipSync } from 'fflate';
-import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { openFile } from './openFile';
 
@@ -40,10 +39,24 @@ test.each([';', ',', '\t', ', '])(
   },
 );
 
-test.each(['windows-1252', 'utf-16', 'utf-8'])('French text saved as %s is read right', async (encoding) => {
-  const name = 'Maison de la santé du Cœur de ville, rue de l’Église';
-  expect((await rowsOf(iconv.encode(`Nom;Prix\n${name};2 €`, encoding)))[1]).toEqual([2, name, '2 €']);
-});
+const savedAs = {
+  'UTF-8': (text) => Buffer.from(text),
+  'UTF-8 with a mark': (text) => Buffer.from(`\uFEFF${text}`),
+  'UTF-16': (text) => Buffer.from(`\uFEFF${text}`, 'utf16le'),
+  'big-endian UTF-16': (text) => Buffer.from(`\uFEFF${text}`, 'utf16le').swap16(),
+  'Windows-1252': (text) =>
+    Buffer.from(text.replace('œ', '\x9C').replace('’', '\x92').replace('€', '\x80'), 'latin1'),
+};
+
+test.each(Object.keys(savedAs))(
+  'one accent, early or late, is enough in a file saved as %s',
+  async (encoding) => {
+    for (const name of ['Cœur de ville', 'l’Étang', '2 €', 'Noël', 'Août', 'Crèche', 'N° 3', 'SANTÉ', 'Île'])
+      expect((await rowsOf(savedAs[encoding](`Nom;Tel\r\n${name};15`)))[1]).toEqual([2, name, '15']);
+    const late = await rowsOf(savedAs[encoding](`${`${'Plain '.repeat(50)};1\n`.repeat(1000)}Léa;2`));
+    expect(late.at(-1)).toEqual([1001, 'Léa', '2']);
+  },
+);
 
 test('a workbook gives its row numbers, and its dates as days', async () => {
   const rows =

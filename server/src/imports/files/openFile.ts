@@ -1,5 +1,6 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { IMPORT_MAX_BYTES } from '@belfry/core/imports/staffApi';
+import { decodeBuffer } from 'encoding-sniffer';
+import { chardet } from 'jschardet';
 import { readCsv } from './csv';
 import { readGeoJson } from './geoJson';
 import { unknownFormat } from './refusals';
@@ -17,13 +18,16 @@ const ZIP = 'PK\x03\x04';
 const OTHER_FORMAT = /^\s*(%PDF|<[!?h])|[\x01-\x08]/i;
 const JSON_START = /^\s*(\[\s*)?\{|"FeatureCollection"[,\s]/;
 
-function decode(bytes: Buffer): string {
-  try {
-    return iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
-  } catch {
-    throw unknownFormat();
-  }
-}
+/** What spreadsheets save in. Among all the world's encodings, a few accents fit too many. */
+const DETECTION = {
+  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'windows-1252'],
+  maxBytes: IMPORT_MAX_BYTES,
+};
+
+const decode = (bytes: Buffer): string =>
+  decodeBuffer(bytes, {
+    transportLayerEncodingLabel: chardet.detect(bytes, DETECTION).encoding ?? undefined,
+  });
 
 /** Goes by the content, since a file's name and media type are often wrong. */
 export async function openFile(bytes: Buffer): Promise<ImportFile> {
