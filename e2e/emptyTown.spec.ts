@@ -11,7 +11,7 @@ test('a new town is empty, and each of a resident’s lists says so', async ({ o
     ['Events', 'No events this month'],
     ['Town info', 'No information yet'],
     ['Defibrillators', 'No defibrillators listed yet'],
-    ['Officials', /^No .*officials/],
+    ['Officials', 'No officials yet'],
     ['Polls', 'No open polls'],
   ]) {
     await button(page, tile).click();
@@ -35,7 +35,7 @@ test('a new town is empty, and each of a resident’s lists says so', async ({ o
 test('each of the console’s lists says that it is empty', async ({ open }) => {
   const page = await open('/staff/team', { as: 'staff' });
   for (const [section, message] of [
-    ['Messages', /^No/],
+    ['Messages', 'Nothing to answer'],
     ['Reports', 'No reports to handle'],
     ['Defibrillators', 'No defibrillators yet'],
     ['Alerts', 'No alerts yet'],

@@ -33,6 +33,8 @@ test('staff publish news; a resident shares it, and reads it again offline after
   await button(page, 'Share').click();
   await expect(shown(page, 'Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
+  await staff.goto(link.slice(0, -4));
+  await expect(heading(staff, 'This could not be found')).toBeVisible();
 
   await page.route('**/api/**', (route) => route.abort());
   await page.goto(link);

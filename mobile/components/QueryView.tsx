@@ -46,7 +46,10 @@ export function Pending({ query }: { query: Query<unknown> }): ReactNode {
   const t = useStrings(commonStrings);
   const retry = useRetry(query);
   if (!query.error) return <Skeleton />;
-  const { kind, message } = toApiError(query.error);
+  const { kind, code, fields, message } = toApiError(query.error);
+  // A shared link that was cut short has an id that the server cannot read.
+  if (code === 'not_found' || 'id' in fields)
+    return <EmptyState icon="search-outline" tone="neutral" title={t('gone')} hint={t('goneHint')} />;
   const icon = kind === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline';
   return <EmptyState icon={icon} tone="warning" title={t('notLoaded')} hint={message} action={retry} />;
 }
