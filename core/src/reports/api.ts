@@ -26,7 +26,7 @@ export const reportFields = z.object({
 const newReport = reportFields
   .extend({
     kind,
-    category: reportCategory.default('suggestion'),
+    category: optional(reportCategory).transform((category) => category ?? 'suggestion'),
     photoIds: z.array(id).max(REPORT_LIMITS.photos).default([]),
   })
   .check(wholePosition)

@@ -1,5 +1,5 @@
 import type { Localized } from '../i18n/language';
-import type { ReportCategory, ReportStatus } from './api';
+import type { Report, ReportCategory, ReportStatus } from './api';
 
 export const statusLabels: Record<ReportStatus, Localized> = {
   received: { en: 'Received', fr: 'Reçu' },
@@ -16,3 +16,7 @@ export const categoryLabels: Record<ReportCategory, Localized> = {
   other: { en: 'Other', fr: 'Autre' },
   suggestion: { en: 'Suggestion', fr: 'Suggestion' },
 };
+
+/** An outside client may give a suggestion a category too. It must not then pass for a problem. */
+export const labelOf = ({ kind, category }: Pick<Report, 'kind' | 'category'>): Localized =>
+  categoryLabels[kind === 'suggestion' ? kind : category];

@@ -1,4 +1,4 @@
-import { categoryLabels } from '@belfry/core/reports/labels';
+import { labelOf } from '@belfry/core/reports/labels';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueryView, shownData } from '@/components/QueryView';
@@ -18,7 +18,7 @@ export function MyReportScreen(): ReactNode {
   return (
     <Screen
       title={shown?.ref ?? t('myReports')}
-      subtitle={shown && categoryLabels[shown.category][language]}
+      subtitle={shown && labelOf(shown)[language]}
       actions={shown && <StatusPill status={shown.status} />}
       back="/my-reports"
     >

@@ -1,5 +1,5 @@
 import type { Report, ReportStatus } from '@belfry/core/reports/api';
-import { categoryLabels, statusLabels } from '@belfry/core/reports/labels';
+import { labelOf, statusLabels } from '@belfry/core/reports/labels';
 import { excerpt } from '@belfry/core/text/clipped';
 import type { ReactNode } from 'react';
 import { Pill } from '@/components/Pill';
@@ -18,8 +18,8 @@ export function StatusPill({ status }: { status: ReportStatus }): ReactNode {
 export function useReportRow(): (report: Report) => RowProps {
   const language = useLanguage();
   const formats = useFormats();
-  return ({ text, category, createdAt, ref, status }) => {
-    const about = categoryLabels[category][language];
+  return ({ text, createdAt, ref, status, ...report }) => {
+    const about = labelOf(report)[language];
     return {
       title: excerpt(text, LONGEST_TITLE) || about,
       subtitle: [`${about} · ${formats.date(createdAt, 'short')}`, ref],

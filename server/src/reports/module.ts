@@ -7,7 +7,7 @@ import {
   uploadReportPhoto,
   type Receipt,
 } from '@belfry/core/reports/api';
-import { categoryLabels } from '@belfry/core/reports/labels';
+import { labelOf } from '@belfry/core/reports/labels';
 import { changeReport, getReport, getReportPhoto, listReports } from '@belfry/core/reports/staffApi';
 import { HOUR } from '@belfry/core/time/days';
 import { prepareFile } from '../files/prepare';
@@ -38,7 +38,7 @@ const photosPerNetwork: Limit = { name: 'report-photos-network', most: 600, per:
 async function receiveReport(call: Call<typeof sendReport>): Promise<Receipt> {
   await requireOwnUploads(call.db, call.body.photoIds, call.deviceId, 'photoIds');
   const receipt = await insertReport(call, call.body);
-  const { en, fr } = categoryLabels[call.body.category];
+  const { en, fr } = labelOf(call.body);
   const subject = {
     en: `New report ${receipt.ref}: ${en}`,
     fr: `Nouveau signalement ${receipt.ref} : ${fr}`,

@@ -110,9 +110,9 @@ export const countOpenReports = async (db: Db): Promise<number> =>
   (await db.one<{ count: number }>(`select count(*) from reports where is_open`)).count;
 
 /** For a spreadsheet, so its two dates are the town's days. */
-export const allReports = (db: Db, timeZone: string): Promise<Omit<Report, 'id' | 'kind' | 'photoUrls'>[]> =>
+export const allReports = (db: Db, timeZone: string): Promise<Omit<Report, 'id' | 'photoUrls'>[]> =>
   db.rows(
-    `select ref, category, status, text, lat, lng, contact_email, staff_note,
+    `select ref, kind, category, status, text, lat, lng, contact_email, staff_note,
        (created_at at time zone $1)::date as created_at, (updated_at at time zone $1)::date as updated_at
      from reports order by reports.created_at desc, id desc`,
     [timeZone],

@@ -37,7 +37,7 @@ test('a report has 10 to 2000 characters, at most 3 photos of 1 MB, and a valid 
   expect(await refused({ lat: 43.6 })).toEqual(['lng']);
   expect(await refused({ category: undefined })).toEqual(['category']);
   expect(await refused({ text: 'x'.repeat(10), photoIds: photoIds.slice(1) })).toEqual([]);
-  expect(await refused({ kind: 'suggestion', category: undefined, text: 'x'.repeat(2000) })).toEqual([]);
+  expect(await refused({ kind: 'suggestion', category: null, text: 'x'.repeat(2000) })).toEqual([]);
 
   const file = new File([await drawPicture(1), Buffer.alloc(1024 * 1024)], 'large.jpg');
   expect((await device.attempt(uploadReportPhoto, { file })).status).toBe(413);
@@ -131,7 +131,7 @@ test('a report and its photos are seen only by its device and by staff', async (
 });
 
 test('the inbox filters, searches and exports', async ({ town }) => {
-  const closed = await send(town.guest(), { contactEmail: 'camille@home.example' });
+  const closed = await send(town.guest(), { kind: 'suggestion', contactEmail: 'camille@home.example' });
   const open = await send(town.guest(), { category: 'noise', text: '=1+1 drums every night' });
   await resolve(town, closed);
   const refs = async (query) => (await town.staff.call(listReports, { query })).items.map(({ ref }) => ref);
@@ -142,6 +142,7 @@ test('the inbox filters, searches and exports', async ({ town }) => {
   expect(await refs({ q: '%' })).toEqual([]);
   const { body } = await town.staff.attempt(exportList, { params: { featureKey: 'reports' } });
   expect(String(body)).toContain(",Noise,Received,'=1+1 drums every night,");
+  expect(String(body)).toContain(',Suggestion,Resolved,');
 });
 
 test('closed reports are anonymised after the town’s retention time, and open ones when their sender asks', async ({

@@ -1,4 +1,4 @@
-import { categoryLabels, statusLabels } from '@belfry/core/reports/labels';
+import { labelOf, statusLabels } from '@belfry/core/reports/labels';
 import { csvExporter } from '../imports/exporter';
 import { column, positionColumns, usualColumns } from '../imports/table/columns';
 import { allReports } from './queries';
@@ -20,7 +20,7 @@ export const reportsExporter = csvExporter({
   rows: async ({ db, town, language }) =>
     (await allReports(db, town.timeZone)).map((report) => ({
       ...report,
-      category: categoryLabels[report.category][language],
+      category: labelOf(report)[language],
       status: statusLabels[report.status][language],
     })),
 });

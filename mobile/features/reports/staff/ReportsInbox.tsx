@@ -1,6 +1,6 @@
 import { getWorkload } from '@belfry/core/config/staffApi';
 import { positionOf } from '@belfry/core/geo/distance';
-import { categoryLabels } from '@belfry/core/reports/labels';
+import { labelOf } from '@belfry/core/reports/labels';
 import { getReport, listReports, reportFilters, type StaffReport } from '@belfry/core/reports/staffApi';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
@@ -53,8 +53,8 @@ export function ReportsInbox(): ReactNode {
       }))}
       emptyHint={t('emptyHint')}
       row={useReportRow()}
-      header={({ category, ref, contactEmail, status }) => ({
-        title: categoryLabels[category][language],
+      header={({ ref, contactEmail, status, ...report }) => ({
+        title: labelOf(report)[language],
         subtitle: contactEmail ? `${ref} · ${t('from', { email: contactEmail })}` : ref,
         actions: <StatusPill status={status} />,
       })}
