@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
 import { useStrings } from '@/hooks/useStrings';
 import { useUser } from '@/store/sessionStore';
-import { useInvoices } from './family.service';
+import { useIsBilled } from './family.service';
 import { familyStrings } from './strings';
 
 function RowIfBilled(): ReactNode {
   const t = useStrings(familyStrings);
-  if (!useInvoices().data?.length) return null;
+  if (!useIsBilled()) return null;
   return (
     <Row
       icon="receipt-outline"

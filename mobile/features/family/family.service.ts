@@ -19,6 +19,8 @@ export const useChildren = (): UseInfiniteQueryResult<Child[]> => useApiPages(li
 export const useBookings = (when: BookingsQuery['when']): UseInfiniteQueryResult<Booking[]> =>
   useApiPages(listBookings, { query: { when } });
 
+export const useIsBilled = (): boolean => Boolean(useApiPages(listInvoices).data?.length);
+
 // The processor tells the server and not the app, so a pending invoice is asked about until it settles.
 
 export function useInvoices(): UseInfiniteQueryResult<Invoice[]> {

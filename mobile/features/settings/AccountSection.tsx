@@ -1,6 +1,7 @@
 import { endAllSessions } from '@belfry/core/auth/api';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Inline } from '@/components/Layout';
 import { Row } from '@/components/Row';
@@ -34,7 +35,7 @@ export function AccountSection(): ReactNode {
         />
       )}
       <Row icon="person-outline" title={user.email} subtitle={t(user.role)}>
-        <Inline wrap spread>
+        <Inline wrap spread style={styles.actions}>
           <Button kind="secondary" label={t('signOut')} onPress={signOut} />
           <Button
             kind="plain"
@@ -47,3 +48,5 @@ export function AccountSection(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: 6 } });
