@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -21,8 +21,9 @@ function tick(): void {
 }
 
 export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactNode {
+  const letGo = useRef<() => void>(undefined);
+
   function move(from: number, to: number): void {
-    if (from === to) return;
     const keys = items.map((item) => item.key);
     keys.splice(to, 0, ...keys.splice(from, 1));
     onReorder(keys);
@@ -49,7 +50,9 @@ export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactN
         }}
         onDragBegin={tick}
         onPlaceholderIndexChange={tick}
-        onDragEnd={({ from, to }) => move(from, to)}
+        // The list lets go of a row only when the order changes. One put back would later jump by what was scrolled.
+        onAnimValInit={({ activeIndexAnim }) => (letGo.current = () => activeIndexAnim.set(-1))}
+        onDragEnd={({ from, to }) => (from === to ? letGo.current?.() : move(from, to))}
         ListHeaderComponent={
           hint ? (
             <Text variant="small" colour="muted" style={styles.hint}>
