@@ -7,7 +7,7 @@ export const alwaysCollected: FeatureManifest['personalData'] = [
     what: { en: 'A random number for this device', fr: 'Un numéro aléatoire propre à cet appareil' },
     why: {
       en: 'To show you, and nobody else, what you sent. Opening a service only adds one to a daily total.',
-      fr: 'Pour vous montrer, à vous seul, ce que vous avez envoyé. Ouvrir un service ajoute seulement un à un total quotidien.',
+      fr: 'Pour vous montrer, à vous seul, ce que vous avez envoyé. Les visites d’un service sont seulement comptées, par jour et sans ce numéro.',
     },
   },
   {

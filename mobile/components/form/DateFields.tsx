@@ -20,15 +20,17 @@ function Pickers({ pickers, clear }: PickersProps): ReactNode {
   const t = useStrings(commonStrings);
   const scale = useTextScale();
   return (
-    <Inline wrap>
-      {pickers.map((picker) => (
-        <View
-          key={picker.mode}
-          style={{ flexGrow: 1, flexShrink: 1, flexBasis: (picker.mode === 'date' ? 160 : 110) * scale }}
-        >
-          <MomentInput {...picker} />
-        </View>
-      ))}
+    <Inline gap={0}>
+      <Inline grow wrap>
+        {pickers.map((picker) => (
+          <View
+            key={picker.mode}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: (picker.mode === 'date' ? 148 : 132) * scale }}
+          >
+            <MomentInput {...picker} />
+          </View>
+        ))}
+      </Inline>
       {clear && (
         <IconButton
           icon="close"

@@ -52,7 +52,9 @@ export function FileField<Values extends FieldValues>({ kind, feature, ...props 
   return (
     <Field {...frame} error={upload.error?.message ?? frame.error}>
       <Inline wrap role="group" aria-label={frame.label}>
-        {url && isImage ? <Picture url={url} alt={props.label} thumbnail style={styles.preview} /> : null}
+        {url && isImage ? (
+          <Picture url={url} alt={props.label} thumbnail contentFit="contain" style={styles.preview} />
+        ) : null}
         {url && !isImage ? (
           <Button
             kind="secondary"

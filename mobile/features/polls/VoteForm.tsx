@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Check } from '@/components/Switch';
 import { Text } from '@/components/Text';
+import { useKeepOpen } from '@/hooks/useKeepOpen';
 import { useStrings } from '@/hooks/useStrings';
 import { useVote } from './polls.service';
 import { pollStrings } from './strings';
@@ -16,6 +17,7 @@ export function VoteForm({ poll: { id, question, options, maxChoices } }: { poll
   const chosen = options.map((option) => option.id).filter((optionId) => ticked.includes(optionId));
   const single = maxChoices === 1;
   const full = !single && chosen.length >= maxChoices;
+  useKeepOpen(chosen.length > 0);
 
   function tick(optionId: string, wanted: boolean): void {
     const others = single ? [] : chosen.filter((other) => other !== optionId);

@@ -34,7 +34,7 @@ function Overtaken({ since }: { since: number }): ReactNode {
 
 export function ReviewSheet({ onClose }: { onClose(): void }): ReactNode {
   const t = useStrings(draftStrings);
-  const { draft, differences, overtaken, catchUp } = useEditor();
+  const { draft, differences, overtaken, mistaken, catchUp } = useEditor();
   const insightOf = useInsights();
   const publishing = usePublishing(t('published'));
   const failure = publishing.error && toApiError(publishing.error);
@@ -47,6 +47,7 @@ export function ReviewSheet({ onClose }: { onClose(): void }): ReactNode {
       {failure && failure.code !== 'stale_revision' && (
         <Banner tone="bad" text={Object.values(failure.fields)[0] ?? failure.message} />
       )}
+      {mistaken && <Banner tone="bad" text={t('mistaken')} />}
       {overtaken ? (
         <Button label={t('carryOver')} onPress={catchUp} />
       ) : (
@@ -54,7 +55,12 @@ export function ReviewSheet({ onClose }: { onClose(): void }): ReactNode {
           <Text variant="caption" colour="muted">
             {t('publishHint')}
           </Text>
-          <Button label={t('publish')} busy={publishing.isPending} onPress={() => publishing.mutate(draft)} />
+          <Button
+            label={t('publish')}
+            disabled={mistaken}
+            busy={publishing.isPending}
+            onPress={() => publishing.mutate(draft)}
+          />
         </>
       )}
     </Sheet>

@@ -24,6 +24,9 @@ export interface Editor extends Pick<KeptDraft, 'draft' | 'retrySaving'> {
   overtaken: boolean;
   /** Changes when `edited` does for another reason than an edit, so that forms start afresh. */
   edition: string;
+  /** A field on screen has an error, so the draft does not say what the clerk means. */
+  mistaken: boolean;
+  setMistaken(mistaken: boolean): void;
   edit(edits: Partial<Edits>): void;
   discard(): void;
   /** Carries the draft over to the latest revision. */
@@ -36,6 +39,7 @@ export function useEditorOf(published: Editor['published'], stored: Draft | null
   const now = useNow();
   const language = useLanguage();
   const [discards, setDiscards] = useState(0);
+  const [mistaken, setMistaken] = useState(false);
   const { revision } = published;
   const { change, retrySaving, ...kept } = useKeptDraft(stored ?? { ...NO_EDITS, revision });
 
@@ -54,6 +58,8 @@ export function useEditorOf(published: Editor['published'], stored: Draft | null
     edited,
     draft,
     retrySaving,
+    mistaken,
+    setMistaken,
     differences: describeChanges(published, edited, now, language),
     overtaken: draft.revision !== revision,
     edition: `${revision}.${discards}`,

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useApiForm, type ApiForm } from '@/hooks/useApiForm';
+import { useEditor } from './editor';
 
 /** Half an address is not yet a mistake. */
 const TYPING_PAUSE = 700;
@@ -18,11 +19,14 @@ export function useLiveForm<Values extends FieldValues>(
     initial: initial as DefaultValues<Values>,
     onSubmit: async () => undefined,
   });
+  const { setMistaken } = useEditor();
+  useEffect(() => () => setMistaken(false), [setMistaken]);
   const accepted = useRef(initial);
   const showErrors = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function accept(typed: Values): void {
     const faulty = schema.safeParse(typed).error?.issues.map((issue) => String(issue.path[0])) ?? [];
+    setMistaken(faulty.length > 0);
     clearTimeout(showErrors.current);
     showErrors.current = setTimeout(() => void form.trigger(), faulty.length > 0 ? TYPING_PAUSE : 0);
 
