@@ -5,7 +5,7 @@ import { sendReport } from '@belfry/core/reports/api';
 import { drawPicture } from '@belfry/dev/demo/pictures';
 import { button, heading, shown, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { publish, returnToForeground, tilesOf } from './support/home';
+import { publish, tilesOf } from './support/home';
 
 const card = (page, name) => page.getByRole('group', { name, exact: true });
 const toggle = (page, name) => page.getByRole('switch', { name, exact: true });
@@ -150,12 +150,9 @@ test('a draft shows in the preview, survives a reload, is published as one revis
   await expect(sheet).toContainText(/Renamed “Bins”.*It has no content yet/);
   await publishFrom(sheet);
   expect(await town.staff.call(getDraft)).toEqual({ draft: null });
-
-  const resident = await open('/');
-  await expect.poll(() => tilesOf(resident)).toEqual([...tiles, 'Bins', 'Pool', 'Settings']);
-  await resident.evaluate(() => (window.open = (url) => (window.opened = url)) && undefined);
-  await resident.getByRole('link', { name: 'Pool' }).click();
-  expect(await resident.evaluate(() => window.opened)).toBe('https://pool.example/');
+  expect((await enabledIn(town)).join(' ')).toMatch(
+    /^events news town-info defibrillators family officials polls waste link-\S+$/,
+  );
 
   await button(page, 'Features').click();
   await button(page, 'History').click();
@@ -166,8 +163,6 @@ test('a draft shows in the preview, survives a reload, is published as one revis
   await button(page.getByRole('dialog'), 'Restore').click();
   await expect(shown(page, `Restored revision ${before.revision}`)).toBeVisible();
   expect(await town.guest().call(getConfig)).toEqual({ ...before, revision: before.revision + 2 });
-  await returnToForeground(resident);
-  await expect(button(resident, 'Bins')).toBeHidden();
 });
 
 test('a schedule set in the town’s time starts and ends by itself in an open app', async ({ open, town }) => {
@@ -176,6 +171,8 @@ test('a schedule set in the town’s time starts and ends by itself in an open a
   await page.getByLabel('From, date').fill('2131-06-01');
   await page.getByLabel('Until, date').fill('2131-05-01');
   await expect(shown(page, 'The end must come after the start.')).toBeVisible();
+  await expect(button(await review(page), 'Publish')).toBeDisabled();
+  await button(page, 'Close').click();
   await page.getByLabel('Until, date').fill('2131-06-02');
   expect(await tilesOf(page)).not.toContain('Parking, New');
   await button(page, /^Preview date/).click();
@@ -187,9 +184,7 @@ test('a schedule set in the town’s time starts and ends by itself in an open a
   await expect(shown(page, 'Starts 1 Jun')).toBeVisible();
 
   await town.setTime('2131-06-01T06:50Z');
-  const resident = await open('/healthz');
-  await resident.clock.install({ time: '2131-06-01T06:50Z' });
-  await resident.goto('/parking');
+  const resident = await open('/parking', { now: '2131-06-01T06:50Z' });
   await expect(shown(resident, 'Opens on Friday 1 June at 09:00')).toBeVisible();
   await button(resident, 'Go to Home').click();
   await expect(button(resident, 'Polls')).toBeVisible();

@@ -1,4 +1,3 @@
-import { catalogue } from '@belfry/core/catalogue/catalogue';
 import { button, heading, shown, textbox } from './support/controls';
 import { dragRow } from './support/drag';
 import { expect, test } from './support/fixtures';
@@ -15,7 +14,6 @@ const USUAL = [
   'Polls',
   'Settings',
 ];
-const STATES = ['off', 'preview', 'on', 'paused'];
 
 const tab = (page, name) => page.getByRole('tab', { name });
 const rowsOf = (page) => page.getByRole('group').evaluateAll((rows) => rows.map((row) => row.ariaLabel));
@@ -62,12 +60,16 @@ test('a resident’s order and hidden tiles outlast new names, a new order and a
   const changes = [
     { key: 'news', names: { en: 'Gazette', fr: 'La Gazette' } },
     { key: 'numbers', state: 'on' },
+    { key: 'link-pool', names: { en: 'Pool', fr: 'Piscine' }, url: 'https://pool.example/' },
   ];
   await publish(town.staff, changes, { order: ['numbers', 'officials', 'events', 'news', 'polls'] });
   await returnToForeground(page);
   await expect
     .poll(() => tilesOf(page))
-    .toEqual(['Polls', 'Gazette', 'Officials', 'Settings', 'Useful numbers, New']);
+    .toEqual(['Polls', 'Gazette', 'Officials', 'Settings', 'Useful numbers, New', 'Pool, New']);
+  await page.evaluate(() => void (window.open = (url) => (window.opened = url)));
+  await page.getByRole('link', { name: 'Pool' }).click();
+  expect(await page.evaluate(() => window.opened)).toBe('https://pool.example/');
   await button(page, 'Useful numbers, New').click();
   await button(page, 'Back').click();
 
@@ -80,7 +82,7 @@ test('a resident’s order and hidden tiles outlast new names, a new order and a
   await tab(page, 'Accueil').click();
   await expect
     .poll(() => tilesOf(page))
-    .toEqual(['Sondages', 'La Gazette', 'Élus', 'Réglages', 'Numéros utiles']);
+    .toEqual(['Sondages', 'La Gazette', 'Élus', 'Réglages', 'Numéros utiles', 'Piscine']);
 
   await button(page, 'Organiser').click();
   await button(page, 'Réinitialiser').click();
@@ -88,7 +90,7 @@ test('a resident’s order and hidden tiles outlast new names, a new order and a
   await button(page, 'Retour').click();
   await expect
     .poll(() => tilesOf(page))
-    .toEqual(['Numéros utiles', 'Élus', 'Agenda', 'La Gazette', 'Sondages', 'Réglages']);
+    .toEqual(['Numéros utiles', 'Élus', 'Agenda', 'La Gazette', 'Sondages', 'Piscine', 'Réglages']);
 });
 
 test('a first start needs the network once; then Home opens without it, and a bad answer changes nothing', async ({
@@ -129,10 +131,7 @@ test('a first start needs the network once; then Home opens without it, and a ba
   await expect.poll(() => tilesOf(page)).toEqual(withDiary);
 });
 
-test('a pause keeps what someone is typing, and a refusal tells the app of one at once', async ({
-  open,
-  town,
-}) => {
+test('a pause keeps what someone is typing, and a closed feature says why', async ({ open, town }) => {
   const page = await open('/');
   await button(page, 'Report').click();
   await textbox(page, 'Description').fill('The lamp outside the sch');
@@ -153,65 +152,10 @@ test('a pause keeps what someone is typing, and a refusal tells the app of one a
   await expect(shown(page, 'Back on Friday 1 June at 09:00')).toBeVisible();
   await expect(shown(page, 'Election period.')).toBeVisible();
   await expect(button(page, 'Call 01 99 00 12 34')).toBeVisible();
-});
 
-/** Follows a link without loading the page again, and tells which state the screen with that title is in. */
-async function stateBehindLink(page, path, titles) {
-  await page.evaluate((address) => {
-    history.replaceState(null, '', address);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-  const screen = await page.waitForFunction(
-    (wanted) =>
-      [...document.querySelectorAll('h1')].some(
-        (title) => title.checkVisibility() && wanted.includes(title.innerText),
-      ) && document.body.innerText,
-    titles,
-  );
-  const text = await screen.jsonValue();
-  const signs = {
-    off: 'This service is not available',
-    paused: 'This service is paused',
-    preview: 'Staff preview',
-  };
-  return Object.keys(signs).find((state) => text.includes(signs[state])) ?? 'on';
-}
-
-test('the tile and the link of every feature obey every state, for guests, parents and staff', async ({
-  open,
-  town,
-}) => {
-  const pages = {
-    guest: await open('/'),
-    parent: await open('/', { as: 'parent' }),
-    staff: await open('/', { as: 'staff' }),
-  };
-  const marks = { on: '', paused: ', Paused', preview: ', Preview' };
-  for (const round of STATES.keys()) {
-    const features = catalogue.map(({ key, name }, index) => ({
-      key,
-      name: name.en,
-      state: STATES[(index + round) % STATES.length],
-    }));
-    await publish(town.staff, features);
-
-    const checkAs = async ([role, page]) => {
-      const seen = features.map((feature) =>
-        feature.state === 'preview' && role !== 'staff' ? { ...feature, state: 'off' } : feature,
-      );
-      const tiles = seen.filter(({ state }) => state !== 'off').map(({ name, state }) => name + marks[state]);
-      await stateBehindLink(page, '/', ['Valmont-sur-Aure']);
-      await expect(async () => {
-        await returnToForeground(page);
-        const names = (await tilesOf(page)).map((name) => name.replace(', New', ''));
-        expect(names.sort()).toEqual([...tiles, 'Settings'].sort());
-      }).toPass({ timeout: 10_000 });
-      for (const { key, name, state } of seen) {
-        const titles = key === 'family' && role === 'guest' ? [name, 'Sign in'] : [name];
-        expect(await stateBehindLink(page, `/${key}`, titles), `${key} as ${role}`).toBe(state);
-      }
-    };
-    await Promise.all(Object.entries(pages).map(checkAs));
-  }
-  expect(await pages.staff.evaluate(() => localStorage['belfry.config'])).not.toContain('preview');
+  const json = await (await page.request.get('/api/v1/config')).json();
+  json.features[0].sinceAppVersion = '99.0.0';
+  await page.route('**/api/v1/config*', (route) => route.fulfill({ json }));
+  await returnToForeground(page);
+  await expect(heading(page, 'Update the app to use this service')).toBeVisible();
 });

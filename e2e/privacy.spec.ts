@@ -20,7 +20,7 @@ test('the privacy page lists what is on, erases this device’s data and deletes
   await textbox(page, /mail/).fill('camille@home.example');
   await button(page, 'Send report').click();
   await expect(shown(page, /R-\d{4}-0001/)).toBeVisible();
-  await page.goto('/reports');
+  await button(page, 'Make another report').click();
   await text.fill(DRAFT);
   await expect.poll(storage).toContain(DRAFT);
   await expect.poll(storage).toContain('pothole');
