@@ -100,6 +100,11 @@ export default defineConfig([
             'JSXOpeningElement[name.name=/^(Pressable|TouchableOpacity)$/]:not(:has(JSXAttribute[name.name="role"]))',
           message: 'Every control has a role: use Touchable.',
         },
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A bare string outside Text is an error on a phone.',
+        },
       ],
     },
   },

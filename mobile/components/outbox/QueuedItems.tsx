@@ -61,7 +61,6 @@ function QueuedCard({ item }: { item: QueuedItem }): ReactNode {
       <Fact icon="attach-outline" text={item.upload?.files.map((file) => file.name).join(', ')} />
       {!sending && (
         <>
-          {' '}
           <Text variant="small" colour={refused ? 'bad' : 'muted'}>
             {explanation()}
           </Text>
