@@ -23,7 +23,7 @@ export interface Mailbox {
   smtpUrl: string;
   port: number;
   mails: CaughtMail[];
-  /** Addresses that it refuses with a 550. */
+  /** Senders and recipients that it refuses with a 550. */
   unknownAddresses: Set<string>;
   close(): Promise<void>;
 }
@@ -47,17 +47,16 @@ async function parse(raw: Buffer, to: string, envelopeFrom: string): Promise<Cau
 export async function startMailbox(wantedPort = 0): Promise<Mailbox> {
   const mails: CaughtMail[] = [];
   const unknownAddresses = new Set<string>();
+  const refusalOf = (address: string): Error | undefined =>
+    unknownAddresses.has(address)
+      ? Object.assign(new Error('No such mailbox'), { responseCode: 550 })
+      : undefined;
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 50,
-    onRcptTo({ address }, _session, done) {
-      done(
-        unknownAddresses.has(address)
-          ? Object.assign(new Error('No such mailbox'), { responseCode: 550 })
-          : undefined,
-      );
-    },
+    onMailFrom: ({ address }, _session, done) => done(refusalOf(address)),
+    onRcptTo: ({ address }, _session, done) => done(refusalOf(address)),
     onData(stream, { envelope: { rcptTo, mailFrom } }, done) {
       buffer(stream)
         .then((raw) => parse(raw, rcptTo[0]?.address ?? '', mailFrom ? mailFrom.address : ''))

@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type SendMailOptions } from 'nodemailer';
 import type { Settings } from '../settings';
 
 export interface Mail {
@@ -8,6 +8,8 @@ export interface Mail {
   html: string;
   /** Where replies go. It is also the envelope's sender, so that bounces come back the same way. */
   replyTo?: string;
+  /** Without `replyTo`, keeps replies and bounces, which quote the mail, out of the town's own mailbox. */
+  confidential?: boolean;
   messageId?: string;
   headers?: Record<string, string>;
 }
@@ -21,11 +23,17 @@ export interface Mailer {
   close(): void;
 }
 
+interface SmtpError extends Error {
+  responseCode?: number;
+  command?: string;
+}
+
+const isRefusal = ({ responseCode = 0 }: SmtpError): boolean => responseCode >= 500;
+
 /** A 5xx about the recipient or the content is final. One about our login or sender is the operator's to mend. */
-function isFinal(error: unknown): boolean {
-  const { responseCode = 0, command } = error as { responseCode?: number; command?: string };
-  const needsLogin = responseCode === 530;
-  return responseCode >= 500 && !needsLogin && (command === 'RCPT TO' || command === 'DATA');
+function isFinal(error: SmtpError): boolean {
+  const needsLogin = error.responseCode === 530;
+  return isRefusal(error) && !needsLogin && (error.command === 'RCPT TO' || error.command === 'DATA');
 }
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
@@ -36,24 +44,41 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_U
     greetingTimeout: 15_000,
     socketTimeout: 45_000,
   });
+  const submit = (
+    { to, headers, ...mail }: Mail,
+    routing?: SendMailOptions,
+  ): Promise<{ rejected?: unknown[] }> =>
+    transport.sendMail({
+      ...mail,
+      from: MAIL_FROM,
+      to: { name: '', address: to },
+      envelope: mail.replyTo ? { from: mail.replyTo, to } : undefined,
+      // These ask out-of-office responders to stay quiet.
+      headers: {
+        'Auto-Submitted': 'auto-generated',
+        'X-Auto-Response-Suppress': 'OOF, AutoReply',
+        ...headers,
+      },
+      ...routing,
+    });
+
+  /** A reply goes back to its own writer, and a mail with no envelope sender never bounces. */
+  function submitOneWay(mail: Mail): ReturnType<typeof submit> {
+    const { to } = mail;
+    const routing = { replyTo: to, dsn: { return: 'headers' } } as const;
+    return submit(mail, { ...routing, envelope: { from: '', to } }).catch((error: SmtpError) => {
+      // Some servers insist on a sender. They are still asked to put only headers in a bounce.
+      if (isRefusal(error)) return submit(mail, routing);
+      throw error;
+    });
+  }
+
   return {
-    async send({ to, headers, ...mail }) {
-      const { rejected } = await transport
-        .sendMail({
-          ...mail,
-          from: MAIL_FROM,
-          to: { name: '', address: to },
-          envelope: mail.replyTo ? { from: mail.replyTo, to } : undefined,
-          // These ask out-of-office responders to stay quiet.
-          headers: {
-            'Auto-Submitted': 'auto-generated',
-            'X-Auto-Response-Suppress': 'OOF, AutoReply',
-            ...headers,
-          },
-        })
-        .catch((error: unknown) => {
-          throw isFinal(error) ? new MailRejected() : error;
-        });
+    async send(mail) {
+      const sending = mail.confidential && !mail.replyTo ? submitOneWay(mail) : submit(mail);
+      const { rejected } = await sending.catch((error: SmtpError) => {
+        throw isFinal(error) ? new MailRejected() : error;
+      });
       if (rejected?.length) throw new MailRejected();
     },
     close: () => transport.close(),

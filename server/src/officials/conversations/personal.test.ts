@@ -2,6 +2,7 @@ import { exportList } from '@belfry/core/imports/staffApi';
 import { decideHandover, followUp, sendMessage, uploadAttachment } from '@belfry/core/officials/api';
 import * as inbox from '@belfry/core/officials/inboxApi';
 import {
+  answerByLink,
   decideHeldMailByLink,
   getAnswerLink,
   handOverByLink,
@@ -20,7 +21,7 @@ import {
   TAREK,
   writeTo,
 } from '@belfry/dev/testing/messages';
-import { test } from '@belfry/dev/testing/vitest';
+import { test, townFor } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
 
 const PRIVATE = /crossing|barrier|camille|Fontaine|plan\.pdf|Friday|other\.example/i;
@@ -90,6 +91,16 @@ test('of a personal message, staff get only the reference, official, dates and s
     inbox.markAbuse,
   ])
     expect((await staff.attempt(action, { ...sent, body: { body: 'Hello' } })).status).toBe(403);
+});
+
+test("without a reply address, no reply or bounce brings it to the town's own mailbox", async () => {
+  const town = await townFor({ settings: { REPLY_ADDRESS: undefined } });
+  const { link } = await personalMessage(town);
+  await town.guest().call(renewAnswerLink, { params: link });
+  await town.guest().call(answerByLink, { params: link, body: { body: 'I will come on Friday.' } });
+  expect((await lastMailTo(town, MESSAGE.replyEmail)).text).toContain('I will come on Friday.');
+  expect(JSON.stringify(await town.mailsTo(INES.email))).not.toMatch(PRIVATE);
+  for (const mail of town.mailbox.mails) expect(mail).toMatchObject({ replyTo: mail.to, envelopeFrom: '' });
 });
 
 test('its official releases its held mail by link, and neither staff nor another link can', async ({

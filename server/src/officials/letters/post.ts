@@ -3,7 +3,7 @@ import type { Db } from '../../db/database';
 import { composeMail, type MailBlock } from '../../mail/compose';
 import { queueMail } from '../../mail/outbox';
 import { hash, keyedHash } from '../../secrets';
-import { saveToken, type Participant } from './participants';
+import { saveToken, type Participant, type Party } from './participants';
 import { tokenFrom, withoutSecrets } from './tokens';
 
 export const DELIVERY_JOB = 'record-message-delivery';
@@ -36,7 +36,11 @@ async function replyAddressOf(context: Context, participant: Participant): Promi
 }
 
 /** Queues a mail to one participant, and keeps its text so as to know it again when they quote it. */
-export async function post(context: Context, participant: Participant, letter: Letter): Promise<void> {
+export async function post(
+  context: Context,
+  { participant, conversation }: Party,
+  letter: Letter,
+): Promise<void> {
   const mail = composeMail(
     participant.email,
     letter.subject,
@@ -51,7 +55,12 @@ export async function post(context: Context, participant: Participant, letter: L
   const payload: Delivery = { participantId: participant.id, passesOn: letter.passesOn ?? false };
   await queueMail(
     context,
-    { ...mail, replyTo: await replyAddressOf(context, participant), headers: { References: thread } },
+    {
+      ...mail,
+      replyTo: await replyAddressOf(context, participant),
+      confidential: conversation.handling === 'personal',
+      headers: { References: thread },
+    },
     { about: participant.id, onOutcome: { job: { name: DELIVERY_JOB }, payload } },
   );
 }

@@ -33,9 +33,11 @@ async function mailList(
     const describe = dueOn < today ? say.lateSince : say.dueOn;
     blocks.push({ link, label: describe(ref, formatsFor(town.language, town.timeZone).day(dueOn)) });
   }
-  // A reply or a bounce would quote the links, so it must not go to the town's own mailbox, which staff read.
-  const replyTo = settings.REPLY_ADDRESS;
-  await queueMail(context, { ...composeMail(to, say.reminderSubject(waiting.length), blocks), replyTo });
+  await queueMail(context, {
+    ...composeMail(to, say.reminderSubject(waiting.length), blocks),
+    replyTo: settings.REPLY_ADDRESS,
+    confidential: true,
+  });
 }
 
 async function remind(context: Context, official: { id: string; email: string }, today: Day): Promise<void> {

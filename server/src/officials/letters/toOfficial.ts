@@ -27,25 +27,34 @@ function entryBlocks({ town, settings }: Context, entries: Entry[], token: strin
   });
 }
 
+/** With no mailbox of Belfry's own, whatever quotes a letter could reach the town's, which staff read. */
+const staysBehindLink = ({ settings }: Context, { handling }: Conversation): boolean =>
+  handling === 'personal' && !settings.REPLY_ADDRESS;
+
 /** Every letter to an official ends with how to answer, and a fresh link. */
 async function write(
   context: Context,
-  { ref }: Conversation,
+  conversation: Conversation,
   official: Participant,
-  compose: (token: string) => Letter,
+  compose: (token: string) => Partial<Letter> & Pick<Letter, 'blocks'>,
 ): Promise<void> {
   const say = officialWording[context.town.language];
   const { token, link } = await issueLink(context, official, 'answer');
   const letter = compose(token);
   const howToAnswer = context.settings.REPLY_ADDRESS ? say.replyByMail : say.replyByLink;
-  await post(context, official, {
-    ...letter,
-    subject: `[${ref}] ${letter.subject}`,
-    blocks: [...letter.blocks, howToAnswer, { link, label: say.open }, say.keepLink],
-  });
+  const subject = staysBehindLink(context, conversation) ? say.personalSubject : conversation.subject;
+  await post(
+    context,
+    { participant: official, conversation },
+    {
+      ...letter,
+      subject: `[${conversation.ref}] ${letter.subject ?? subject}`,
+      blocks: [...letter.blocks, howToAnswer, { link, label: say.open }, say.keepLink],
+    },
+  );
 }
 
-/** Mails the official the latest entry or, if the conversation is new to them, all of it. */
+/** Mails the official the latest entry or, if the conversation is new to them or forgotten, all of it. */
 export async function passOn(
   context: Context,
   conversation: Conversation,
@@ -60,14 +69,18 @@ export async function passOn(
 
   const say = officialWording[town.language];
   const { subject, senderName, replyEmail, addressState, handling, dueOn } = conversation;
-  const entries = (await selectEntries(db, conversation.id)).slice(official.isNew ? 0 : -1);
+  const entries = (await selectEntries(db, conversation.id)).slice(
+    official.isNew || why === 'reminder' ? 0 : -1,
+  );
+  const sender = say.from([senderName, replyEmail].filter(Boolean).join(', '));
+  const heading = `${sender} (${say.addressStates[addressState]})\n${say.about(subject)}`;
   await write(context, conversation, official, (token) => ({
-    subject,
     passesOn: why !== 'reminder' && why !== 'consent_refused',
     blocks: [
       say.news[why],
-      `${say.from([senderName, replyEmail].filter(Boolean).join(', '))} (${say.addressStates[addressState]})\n${say.about(subject)}`,
-      ...entryBlocks(context, entries, token),
+      ...(staysBehindLink(context, conversation)
+        ? [say.behindLink]
+        : [heading, ...entryBlocks(context, entries, token)]),
       `${say.due(formatsFor(town.language, town.timeZone).day(dueOn))} ${say.readers[handling]}`,
     ],
   }));
@@ -87,11 +100,13 @@ export async function sendReceipt(
     await ensureParticipant(context.db, conversation, 'official'),
     (token) => ({
       subject: say.receiptSubject,
-      blocks: [
-        say.receipt,
-        ...entryBlocks(context, sent, token),
-        leftOut.length > 0 && say.leftOut(leftOut.join(', ')),
-      ],
+      blocks: staysBehindLink(context, conversation)
+        ? [say.receiptBehindLink]
+        : [
+            say.receipt,
+            ...entryBlocks(context, sent, token),
+            leftOut.length > 0 && say.leftOut(leftOut.join(', ')),
+          ],
     }),
   );
 }
@@ -103,7 +118,6 @@ export async function tellOfficial(
 ): Promise<void> {
   if (!conversation.readerEmail) return;
   await write(context, conversation, await ensureParticipant(context.db, conversation, 'official'), () => ({
-    subject: conversation.subject,
     blocks: [officialWording[context.town.language].notices[notice]],
   }));
 }

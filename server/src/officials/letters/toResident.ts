@@ -32,10 +32,14 @@ async function write(
   const ending = confirmed
     ? [say.yourMessage(subject), howToAdd, { link, label: say.open }]
     : [howToAdd, say.notYou, { link, label: say.notMe }];
-  await post(context, resident, {
-    subject: `[${ref}] ${say.headings[heading]}`,
-    blocks: [...blocks, ...ending, context.town.name],
-  });
+  await post(
+    context,
+    { participant: resident, conversation },
+    {
+      subject: `[${ref}] ${say.headings[heading]}`,
+      blocks: [...blocks, ...ending, context.town.name],
+    },
+  );
 }
 
 async function notify(context: Context, conversation: Conversation, heading: Heading): Promise<void> {
