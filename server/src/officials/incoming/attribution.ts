@@ -1,4 +1,4 @@
-import { bare } from './quotedLines';
+import { bare } from './words';
 
 /** "On Mon, Jan 4", "Le lun. 4", "Am 04.01": an opening word, at most two more, then a date. */
 const OPENING = /(-{4} )?(?<!\p{L})(On|Le|Am|El|Il giorno|Il|Op|Em)\s+(\p{L}+\.?,?\s+){0,2}\d/gu;

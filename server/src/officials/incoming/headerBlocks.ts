@@ -1,6 +1,6 @@
 import { fold } from '@belfry/core/text/search';
 import { tokensIn } from '../letters/tokens';
-import { bare, wordsOf } from './quotedLines';
+import { bare, wordsOf } from './words';
 
 const FIELDS = Object.entries({
   from: /^(from|de|von|da|van|expediteur) ?:/,
@@ -17,7 +17,13 @@ const fieldOf = (line?: string): string | undefined => {
 
 /** "________", "-----Original Message-----", and Orange's "Message du 04/01/27 08:41". */
 const RULE =
-  /^([_-]{8,}|-{2,}[a-z' ]*(message|nachricht|mail original)[a-z' ]*-{2,}|message du [\d/]+ [\d:]+)$/;
+  /^([_-]{8,}|-{2,}[a-z' ]*(message|nachricht|mail original|mail d'origine)[a-z' ]*-{2,}|message du [\d/]+ [\d:]+)$/;
+
+function mayBeginBlock(line: string): boolean {
+  const field = fieldOf(line);
+  if (field === 'date') return /\d{4}.*\d:\d\d/.test(line);
+  return field === 'subject' ? line.includes('[M-') : field === 'from';
+}
 
 /** Where a block of "From: … Sent: … Subject: …" that begins at `start` ends, if it describes a letter of ours. */
 function endOfHeaderBlock(
@@ -54,8 +60,7 @@ export function withoutHeaderBlocks(lines: readonly string[], ourSubjects: reado
   let resumeAt = 0;
   for (const [index, line] of lines.entries()) {
     if (index < resumeAt) continue;
-    const mayBegin = fieldOf(line) === 'from' || (fieldOf(line) === 'subject' && line.includes('[M-'));
-    const end = mayBegin ? endOfHeaderBlock(lines, index, subjects) : undefined;
+    const end = mayBeginBlock(line) ? endOfHeaderBlock(lines, index, subjects) : undefined;
     if (end === undefined) {
       kept.push(line);
       continue;

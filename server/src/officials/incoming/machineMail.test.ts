@@ -2,13 +2,14 @@ import { expect, test } from 'vitest';
 import { machineKindOf } from './machineMail';
 import { parseMail } from './parse';
 
-const OURS = '[M-2027-0042] Out of office hours, the bus is delayed';
+const SUBJECT = 'Out of office hours, the bus is delayed';
+const OURS = `[M-2027-0042] ${SUBJECT}`;
 const DAEMON = 'MAILER-DAEMON@mx.example';
 
 async function kindOf({ text = 'Hello', ...headers }) {
   const fields = Object.entries({ From: 'ines@council.example', Subject: `Re: ${OURS}`, ...headers });
   const raw = `${fields.map(([name, value]) => `${name}: ${value}\n`).join('')}\n${text}`;
-  return machineKindOf(await parseMail(Buffer.from(raw)));
+  return machineKindOf(await parseMail(Buffer.from(raw)), SUBJECT);
 }
 
 const report = (type, fields) => ({
@@ -23,6 +24,8 @@ test.each([
   { 'X-Autoreply': 'yes' },
   { 'Return-Path': '<>' },
   { ...titled('Respuesta automática:'), 'X-Auto-Response-Suppress': 'All' },
+  { Subject: `Re: ${OURS} (Réponse automatique)` },
+  { From: DAEMON, ...titled('Remis :') },
   { Subject: 'Absente du bureau jusqu’au 18' },
   ...[
     'Automatic reply:',
@@ -32,12 +35,15 @@ test.each([
     'Automatische Antwort:',
     'Abwesenheitsnotiz:',
     'Auto:',
+    'Absence du bureau Re:',
+    'En congés :',
   ].map(titled),
   ...[
     'Read:',
     'Not read:',
     'Lu :',
     'Gelesen:',
+    'Accusé de réception :',
     'Return Receipt (displayed) -',
     'Accusé de réception (affiché) -',
   ].map(titled),

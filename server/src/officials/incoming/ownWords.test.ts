@@ -39,6 +39,8 @@ test.each([
   '---- On Mon, 04 Jan 2027 08:41:00 +0100 Town Hall <hall@town.example> wrote ----',
   `> Message du 04/01/27 08:41\n> De : "Mairie" <hall@town.example>\n> A : ines@council.example\n> Copie à :\n> Objet : ${ours.subject}\n>`,
   `-------- Forwarded Message --------\nSubject: \t${ours.subject}\nDate: \tMon, 04 Jan 2027 08:41\nFrom: \tTown Hall <hall@town.example>\nReply-To: \t${REPLY}\nTo: \tines@council.example\n`,
+  `> envoyé : 4 janvier 2027 à 08:41\n> de : Mairie <hall@town.example>\n> à : ines@council.example\n> objet : ${ours.subject}\n>`,
+  `----- Mail d'origine -----\nDe: Mairie <hall@town.example>\nÀ: ines@council.example\nObjet: ${ours.subject}`,
   '',
 ])('the quote goes, with its attribution: %s', (attribution) => {
   expect(ownWordsOf(`${OWN}\n\n${attribution}\n${quoted(ours.text)}`, sent)).toBe(OWN);
@@ -78,9 +80,29 @@ test('answers between the lines of a quote stay, marked or not', () => {
     const reply = quote.replace('voir.\n', '$&Je l’ai constaté.\n').replace('prévue ?\n', '$&Oui\n');
     expect(ownWordsOf(reply, sent)).toBe('Je l’ai constaté.\n\nOui');
   }
-  expect(ownWordsOf(quoted(ours.text).replace('prévue ?', '$& Oui, en mars.'), sent)).toContain(
-    'Oui, en mars.',
-  );
+});
+
+test.each([
+  ['prévue ?', '$& Oui, en mars.', 'Oui, en mars.'],
+  ['prévue ?', '$&Oui.\nEn mars.', 'Oui.\nEn mars.'],
+  ['Une barrière', 'Bonne question ! $&', 'Bonne question !'],
+  ['8 h 20,', '$& [et à 16 h 30]', '[et à 16 h 30] et'],
+  ['8 h 20,', '$& [le soir aussi]', '[le soir aussi]'],
+  ['cet e-mail.', '$& C’est d’accord.', 'C’est d’accord.'],
+])('of a quoted line that the author typed on, only their words are left: %s, %s', (where, edit, typed) => {
+  for (const quote of [quoted(ours.text), quoted(wrapped(ours.text, 72)), ours.text])
+    expect(ownWordsOf(`${GMAIL}\n${quote.replace(where, edit)}`, sent)).toBe(typed);
+});
+
+test('a quote cut down to the line that is answered goes, and a line that only shares words with ours stays', () => {
+  expect(ownWordsOf('> Une barrière est-elle prévue ? Oui.', sent)).toBe('Oui.');
+  for (const line of [
+    'Bonjour Madame,',
+    'Des voitures se garent partout.',
+    '> Des voitures se garent ailleurs',
+  ])
+    for (const before of ['Bonjour,', 'Des voitures'])
+      expect(ownWordsOf(ours.text.replace(before, `${line}\n$&`), sent)).toBe(line);
 });
 
 test('an answer that repeats the one in our receipt stays whole', () => {
@@ -122,6 +144,29 @@ test.each([
   const html = `<style>p{margin:0}</style><h2>Budget</h2><p>&lt; 2&nbsp;000&nbsp;&euro;, see <a href="https://town.example/plan">the plan</a></p>${quote}`;
   expect(await ownWordsOfMail('text/html', html)).toBe(
     'Budget\n\n< 2 000 €, see the plan [https://town.example/plan]',
+  );
+});
+
+test.each([
+  ['runs its lines together', (html) => html.replace(/<[^>]*>/g, '')],
+  [
+    'lists our link as a footnote',
+    () => `Oui.\n\n> Ouvrir la conversation [1]\n\nLinks:\n------\n[1] ${LINK}`,
+  ],
+])('a reply whose text part %s is read from its HTML', async (_, asText) => {
+  const header = [
+    'De : Mairie &lt;hall@town.example&gt;',
+    'Date : 04/01/2027 08:41',
+    'À : Inès',
+    `Objet : ${ours.subject}`,
+  ];
+  const lines = ['Oui.', 'Inès', "-------- Message d'origine --------", ...header];
+  const html = lines.map((line) => `<div>${line}</div>`).join('') + ours.html;
+  const parts = Object.entries({ plain: asText(html), html }).map(
+    ([type, body]) => `--part\r\nContent-Type: text/${type}; charset=utf-8\r\n\r\n${body}\r\n`,
+  );
+  expect(await ownWordsOfMail('multipart/alternative; boundary=part', `${parts.join('')}--part--`)).toBe(
+    'Oui.\nInès',
   );
 });
 

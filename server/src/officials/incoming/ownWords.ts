@@ -29,10 +29,11 @@ export function ownWordsOf(reply: string, sent: readonly SentLetter[]): string {
   const passages: string[][] = [];
   let passage: string[] = [];
   for (const [index, line] of lines.entries()) {
-    if (!quoted[index]) passage.push(line);
-    else if (passage.length > 0) {
+    const typed = quoted[index];
+    if (typeof typed !== 'string') passage.push(line);
+    else {
       passages.push(withoutAttribution(passage));
-      passage = [];
+      passage = [typed];
     }
   }
   // With the quote deleted, an attribution is still known for ours by the reply address in it.

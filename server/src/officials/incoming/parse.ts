@@ -47,9 +47,14 @@ const htmlToText = compile({
 
 /** A mail's text, quotes included, without the marks that stand for its pictures. */
 export function textOf(mail: ParsedMail): string {
+  const [text, html] = [mail.text ?? '', mail.html || ''];
   // mailparser's own conversion wraps lines and writes headings in capitals.
-  const isHtmlOnly = /^text\/html/i.test(headerOf(mail, 'content-type')) || !mail.text?.trim();
-  return storable(isHtmlOnly ? htmlToText(mail.html || '') : (mail.text ?? ''))
+  const isHtmlOnly = /^text\/html/i.test(headerOf(mail, 'content-type')) || !text.trim();
+  // Samsung's and Yahoo's text part drops links and runs lines together, so that our quote is not known again.
+  const hasLostOurLink = tokensIn(text).length === 0 && tokensIn(html).length > 0;
+  // Roundcube's lists the links below the quote, where ours would have every reply held.
+  const hasFootnotes = html !== '' && /^Links:\s+-+\s+\[1\] /m.test(text);
+  return storable(isHtmlOnly || hasLostOurLink || hasFootnotes ? htmlToText(html) : text)
     .replace(/\r\n?/g, '\n')
     .replace(/\u00A0/g, ' ')
     .replace(/\[cid:[^\]\n]{1,200}\]|[\uFFFC\uFEFF]/g, '');

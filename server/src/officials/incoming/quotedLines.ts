@@ -1,63 +1,14 @@
-import { fold } from '@belfry/core/text/search';
-import { tokensIn, withoutSecrets } from '../letters/tokens';
+import { tokensIn } from '../letters/tokens';
+import { follows, letterOf, seek, type Letter, type Line, type Place } from './places';
+import { findTypedWords } from './typedWords';
+import { wordsOf } from './words';
 
 /** Fewer words than these could be the author's own by chance. */
 const ENOUGH_WHEN_MARKED = 3;
 const ENOUGH_TO_OPEN = 4;
 const ENOUGH_TO_SKIP_AHEAD = 7;
-
-/** A line without its quote marks, or the stars that stand for bold type. */
-export const bare = (line = ''): string =>
-  line
-    .replace(/^[>\s]+/, '')
-    .replaceAll('*', '')
-    .trimEnd();
-
-/**
- * A line's words, each behind one space. Mail programs re-wrap a quote, restyle its punctuation and
- * rewrite its links, but they leave its words in order.
- */
-export const wordsOf = (line: string): string =>
-  (
-    fold(withoutSecrets(line).replace(/[<[](mailto|tel|https?):[^\s<>[\]]*[>\]]/gi, '')).match(
-      /[\p{L}\p{N}\p{Extended_Pictographic}]+/gu,
-    ) ?? []
-  )
-    .map((word) => ` ${word}`)
-    .join('');
-
-interface Line {
-  text: string;
-  words: string;
-  count: number;
-  /** Behind a ">". Outlook quotes without any mark. */
-  marked: boolean;
-}
-
-interface Letter {
-  words: string;
-  lineEnds: Set<number>;
-}
-
-/** How far into one of our letters a quote has come. */
-interface Place {
-  letter: Letter;
-  at: number;
-  marked: boolean;
-}
-
-function letterOf(text: string): Letter {
-  const lines = text.split('\n').map(wordsOf);
-  let end = 0;
-  return { words: `${lines.join('')} `, lineEnds: new Set(lines.map((words) => (end += words.length))) };
-}
-
-const follows = ({ letter, at }: Place, line: Line): boolean => letter.words.startsWith(`${line.words} `, at);
-
-function seek(letter: Letter, line: Line, from = 0): Place | undefined {
-  const start = letter.words.indexOf(`${line.words} `, from);
-  return start < 0 ? undefined : { letter, at: start + line.words.length, marked: line.marked };
-}
+/** Within so many lines, a quote that its author broke into goes on. */
+const LOOK_AHEAD = 20;
 
 function continuation(place: Place, line: Line, next?: Line): Place | undefined {
   if (!follows(place, line)) return undefined;
@@ -81,8 +32,11 @@ function beginning(letters: readonly Letter[], line: Line, place?: Place): Place
   return !place?.marked && line.count >= ENOUGH_TO_SKIP_AHEAD ? ahead : undefined;
 }
 
-/** For each line of a reply, whether it repeats one of the texts that we sent. When in doubt, it is the author's. */
-export function findQuotedLines(texts: readonly string[], sent: readonly string[]): boolean[] {
+/**
+ * For each line of a reply that repeats one of the texts that we sent, what its author typed on it, which is
+ * mostly nothing. Null for the author's own lines, and when in doubt.
+ */
+export function findQuotedLines(texts: readonly string[], sent: readonly string[]): (string | null)[] {
   const letters = sent.map(letterOf);
   const lines = texts.map((text): Line => {
     const words = wordsOf(text);
@@ -95,11 +49,20 @@ export function findQuotedLines(texts: readonly string[], sent: readonly string[
 
   return lines.map((line) => {
     if (line.count === 0)
-      return inQuote && (line.marked || !line.text.trim() || tokensIn(line.text).length > 0);
+      return inQuote && (line.marked || /^[|\s]*$/.test(line.text) || tokensIn(line.text).length > 0)
+        ? ''
+        : null;
     const next = worded[++wordedSeen];
     const reached = (place && continuation(place, line, next)) ?? beginning(letters, line, place);
-    place = reached ?? place;
-    inQuote = reached !== undefined;
-    return inQuote;
+    // A "Yes" typed at the end of a line may happen to be the first word of our next one.
+    const isAllOurs =
+      reached && (reached.letter.lineEnds.has(reached.at) || (next && follows(reached, next)));
+    const typedOn = isAllOurs
+      ? undefined
+      : findTypedWords(letters, line, worded.slice(wordedSeen, wordedSeen + LOOK_AHEAD), place);
+    const quote = typedOn ?? (reached && { place: reached, typed: '' });
+    place = quote?.place ?? place;
+    inQuote = quote !== undefined;
+    return quote?.typed ?? null;
   });
 }

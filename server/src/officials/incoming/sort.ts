@@ -55,7 +55,7 @@ async function act(context: Context, stored: StoredMail): Promise<[Outcome, Held
   if (isBlocked || isEnded(conversation)) return ['refused'];
 
   const mail = await parseMail(stored.raw);
-  const machineKind = machineKindOf(mail);
+  const machineKind = machineKindOf(mail, conversation.subject);
   if (machineKind) {
     await noteMachineMail(context, stored, machineKind);
     return [machineKind];
