@@ -18,6 +18,7 @@ import {
   linkIn,
   MESSAGE,
   replyByMail,
+  TAREK,
   writeTo,
 } from '@belfry/dev/testing/messages';
 import { test } from '@belfry/dev/testing/vitest';
@@ -41,7 +42,10 @@ test('erasing leaves nothing of the sender in the database, stored and queued ma
   town,
 }) => {
   const resident = town.guest();
-  const file = await resident.call(uploadAttachment, { file: new File(['%PDF-1.4 crossing'], 'plan.pdf') });
+  const file = await resident.call(uploadAttachment, {
+    file: new File(['%PDF-1.4 crossing'], 'fontaine.pdf'),
+    idempotencyKey: 'file',
+  });
   const sent = await writeTo(
     town,
     await addOfficial(town),
@@ -104,7 +108,10 @@ test('a personal message left without a reader is closed after a month of silenc
   const official = await addOfficial(town, { handling: 'personal' });
   const sent = await writeTo(town, official);
   await editOfficial(town, official, { active: false });
+  town.mailbox.unknownAddresses.add(TAREK.email);
+  const undeliverable = await writeTo(town, await addOfficial(town, { ...TAREK, handling: 'personal' }));
   await town.setTime(after(new Date(), 31 * DAY));
   await town.runJob('anonymise-old-messages');
-  expect(await sent.asStaff()).toMatchObject({ status: 'closed', body: null });
+  for (const message of [sent, undeliverable])
+    expect(await message.asStaff()).toMatchObject({ status: 'closed', body: null });
 });

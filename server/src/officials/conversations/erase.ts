@@ -1,8 +1,9 @@
+import { found } from '@belfry/core/api/refusal';
 import { after, DAY } from '@belfry/core/time/days';
 import { inTransaction, type Context } from '../../context';
 import { recurringJob } from '../../jobs/job';
 import { revokeParticipants } from '../letters/participants';
-import { lockConversation } from './store';
+import { findConversation } from './store';
 import { close } from './transfer';
 
 const BATCH = 500;
@@ -17,7 +18,13 @@ export async function eraseConversations({ db, now }: Context, ids: readonly str
      letters as (delete from sent_letters where participant_id in (select id from forgotten)),
      mails as (delete from incoming_mail where participant_id in (select id from forgotten)),
      drafts as (delete from conversation_drafts where conversation_id = any($1)),
-     proposals as (delete from handovers where conversation_id = any($1))
+     proposals as (delete from handovers where conversation_id = any($1)),
+     uploaded_names as (
+       delete from idempotent_results where result ->> 'id' in (
+         select file_id::text from conversation_files join conversation_entries on id = entry_id
+         where conversation_id = any($1)
+       )
+     )
      delete from conversation_entries where conversation_id = any($1)`,
     [ids],
   );
@@ -50,16 +57,14 @@ export const eraseDevice = (context: Context, deviceId: string): Promise<void> =
     );
   });
 
-async function closeThoseWithoutReader(context: Context): Promise<void> {
-  const condition = `waiting and handling = 'personal' and reader_email is null and updated_at < $1`;
-  for (const id of await selectIds(context, condition, [after(context.now, -WAIT_FOR_CONSENT)])) {
-    await inTransaction(context, async (within) => {
-      const conversation = await lockConversation(within.db, id);
-      if (conversation?.handling === 'personal' && !conversation.readerEmail)
-        await close(within, conversation);
-    });
-  }
-}
+/** Staff cannot close a personal conversation, and one that waits for ever would never be anonymised. */
+const closeThoseWithoutReader = (context: Context): Promise<void> =>
+  inTransaction(context, async (within) => {
+    const condition = `waiting and handling = 'personal' and (reader_email is null or bounced) and updated_at < $1
+      order by id for no key update`;
+    for (const id of await selectIds(within, condition, [after(within.now, -WAIT_FOR_CONSENT)]))
+      await close(within, found(await findConversation(within.db, id)));
+  });
 
 export const anonymiseOldMessages = recurringJob('anonymise-old-messages', '37 2 * * *', async (context) => {
   const values = [context.now, context.town.retentionMonths];
