@@ -54,6 +54,18 @@ test('the views, the filter by official, the counts and the search each find the
   expect((await staff.call(api.listInbox, { query: { view: 'to_answer', cursor } })).items).toMatchObject([
     { id: mine.id },
   ]);
+
+  await town.db.run(
+    `with older as (
+       insert into conversations (ref, official_id, handling, subject, reply_email, language, due_on, created_at, updated_at)
+       select n, $1, 'team', '', '', 'en', '2030-01-15', '2030-01-01', '2030-01-01' from generate_series(1, 2000) as n
+       returning id
+     )
+     insert into conversation_words select id, 'potelets' from older`,
+    [ines.id],
+  );
+  const common = await staff.call(api.listInbox, { query: { q: 'potelet', limit: 2 } });
+  expect(common.items).toMatchObject([{ id: answered.id }, { dueOn: '2030-01-15' }]);
 });
 
 test('an answer to a conversation that changed meanwhile is stopped, and its draft is kept', async ({

@@ -23,42 +23,59 @@ const INBOX = `
     ${READABLE} and sender_bounced as sender_bounced
   from conversations join officials on officials.id = official_id`;
 
-// PostgreSQL plans each call with its values, so the parts that are switched off cost nothing. The search
-// is an array of ids, or the planner would walk the inbox in order in the hope of meeting a rare word early.
+// PostgreSQL plans each call with its values, so the parts that are switched off cost nothing.
 const FILTER = `
   (not $1 or waiting)
   and ($2::uuid is null or assignee_id = $2)
   and ($3::date is null or due_on < $3)
-  and ($4::uuid is null or official_id = $4)
-  and ($5::text is null or conversations.id = any(array(
-    select conversation_id from conversation_words where words @@ (select search_query($5))
-  )))`;
+  and ($4::uuid is null or official_id = $4)`;
 
-type Filter = Pick<InboxQuery, 'view' | 'officialId' | 'q'>;
+type Filter = Pick<InboxQuery, 'view' | 'officialId'>;
 
-const valuesOf = ({ now, town }: Context, { view, officialId, q }: Filter, userId?: string): unknown[] => [
+const valuesOf = ({ now, town }: Context, { view, officialId }: Filter, userId?: string): unknown[] => [
   view !== 'all',
   view === 'mine' ? userId : null,
   view === 'late' ? dayOf(now, town.timeZone) : null,
   officialId,
-  q || null,
 ];
 
-export const selectInbox = (
+const MANY_MATCHES = 2000;
+
+/**
+ * The planner cannot tell a rare word from a common one. A rare one's conversations are fetched by their ids;
+ * for a common one the inbox is walked in order, which fills a page long before its end.
+ */
+async function searchFor(db: Db, q?: string): Promise<{ condition: string; values: unknown[] }> {
+  if (!q) return { condition: 'true', values: [] };
+  const { ids } = await db.one<{ ids: string[] }>(
+    `with matches as materialized (
+       select conversation_id from conversation_words where words @@ (select search_query($1))
+     )
+     select array(select * from matches limit ${MANY_MATCHES}) as ids`,
+    [q],
+  );
+  if (ids.length < MANY_MATCHES) return { condition: `conversations.id = any($5::uuid[])`, values: [ids] };
+  const words = `(select words from conversation_words where conversation_id = conversations.id)`;
+  return { condition: `${words} @@ (select search_query($5))`, values: [q] };
+}
+
+export async function selectInbox(
   context: Context,
   query: InboxQuery,
   userId: string,
-): Promise<Page<InboxMessage>> =>
-  selectPage(
+): Promise<Page<InboxMessage>> {
+  const search = await searchFor(context.db, query.q);
+  return selectPage(
     context.db,
     {
-      sql: `${INBOX} where ${FILTER}`,
-      values: valuesOf(context, query, userId),
+      sql: `${INBOX} where ${FILTER} and ${search.condition}`,
+      values: [...valuesOf(context, query, userId), ...search.values],
       orderBy: query.view === 'all' ? ['created_at', 'id'] : ['due_on', 'created_at', 'id'],
       descending: query.view === 'all',
     },
     query,
   );
+}
 
 export async function countInbox(context: Context, filter: Filter, userId?: string): Promise<number> {
   const { count } = await context.db.one<{ count: number }>(
