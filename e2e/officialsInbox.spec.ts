@@ -57,8 +57,11 @@ test('staff release held mail, assign, transfer, answer by phone, read the figur
   const page = await open('/staff/messages', { as: 'staff' });
   await button(page, /^Held mail/).click();
   await button(page, /^Open M-/).click();
-  await button(page, 'Release as the official’s answer').click();
+  const writes = [];
+  page.on('request', (request) => request.postData()?.includes('release') && writes.push(request));
+  await button(page, 'Release as the official’s answer').dblclick();
   await expect(heading(page, 'Nothing to answer')).toBeVisible();
+  expect(writes).toHaveLength(1);
 
   await choose(page, 'More', /^Transfer/);
   await button(dialog(page), /^Official:/).click();

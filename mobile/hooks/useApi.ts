@@ -11,6 +11,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
 import { send, type InputArgs, type LooseInput, type RequestInput } from '@/services/api';
 import { refreshAll, type CacheScope } from '@/services/queryClient';
 import { showDone, showFailure } from '@/services/toast';
@@ -123,8 +124,10 @@ export function useApiAction<E extends Endpoint>(
   endpoint: E,
   { done, onSuccess }: ActionOptions<ResponseOf<E>> = {},
 ): UseMutationResult<ResponseOf<E>, Error, RequestInput<E>> {
-  return useMutation<ResponseOf<E>, Error, RequestInput<E>>({
-    mutationFn: (input: RequestInput<E>) => send(endpoint, input as LooseInput),
+  const underWay = useRef('');
+  const action = useMutation<ResponseOf<E>, Error, RequestInput<E>>({
+    mutationFn: (input: RequestInput<E>) =>
+      send(endpoint, input as LooseInput).finally(() => (underWay.current = '')),
     onError: showFailure,
     onSuccess: (result) => {
       if (done) showDone(done);
@@ -133,4 +136,16 @@ export function useApiAction<E extends Endpoint>(
     // A refusal often means that the screen is out of date.
     onSettled: refreshAll,
   });
+  const { mutate } = action;
+  // The second tap of a double one can come before `isPending` has disabled the button.
+  const mutateOnce = useCallback<typeof mutate>(
+    (...args) => {
+      const input = JSON.stringify([args[0]]);
+      if (underWay.current === input) return;
+      underWay.current = input;
+      mutate(...args);
+    },
+    [mutate],
+  );
+  return { ...action, mutate: mutateOnce };
 }
