@@ -19,6 +19,8 @@ export function ConsentCard({
   const common = useStrings(commonStrings);
   const decision = useApiAction(decideHandover, { done: common('saved') });
   if (!handover) return null;
+  const reader =
+    handover.handling === 'team' && handover.officialName === officialName ? 'teamOnly' : handover.handling;
   const decide = (agree: boolean): void =>
     decision.mutate({ params: { id }, body: { handoverId: handover.id, agree } });
   return (
@@ -28,7 +30,7 @@ export function ConsentCard({
       title={t('consentTitle')}
       subtitle={t(handover.reason, { name: officialName })}
     >
-      <Text>{t(`consent_${handover.handling}`, { name: handover.officialName })}</Text>
+      <Text>{t(`consent_${reader}`, { name: handover.officialName })}</Text>
       <Inline wrap>
         <Button
           kind="secondary"

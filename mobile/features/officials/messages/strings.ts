@@ -2,11 +2,12 @@ import { defineStrings } from '@/services/i18n';
 
 export const messageStrings = defineStrings('myMessages', {
   en: {
-    address_change: '{{name}} has a new e-mail address.',
+    address_change: 'The town hall has changed or removed the address at which {{name}} got your message.',
     agree: 'Yes, pass it on',
-    closed: 'The town hall has closed this conversation.',
+    closed: 'This conversation is closed.',
     consent_personal: 'May your message go to {{name}}? Nobody else would read it.',
     consent_team: 'May the town hall team read your message? It would be addressed to {{name}}.',
+    consent_teamOnly: 'May the town hall team read your message, so that they can answer it?',
     consentTitle: 'Your agreement is needed',
     departure: '{{name}} has left office.',
     dueBy: 'Answer expected by {{day}}',
@@ -39,11 +40,12 @@ export const messageStrings = defineStrings('myMessages', {
     write: 'Write to an official',
   },
   fr: {
-    address_change: '{{name}} a une nouvelle adresse e-mail.',
+    address_change: 'La mairie a modifié ou retiré l’adresse à laquelle {{name}} a reçu votre message.',
     agree: 'Oui, le transmettre',
-    closed: 'La mairie a clos cette conversation.',
+    closed: 'Cette conversation est close.',
     consent_personal: 'Peut-on transmettre votre message à {{name}} ? Personne d’autre ne le lirait.',
     consent_team: 'L’équipe de la mairie peut-elle lire votre message ? Il serait adressé à {{name}}.',
+    consent_teamOnly: 'L’équipe de la mairie peut-elle lire votre message, afin d’y répondre ?',
     consentTitle: 'Votre accord est nécessaire',
     departure: '{{name}} a quitté ses fonctions.',
     dueBy: 'Réponse prévue d’ici le {{day}}',

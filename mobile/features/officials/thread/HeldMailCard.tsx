@@ -34,8 +34,8 @@ export function HeldMailCard({ mail, busy, onDecide, children }: Props): ReactNo
     <Row
       icon="mail-unread-outline"
       tone="warning"
-      title={t('heldFrom', { from: mail.from })}
-      subtitle={[formats.dateTime(mail.receivedAt), t(mail.reason)]}
+      title={t('held')}
+      subtitle={[`${mail.from} · ${formats.dateTime(mail.receivedAt)}`, t(mail.reason)]}
     >
       <Card>
         <Text selectable>{mail.body}</Text>

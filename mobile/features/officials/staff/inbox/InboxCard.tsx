@@ -19,8 +19,8 @@ export const titleOf = ({ subject, erased }: InboxMessage): string =>
 export function InboxPill({ message }: { message: InboxMessage }): ReactNode {
   const t = useStrings(inboxStrings);
   if (message.abusive) return <Pill tone="bad" label={t('abuse')} />;
-  if (message.senderBounced || (message.bounced && awaitsAnswer(message)))
-    return <Pill tone="bad" label={t('bounced')} />;
+  const bounced = message.senderBounced || (message.bounced && awaitsAnswer(message));
+  if (bounced && message.status !== 'closed') return <Pill tone="bad" label={t('bounced')} />;
   return <DuePill message={message} />;
 }
 
