@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColours } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -29,9 +30,10 @@ interface Props {
   action?: Action;
 }
 
-/** Something to know before going on. A `bad` one is read out at once. */
+/** Something to know before going on. A `bad` or `good` one is read out at once. */
 export function Banner({ text, tone = 'action', icon = icons[tone], action }: Props): ReactNode {
   const backgroundColor = useColours()[`${tone}Tint`];
+  useAnnouncement(tone === 'bad' || tone === 'good' ? text : undefined);
   return (
     <Stack gap={8} role={tone === 'bad' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor }]}>
       <Inline gap={12}>

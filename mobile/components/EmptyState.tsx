@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHeadingFocus } from '@/hooks/useFocus';
 import type { Action } from './Banner';
 import { Button } from './Button';
 import { IconSquare, type IconName } from './Icon';
-import { Stack } from './Layout';
 import { Heading, Text } from './Text';
 
 export interface EmptyProps {
@@ -17,7 +18,7 @@ export interface EmptyProps {
   children?: ReactNode;
 }
 
-/** Fills a screen that has nothing to list, or only one thing to say. */
+/** Fills a screen that has nothing to list, or only one thing to say. A `good` one, a receipt, is read out. */
 export function EmptyState({
   title,
   hint,
@@ -26,8 +27,10 @@ export function EmptyState({
   action,
   children,
 }: EmptyProps): ReactNode {
+  const isReceipt = tone === 'good';
+  useAnnouncement(isReceipt ? title : undefined);
   return (
-    <Stack style={styles.empty}>
+    <View ref={useHeadingFocus(isReceipt)} style={styles.empty}>
       <IconSquare name={icon} tone={tone} size={72} />
       <Heading variant="header" centred>
         {title}
@@ -39,12 +42,13 @@ export function EmptyState({
       ) : null}
       {children}
       {action && <Button {...action} />}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   empty: {
+    gap: 12,
     alignItems: 'center',
     alignSelf: 'center',
     width: '100%',

@@ -1,20 +1,23 @@
-import type { ReactNode, Ref } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { radius, TOUCH_TARGET } from '@/constants/layout';
 import { typography } from '@/constants/typography';
 import { themedStyles, useColours } from '@/hooks/useTheme';
+import { FieldNote } from './form/fieldNote';
 import { Icon } from './Icon';
 
 export interface InputProps extends TextInputProps {
-  invalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
 /** A bare text box. In a form, use TextField, which adds the label and the error. */
-export function Input({ invalid, style, ...rest }: InputProps): ReactNode {
+export function Input({ style, ...rest }: InputProps): ReactNode {
   const styles = useInputStyles();
+  const { id, text, invalid } = useContext(FieldNote);
   return (
     <TextInput
+      aria-describedby={id}
+      accessibilityHint={text}
       aria-invalid={invalid}
       placeholderTextColor={useColours().muted}
       style={[styles.box, styles.text, rest.multiline && styles.tall, invalid && styles.invalid, style]}

@@ -1,6 +1,6 @@
 import type { Config } from '@belfry/core/config/api';
-import { useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Platform, useColorScheme } from 'react-native';
 import { paletteFor } from '@/constants/theme';
 import { ConfigContext } from '@/hooks/useConfig';
 import { useNow } from '@/hooks/useNow';
@@ -9,6 +9,10 @@ import { PaletteContext } from '@/hooks/useTheme';
 export function PaletteProvider({ colour, children }: { colour: string; children: ReactNode }): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const palette = useMemo(() => paletteFor(scheme, colour), [scheme, colour]);
+  useEffect(() => {
+    // For what a browser draws itself: scroll bars, date pickers and the focus ring.
+    if (Platform.OS === 'web') document.documentElement.style.colorScheme = scheme;
+  }, [scheme]);
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }
 

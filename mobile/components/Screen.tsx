@@ -3,6 +3,7 @@ import { useCallback, useContext, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTown } from '@/hooks/useConfig';
+import { useScreenFocus } from '@/hooks/useFocus';
 import { themedStyles } from '@/hooks/useTheme';
 import { Stack } from './Layout';
 import { ScreenHeader, ScreenKind, useColumnStyle, type HeaderProps } from './ScreenHeader';
@@ -52,7 +53,7 @@ export function Screen({ children, scroll = true, header, footer, ...headerProps
   const { bottom } = useSafeAreaInsets();
   useDocumentTitle(headerProps.title);
   return (
-    <View style={[styles.fill, isPage && styles.page]}>
+    <View ref={useScreenFocus()} style={[styles.fill, isPage && styles.page]}>
       {header ?? <ScreenHeader {...headerProps} />}
       <View style={styles.fill}>{scroll ? <Scroller>{children}</Scroller> : children}</View>
       {footer && (

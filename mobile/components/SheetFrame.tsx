@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimension
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GUTTER, radius } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings';
+import { useFocusReturn } from '@/hooks/useFocus';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
 import { IconButton } from './Button';
@@ -21,6 +22,7 @@ export function SheetFrame({ title, onClose, children }: SheetProps): ReactNode 
   const t = useStrings(commonStrings);
   const centred = useWindowDimensions().width > COLUMN_WIDTH;
   const { bottom } = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, centred && styles.centred]}>

@@ -23,9 +23,16 @@ export function Text({ variant = 'body', colour = 'text', centred, grow, style, 
 }
 
 /** A section's title. The screen's own is level 1. */
-export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 | 3 }): ReactNode {
-  return <Text role="heading" aria-level={level} variant="strong" {...rest} />;
+export function Heading({ level = 2, style, ...rest }: Props & { level?: 1 | 2 | 3 }): ReactNode {
+  return (
+    <Text role="heading" aria-level={level} variant="strong" style={[styles.heading, style]} {...rest} />
+  );
 }
 
 const faces = StyleSheet.create(typography);
-const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  grow: { flex: 1 },
+  // A title is given the focus so that it is read out. It is no control, so it shows no ring.
+  heading: { outlineStyle: 'solid', outlineWidth: 0 },
+});

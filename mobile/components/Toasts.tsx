@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { radius } from '@/constants/layout';
@@ -15,8 +15,9 @@ export function Toasts(): ReactNode {
       </View>
     ) : null;
   // It lies over the header, whose buttons stay within reach.
+  // A browser reads out what enters a live region only if that region was there before.
   return (
-    <View style={styles.layer}>
+    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined} style={styles.layer}>
       <Toast
         config={{ success: render, error: render }}
         swipeable={false}

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useController, type ControllerRenderProps, type FieldValues, type Path } from 'react-hook-form';
 import { commonStrings } from '@/constants/strings';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { useStrings } from '@/hooks/useStrings';
 import { Inline, Stack } from '../Layout';
 import { Text } from '../Text';
+import { FieldNote } from './fieldNote';
 
 /** What every field of the form kit takes. */
 export interface FieldProps<Values extends FieldValues> {
@@ -46,22 +48,26 @@ export function Field({
   aside,
   children,
 }: Frame & { aside?: string; children: ReactNode }): ReactNode {
+  const id = useId();
+  const text = error ?? hint;
+  useAnnouncement(error && `${label}. ${error}`);
   return (
     <Stack gap={6}>
       <Text variant="label" colour="neutral">
         {label}
       </Text>
-      {children}
-      {error || hint || aside ? (
+      <FieldNote value={text ? { id, text, invalid: Boolean(error) } : {}}>{children}</FieldNote>
+      {text || aside ? (
         <Inline>
           <Text
             key={error}
+            id={id}
             grow
             variant="caption"
             colour={error ? 'bad' : 'muted'}
             role={error ? 'alert' : undefined}
           >
-            {error ?? hint}
+            {text}
           </Text>
           {aside ? (
             <Text variant="caption" colour="muted">

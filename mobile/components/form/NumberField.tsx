@@ -35,7 +35,6 @@ export function NumberField<Values extends FieldValues>({
         ref={field.ref}
         aria-label={frame.label}
         inputMode={kind === 'whole' ? 'numeric' : kind === 'signed' ? 'text' : 'decimal'}
-        invalid={Boolean(frame.error)}
         // "12," is 12, and must stay on screen as it was typed.
         value={readNumber(typed, inCents) === value ? typed : written}
         onChangeText={(text) => {

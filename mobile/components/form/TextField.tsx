@@ -46,7 +46,6 @@ export function TextField<Values extends FieldValues>({
         ref={field.ref}
         aria-label={frame.label}
         autoFocus={autoFocus}
-        invalid={Boolean(frame.error)}
         value={value}
         onChangeText={field.onChange}
         onSubmitEditing={submits ? props.form.submit : undefined}

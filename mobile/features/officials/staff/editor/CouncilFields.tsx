@@ -56,7 +56,6 @@ export function NeighbourhoodsField({ form }: FieldsProps): ReactNode {
     <Field label={label} hint={t('neighbourhoodsHint')} error={error}>
       <Input
         aria-label={label}
-        invalid={Boolean(error)}
         // "Old Town, " is one name, and must stay on screen as it was typed.
         value={namesIn(typed).join(', ') === written ? typed : written}
         onChangeText={(text) => {

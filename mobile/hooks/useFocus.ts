@@ -1,0 +1,58 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { Platform, type View } from 'react-native';
+
+// A phone moves its screen reader to a new screen by itself. A browser leaves the focus on what was pressed, or
+// drops it when that goes, and so says nothing.
+
+type ViewRef = RefObject<View | null>;
+
+const IN_BROWSER = Platform.OS === 'web';
+
+const elementOf = (ref: ViewRef): HTMLElement | null =>
+  IN_BROWSER ? (ref.current as unknown as HTMLElement | null) : null;
+
+function focusHeading(within: HTMLElement | null): void {
+  const heading = within?.querySelector<HTMLElement>('[role=heading]');
+  heading?.setAttribute('tabindex', '-1');
+  heading?.focus();
+}
+
+/** When a sheet or a pane closes with the focus inside it, gives that back to the control that opened it. */
+export function useFocusReturn(): void {
+  const [opener] = useState(() => (IN_BROWSER ? (document.activeElement as HTMLElement | null) : null));
+  useEffect(
+    () => () => {
+      if (opener && document.activeElement === document.body) opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
+}
+
+/** Moves the focus to the view's first heading. */
+export function useHeadingFocus(wanted: boolean): ViewRef {
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    if (wanted) focusHeading(elementOf(ref));
+  }, [wanted]);
+  return ref;
+}
+
+/** A screen opens on its title, and is found again on the control by which it was left. */
+export function useScreenFocus(): ViewRef {
+  const ref = useRef<View>(null);
+  const leftBy = useRef<HTMLElement>(null);
+  useFocusReturn();
+  useFocusEffect(
+    useCallback(() => {
+      const screen = elementOf(ref);
+      if (!screen) return;
+      leftBy.current?.focus({ preventScroll: true });
+      if (!screen.contains(document.activeElement)) focusHeading(screen);
+      const remember = ({ target }: Event): void => void (leftBy.current = target as HTMLElement);
+      screen.addEventListener('focusin', remember);
+      return () => screen.removeEventListener('focusin', remember);
+    }, []),
+  );
+  return ref;
+}
