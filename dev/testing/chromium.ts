@@ -19,8 +19,19 @@ export const launchOptions = (): LaunchOptions => ({
   args: ['--disable-gpu', '--disable-quic'],
 });
 
-/** What a browser holds once it has this session, or none. */
-export function storageOf(origin: string, session?: object): BrowserContextOptions['storageState'] {
-  const stored = { name: 'belfry.session', value: JSON.stringify({ state: { session }, version: 1 }) };
-  return { cookies: [], origins: [{ origin, localStorage: session ? [stored] : [] }] };
+/** What a browser holds once it has this session, or none; and this device id, or none yet. */
+export function storageOf(
+  origin: string,
+  session?: object,
+  deviceId?: string,
+): BrowserContextOptions['storageState'] {
+  const stores = {
+    ...(session && { session: { session } }),
+    ...(deviceId && { device: { secret: deviceId } }),
+  };
+  const localStorage = Object.entries(stores).map(([name, state]) => ({
+    name: `belfry.${name}`,
+    value: JSON.stringify({ state, version: 1 }),
+  }));
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }

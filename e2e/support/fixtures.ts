@@ -26,19 +26,19 @@ export const test = base.extend({
   /**
    * Opens the app on a new device: `open('/news')`, `open('/staff/news', { as: 'staff' })`. Other options go to the
    * browser context. Staff sit at a desk and the others hold a phone. An error that a page leaves uncaught fails the test.
-   * `now` sets the device's clock, which runs on from there.
+   * `now` sets the device's clock, which runs on from there. `device` is an API client whose items the page then owns.
    */
   open: async ({ browser, town }, provide) => {
     const contexts = [];
     const uncaught = [];
-    await provide(async (path, { as, email, now, ...options } = {}) => {
+    await provide(async (path, { as, email, now, device, ...options } = {}) => {
       const session = as && (await signInDirectly(town.runtime, as, email));
       const context = await browser.newContext({
         baseURL: town.url,
         viewport: as === 'staff' ? DESK : PHONE,
         locale: 'en-GB',
         serviceWorkers: 'block',
-        storageState: storageOf(town.url, session),
+        storageState: storageOf(town.url, session, device?.headers['X-Device-Id']),
         ...options,
       });
       contexts.push(context);
