@@ -50,8 +50,9 @@ test('an idea is seen by its author alone until staff publish it, and the author
     'Your idea was not published',
   ]);
 
+  await propose(author, 'Never reviewed');
   await town.setTime(after(new Date(), 740 * DAY));
-  await town.runJob('delete-rejected-ideas');
+  await town.runJob('delete-unpublished-ideas');
   expect((await town.staff.call(listProposals)).items).toMatchObject([benches]);
 });
 

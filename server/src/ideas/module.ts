@@ -1,11 +1,11 @@
 import { recurringJob } from '../jobs/job';
 import type { ServerModule } from '../module';
-import { countPending, deleteOldRejected, eraseIdeasOf } from './queries';
+import { countPending, deleteOldUnpublished, eraseIdeasOf } from './queries';
 import { ideasRoutes } from './routes';
 
 export const ideasModule: ServerModule = {
   routes: ideasRoutes,
-  jobs: [recurringJob('delete-rejected-ideas', '41 2 * * *', deleteOldRejected)],
+  jobs: [recurringJob('delete-unpublished-ideas', '41 2 * * *', deleteOldUnpublished)],
   async readiness({ db }) {
     const waiting = await countPending(db);
     const openWork = waiting

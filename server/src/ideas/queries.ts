@@ -87,9 +87,9 @@ export async function eraseIdeasOf({ db }: Context, deviceId: string): Promise<v
   await db.run(`delete from ideas where device_id = $1`, [deviceId]);
 }
 
-export async function deleteOldRejected({ db, now, town }: Context): Promise<void> {
+export async function deleteOldUnpublished({ db, now, town }: Context): Promise<void> {
   await db.run(
-    `delete from ideas where status = 'rejected' and created_at < $1::timestamptz - make_interval(months => $2)`,
+    `delete from ideas where status <> 'published' and created_at < $1::timestamptz - make_interval(months => $2)`,
     [now, town.retentionMonths],
   );
 }

@@ -37,9 +37,10 @@ function insertRequest({ db, now, town, params, body, deviceId, language }: Send
 export async function receiveRequest(call: Sending): Promise<Receipt> {
   const { db, params, body, now } = call;
   const offer = await lockOffer(db, params);
-  const problem = requestProblem(requestsManifest(params.feature).kind, offer, body, now);
+  const { kind } = requestsManifest(params.feature);
+  const problem = requestProblem(kind, offer, body, now);
   if (problem) throw invalidField(...problem);
-  if (body.endsAt && (await isTaken(db, offer.id, body.startsAt, body.endsAt))) {
+  if (kind === 'hire' && body.endsAt && (await isTaken(db, offer.id, body.startsAt, body.endsAt))) {
     throw invalidField('startsAt', {
       en: 'Some or all of this time is already taken.',
       fr: 'Ce créneau est déjà pris, en tout ou en partie.',

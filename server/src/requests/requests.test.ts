@@ -140,6 +140,29 @@ test('only its device reads or cancels a request, which it can with the feature 
   expect((await mine.call(listOffers, { params })).items).toEqual([]);
 });
 
+test('an unanswered request is declined a week after the last time that it asked for, and its sender is told', async ({
+  town,
+}) => {
+  const { ask, read } = await offered(town, 'appointments', { name: 'Passeport' });
+  const requests = [
+    // An appointment has no end, so a stray one is ignored.
+    await ask({ ...sender, startsAt: at(11), endsAt: at(10) }, town.guest({ 'Accept-Language': 'fr' })),
+    await ask({ ...sender, startsAt: at(11), otherTimes: ['2031-03-20T10:00:00Z'] }),
+  ];
+  async function statusesOn(day) {
+    await town.setTime(day);
+    await town.runJob('decline-unanswered-requests');
+    return (await Promise.all(requests.map(read))).map(({ status }) => status);
+  }
+
+  expect(await statusesOn('2031-03-15')).toEqual(['pending', 'pending']);
+  expect(await statusesOn('2031-03-16')).toEqual(['declined', 'pending']);
+  expect(await town.mailsTo(sender.email)).toMatchObject([
+    { text: expect.stringContaining('pas pu répondre') },
+  ]);
+  expect(await statusesOn('2031-03-28')).toEqual(['declined', 'declined']);
+});
+
 test('a request is anonymised once it has been closed for the retention period, or when its device asks', async ({
   town,
 }) => {
