@@ -6,7 +6,7 @@ import type { ChangeInput, StaffChange } from '@belfry/core/rotas/staffApi';
 import type { Day } from '@belfry/core/time/days';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
-import { findRota } from './rotas';
+import { allRotas, findRota } from './rotas';
 
 const COLUMNS =
   'id, rota_id, day, moved_to, reason, (select name from rotas where rotas.id = rota_id) as rota_name';
@@ -50,6 +50,12 @@ async function requireEffect(
     throw invalidField('day', {
       en: `“${rota.name}” does not fall on this day.`,
       fr: `« ${rota.name} » ne tombe pas ce jour-là.`,
+    });
+  }
+  if (!rotaId && !(await allRotas(db, feature)).some((other) => fallsOn(other, day))) {
+    throw invalidField('day', {
+      en: 'Nothing usually falls on this day.',
+      fr: 'Rien n’est prévu d’habitude ce jour-là.',
     });
   }
   const others = await db.run(

@@ -49,6 +49,9 @@ test("a zone has its own bins and the whole town's, and a change to one bin over
 
   expect(await refusedFields(town, staffChanges, { day: '2027-05-01' })).toEqual(['day']);
   expect(await refusedFields(town, staffChanges, { day: '2027-05-02', rotaId: bulky.id })).toEqual(['day']);
+  expect(await refusedFields(town, staffChanges, { day: '2027-05-10', movedTo: '2027-05-08' })).toEqual([
+    'day',
+  ]);
   expect(await refusedFields(town, staffZones, { name: 'North' })).toEqual(['name']);
   expect(await refusedFields(town, staffRotas, { name: 'Glass', repeats: 'cycle', weekdays: [1] })).toEqual([
     'firstDay',
