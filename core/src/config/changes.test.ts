@@ -134,5 +134,5 @@ test('changes are told in words, with dates on the town’s clocks', () => {
     ['Pool', 'new link to https://pool.example', 'switched on'],
     ['Home', 'new default order'],
   ]);
-  expect(lines('fr')[3]).toEqual(['Stationnement', 'activation à partir du 1 juin 2027, 09:00']);
+  expect(lines('fr')[3]).toEqual(['Stationnement', 'activation à partir du 1er juin 2027, 09:00']);
 });

@@ -31,5 +31,9 @@ test('noon moves by an hour of UTC across a clock change', () => {
 
 test("a moment is written in the town's zone, and a day in none", () => {
   expect(formatsFor('fr', 'Europe/Paris').dateTime('2027-01-03T23:30:00Z')).toBe('4 janv., 00:30');
+  expect(['2031-05-01', '2031-05-21'].map((day) => formatsFor('fr', 'UTC').day(day, 'full'))).toEqual([
+    'jeudi 1er mai 2031',
+    'mercredi 21 mai 2031',
+  ]);
   expect(formatsFor('en', 'America/Martinique').day('2027-01-04')).toBe('4 January 2027');
 });

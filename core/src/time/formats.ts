@@ -40,7 +40,9 @@ export function formatsFor(language: Language, timeZone: string): Formats {
     const key = locale + JSON.stringify(options);
     const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, options);
     dateFormats.set(key, format);
-    return format.format(new Date(instant));
+    const written = format.format(new Date(instant));
+    // Intl does not know that French writes the first of the month as an ordinal.
+    return language === 'fr' && options.day ? written.replace(/\b1(?=\s)/, '1er') : written;
   };
   const date: Formats['date'] = (instant, style = 'long') =>
     write(instant, { ...dateStyles[style], timeZone });
