@@ -47,17 +47,31 @@ test('council: papers are listed by meeting and by year, and a PDF opens', async
   expect(download.suggestedFilename()).toBe('Budget debate.pdf');
 });
 
-test('publications: the latest comes first, and the list can be searched offline', async ({ town, open }) => {
+test('publications: the latest comes first, and what was seen of any year can be searched offline', async ({
+  town,
+  open,
+}) => {
   const staff = await openForm({ town, open }, 'publications', { title: 'Winter issue', day: '2024-01-05' });
   await staff.getByLabel('Date of publication').fill('2024-04-05');
   await textbox(staff, 'Or a link').fill(link);
   await saveAs(staff, 'Spring issue');
 
+  const add = (title, day) =>
+    town.staff.call(staffDocuments.create, {
+      params: { feature: 'publications' },
+      body: { title, day, link },
+    });
+  await Promise.all(Array.from({ length: 70 }, () => add('Newsletter', '2023-06-01')));
+  await add('Winter of the flood', '1999-12-01');
+
   const resident = await open('/publications');
   await expect(button(resident, /issue/)).toHaveText([/Spring issue/, /Winter issue/]);
+  await resident.getByRole('radio', { name: '1999' }).click();
+  await expect(button(resident, /the flood/)).toBeVisible();
   await resident.context().setOffline(true);
+  await resident.getByRole('radio', { name: 'All years' }).click();
   await resident.getByLabel('Search by title or reference').fill('winter');
-  await expect(button(resident, /issue/)).toHaveText([/Winter issue/]);
+  await expect(button(resident, /issue|flood/)).toHaveText([/Winter issue/, /the flood/]);
 });
 
 test('notice-board: a notice shows only during its display period', async ({ town, open }) => {

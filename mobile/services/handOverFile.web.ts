@@ -5,3 +5,10 @@ export async function handOverFile(name: string, bytes: ArrayBuffer): Promise<vo
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
+
+/** The browser's own cache does the keeping. */
+export const handOverKept = async (
+  _url: string,
+  name: string,
+  fetchBytes: () => Promise<ArrayBuffer>,
+): Promise<void> => handOverFile(name, await fetchBytes());

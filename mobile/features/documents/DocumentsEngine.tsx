@@ -1,15 +1,14 @@
 import type { TownDocument } from '@belfry/core/documents/api';
 import { shelfOf, standingOf, type DocumentsKey } from '@belfry/core/documents/shelves';
-import { dayOf } from '@belfry/core/time/days';
 import { useState, type ReactNode } from 'react';
 import { Choice } from '@/components/Choice';
 import { SearchBox } from '@/components/Input';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
-import { useFeature, useFormats, useTown } from '@/hooks/useConfig';
+import { useFeature, useFormats } from '@/hooks/useConfig';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import type { EngineScreenProps } from '@/registry/extension';
 import { useLanguage } from '@/store/languageStore';
 import { DocumentRow } from './DocumentRow';
@@ -23,7 +22,7 @@ export default function DocumentsEngine(props: EngineScreenProps): ReactNode {
   const formats = useFormats();
   const language = useLanguage();
   const { label, icon } = useFeature(feature);
-  const today = dayOf(useNow(), useTown().timeZone);
+  const today = useToday();
   const [search, setSearch] = useState('');
   const [year, setYear] = useState<number>();
   const q = useDebounced(search.trim());

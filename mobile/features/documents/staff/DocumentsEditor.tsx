@@ -7,7 +7,6 @@ import {
 } from '@belfry/core/documents/shelves';
 import { staffDocuments } from '@belfry/core/documents/staffApi';
 import { DOCUMENT_MAX_BYTES, MEGABYTE } from '@belfry/core/files/api';
-import { dayOf } from '@belfry/core/time/days';
 import type { ReactNode } from 'react';
 import { ChoiceField } from '@/components/form/ChoiceFields';
 import { DateField } from '@/components/form/DateFields';
@@ -17,9 +16,9 @@ import { ContentEditor } from '@/components/staff/ContentEditor';
 import { FileField } from '@/components/staff/FileField';
 import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { useSection } from '@/components/staff/section';
-import { useFormats, useTown } from '@/hooks/useConfig';
-import { useNow } from '@/hooks/useNow';
+import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import { useLanguage } from '@/store/languageStore';
 import { documentsEditorStrings } from './strings';
 
@@ -29,7 +28,7 @@ export function DocumentsEditor(): ReactNode {
   const t = useStrings(documentsEditorStrings);
   const language = useLanguage();
   const formats = useFormats();
-  const today = dayOf(useNow(), useTown().timeZone);
+  const today = useToday();
   const kinds = Object.entries(shelf.kinds ?? {}).map(([value, name]) => ({ value, label: name[language] }));
   return (
     <ContentEditor
