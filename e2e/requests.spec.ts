@@ -52,8 +52,13 @@ test('appointments: staff fix one of the times that a resident offers, who can c
   await town.setFeature('appointments', 'off');
   await page.goto('/settings');
   await button(page, /My requests/).click();
-  await button(page, /Passport.*15:00.*Accepted/).click();
+  const accepted = button(page, /Passport.*15:00.*Accepted/);
+  await expect(accepted).toBeVisible();
+  await page.route('**/api/**', (route) => route.abort());
+  await accepted.click();
   await expect(shown(page, 'A recent photo')).toBeVisible();
+  await expect(shown(page, /^Accepted$/)).toBeVisible();
+  await page.unrouteAll();
   await button(page, 'Cancel this request').click();
   await button(page, 'Yes, give it up').click();
   await expect(shown(page, /^Cancelled$/)).toBeVisible();

@@ -54,7 +54,8 @@ test('waste: a resident picks their zone once, sees the next dates and, even off
   await desk.getByLabel('Moved to').fill('2030-01-23');
   await save(desk, /^22 January 2030/);
 
-  const phone = await open('/waste', { now: mondayAfternoon, ...FAR_AWAY });
+  const phone = await open('/', { now: mondayAfternoon, ...FAR_AWAY });
+  await button(phone, /Choose your zone/).click();
   await phone.getByLabel('Your street or your zone').fill('ecoles');
   await expect(button(phone, /^Riverside/)).toHaveCount(0);
   await button(phone, /^Old Town/).click();
@@ -64,7 +65,7 @@ test('waste: a resident picks their zone once, sees the next dates and, even off
   await expect(card(phone, 'Green bin')).toHaveCount(0);
   await phone.getByRole('switch', { name: 'Remind me the evening before' }).click();
 
-  await phone.goto('/');
+  await button(phone, 'Back').click();
   await expect(button(phone, /Next collection/)).toContainText(/Tomorrow.*Yellow bin/);
   await phone.route('**/api/**', (route) => route.abort());
   await button(phone, /Next collection/).click();

@@ -45,6 +45,10 @@ export function describeValues(
   });
 }
 
+/** Those of them that show on each item of a list. */
+export const listedValues: typeof describeValues = (...given) =>
+  describeValues(...given).filter(({ attribute }) => attribute.inList);
+
 /** The icon of the first choice that has one: a book for a library. */
 export function iconOfValues(attributes: Attributes, values: AttributeValues): string | undefined {
   return Object.entries(attributes)

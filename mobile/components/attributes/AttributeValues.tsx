@@ -1,5 +1,5 @@
 import type { Attributes, AttributeValues } from '@belfry/core/attributes/attribute';
-import { describeValues, type Description } from '@belfry/core/attributes/describe';
+import { describeValues, listedValues, type Description } from '@belfry/core/attributes/describe';
 import type { ReactNode } from 'react';
 import type { Tone } from '@/constants/theme';
 import { useStrings } from '@/hooks/useStrings';
@@ -21,19 +21,17 @@ const toneOf = ({ value }: Description): Tone =>
 export function AttributePills({ attributes, values }: Props): ReactNode {
   const t = useStrings(attributeStrings);
   const language = useLanguage();
-  return describeValues(attributes, values, language)
-    .filter(({ attribute }) => attribute.inList)
-    .flatMap((description) => {
-      const { key, attribute, words } = description;
-      const label = attribute.label[language];
-      return words.map((value) => (
-        <Pill
-          key={key + value}
-          tone={toneOf(description)}
-          label={attribute.type === 'number' ? t('labelled', { label, value }) : value}
-        />
-      ));
-    });
+  return listedValues(attributes, values, language).flatMap((description) => {
+    const { key, attribute, words } = description;
+    const label = attribute.label[language];
+    return words.map((value) => (
+      <Pill
+        key={key + value}
+        tone={toneOf(description)}
+        label={attribute.type === 'number' ? t('labelled', { label, value }) : value}
+      />
+    ));
+  });
 }
 
 /** Every known value, as the lines of a detail screen. */

@@ -11,7 +11,7 @@ export function SectionTabs({ tabs }: { tabs: readonly Option<string>[] }): Reac
     <Segmented
       label={title}
       options={tabs}
-      value={tabs.find(({ value }) => value === path[0])?.value ?? ''}
+      value={(tabs.find(({ value }) => value === path[0]) ?? tabs[0])?.value ?? ''}
       onChange={(tab) => router.setParams({ path: tab ? [key, tab] : [key] })}
     />
   );

@@ -1,14 +1,13 @@
 import type { CanteenView } from '@belfry/core/canteen/api';
-import { dayOf } from '@belfry/core/time/days';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Choice } from '@/components/Choice';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useFeature, useTown } from '@/hooks/useConfig';
-import { useNow } from '@/hooks/useNow';
+import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import { rememberSchool, useCanteen } from './canteen.service';
 import { MenuCard } from './MenuCard';
 import { canteenStrings } from './strings';
@@ -29,7 +28,7 @@ function SchoolPicker({ view, school }: { view: CanteenView; school: string | un
 export function CanteenScreen(): ReactNode {
   const t = useStrings(canteenStrings);
   const { label, icon } = useFeature('canteen');
-  const today = dayOf(useNow(), useTown().timeZone);
+  const today = useToday();
   const canteen = useCanteen({ school: useLocalSearchParams<{ school?: string }>().school });
   // The picker stays while another school's menus load, or cannot.
   const common = useCanteen({ school: '' });

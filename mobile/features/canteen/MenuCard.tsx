@@ -1,5 +1,6 @@
 import type { Dish, Menu } from '@belfry/core/canteen/api';
 import { allergenName, courseNames } from '@belfry/core/canteen/menu';
+import { capitalised } from '@belfry/core/text/capitalised';
 import { daysBetween, type Day } from '@belfry/core/time/days';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -49,7 +50,7 @@ export function MenuCard({ menu, today }: { menu: Menu; today: Day }): ReactNode
   return (
     <Card selected={daysAway === 0}>
       <Inline wrap spread>
-        <Heading>{formats.day(menu.day, 'weekday')}</Heading>
+        <Heading>{capitalised(formats.day(menu.day, 'weekday'))}</Heading>
         {daysAway === 0 && <Pill tone="action" label={t('today')} />}
         {daysAway === 1 && <Pill label={t('tomorrow')} />}
       </Inline>

@@ -1,14 +1,12 @@
-import { dayOf } from '@belfry/core/time/days';
-import { useTown } from '@/hooks/useConfig';
-import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import type { Extension, Summary } from '@/registry/extension';
 import { useCanteen } from './canteen.service';
 import { canteenStrings } from './strings';
 
 function useTodaysMenu(enabled: boolean): Summary | null {
   const t = useStrings(canteenStrings);
-  const today = dayOf(useNow(), useTown().timeZone);
+  const today = useToday();
   const dishes = useCanteen({ enabled }).data?.menus.find(({ day }) => day === today)?.dishes ?? [];
   const main = dishes.find(({ course }) => course === 'main') ?? dishes[0];
   if (!main) return null;

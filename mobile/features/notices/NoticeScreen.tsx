@@ -1,19 +1,15 @@
 import { kindOf, type NoticeFeature } from '@belfry/core/notices/kinds';
 import { periodText, type ShownNotice } from '@belfry/core/notices/phases';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AttributeFacts } from '@/components/attributes/AttributeValues';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
+import { ListedItemScreen } from '@/components/ListedItemScreen';
 import { Picture } from '@/components/Picture';
-import { Pending, QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
 import { Heading, Text } from '@/components/Text';
 import { radius } from '@/constants/layout';
-import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useToday } from '@/hooks/useToday';
 import { openLink } from '@/services/links';
@@ -51,28 +47,12 @@ function Details({ feature, notice }: { feature: NoticeFeature; notice: ShownNot
   );
 }
 
-/** Reads from the list, so that every notice opens offline. */
 export function NoticeScreen({ feature, id }: { feature: NoticeFeature; id: string }): ReactNode {
   const t = useStrings(noticeStrings);
-  const { label, icon } = useFeature(feature);
-  const { query, notices } = useNotices(feature);
-  const notice = notices.find((candidate) => candidate.id === id);
-  const others = { label: t('seeOthers'), onPress: () => router.dismissTo(`/${feature}`) };
-  // An alert may lead to a notice that is newer than the list in the cache.
-  const missing =
-    query.isFetching || query.error || !query.data ? (
-      <Pending query={query} />
-    ) : (
-      <EmptyState icon={icon} title={t('gone')} action={others} />
-    );
   return (
-    <Screen title={label} back={`/${feature}`}>
-      {notice ? (
-        <QueryView query={query}>{() => <Details feature={feature} notice={notice} />}</QueryView>
-      ) : (
-        missing
-      )}
-    </Screen>
+    <ListedItemScreen feature={feature} list={useNotices(feature)} id={id} gone={t('gone')}>
+      {(notice) => <Details feature={feature} notice={notice} />}
+    </ListedItemScreen>
   );
 }
 

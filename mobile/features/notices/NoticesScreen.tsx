@@ -1,8 +1,10 @@
+import { listedValues } from '@belfry/core/attributes/describe';
 import { isFiltering, passesFilters, type AttributeFilters } from '@belfry/core/attributes/filters';
 import { kindOf, type NoticeFeature } from '@belfry/core/notices/kinds';
 import { matchesSearch } from '@belfry/core/text/search';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AttributeFilterChips } from '@/components/attributes/AttributeFilterChips';
 import { AttributePills } from '@/components/attributes/AttributeValues';
 import { SearchBox } from '@/components/Input';
@@ -28,7 +30,8 @@ export function NoticesScreen({ feature }: { feature: NoticeFeature }): ReactNod
   const language = useLanguage();
   const { label, icon } = useFeature(feature);
   const { attributes, labels, headings } = kindOf(feature);
-  const { query, notices } = useNotices(feature);
+  const query = useNotices(feature);
+  const notices = query.data ?? [];
   const rowOf = useNoticeRow(feature);
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<AttributeFilters>({});
@@ -72,9 +75,11 @@ export function NoticesScreen({ feature }: { feature: NoticeFeature }): ReactNod
             {...rowOf(notice)}
             tone={notice.phase === 'current' ? 'action' : 'neutral'}
             trailing={
-              <Inline wrap>
-                <AttributePills attributes={attributes} values={notice.attributes} />
-              </Inline>
+              listedValues(attributes, notice.attributes, language).length > 0 && (
+                <Inline wrap style={styles.pills}>
+                  <AttributePills attributes={attributes} values={notice.attributes} />
+                </Inline>
+              )
             }
             onPress={() => open(notice.id)}
           />
@@ -83,3 +88,6 @@ export function NoticesScreen({ feature }: { feature: NoticeFeature }): ReactNod
     </Screen>
   );
 }
+
+// Always below the text, so that rows with short and long pills look alike.
+const styles = StyleSheet.create({ pills: { width: '100%' } });

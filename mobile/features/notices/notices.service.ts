@@ -6,12 +6,12 @@ import type { Query } from '@/components/QueryView';
 import { useApiWhole } from '@/hooks/useApi';
 import { useToday } from '@/hooks/useToday';
 
-export function useNotices(feature: NoticeFeature): { query: Query<unknown>; notices: ShownNotice[] } {
+export function useNotices(feature: NoticeFeature): Query<ShownNotice[]> {
   const query = useApiWhole(listNotices, { params: { feature } });
   const today = useToday();
-  const notices = useMemo(
-    () => shownNotices(query.data ?? [], kindOf(feature), today),
+  const data = useMemo(
+    () => query.data && shownNotices(query.data, kindOf(feature), today),
     [query.data, feature, today],
   );
-  return { query, notices };
+  return { ...query, data };
 }

@@ -6,7 +6,6 @@ export const noticeStrings = defineStrings('notices', {
     gone: 'This notice has expired or was removed',
     map: '{{name}}: map',
     openLink: 'Open the website',
-    seeOthers: 'See the others',
     write: 'Write to {{email}}',
   },
   fr: {
@@ -14,7 +13,6 @@ export const noticeStrings = defineStrings('notices', {
     gone: 'Cette annonce a expiré ou a été retirée',
     map: '{{name}} : carte',
     openLink: 'Ouvrir le site',
-    seeOthers: 'Voir les autres',
     write: 'Écrire à {{email}}',
   },
 });

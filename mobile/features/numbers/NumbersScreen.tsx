@@ -1,4 +1,4 @@
-import { matchesSearch } from '@belfry/core/text/search';
+import { fold, matchesSearch } from '@belfry/core/text/search';
 import { useState, type ReactNode } from 'react';
 import { SearchBox } from '@/components/Input';
 import { QueryList } from '@/components/QueryList';
@@ -19,6 +19,8 @@ export function NumbersScreen(): ReactNode {
   const numbers = useNumbers();
   const [search, setSearch] = useState('');
   const all = numbers.data ?? [];
+  // "Santé" and "sante" are sorted as one category, so they share one heading.
+  const spellings = new Map(all.map(({ category }) => [fold(category ?? ''), category]));
   return (
     <Screen title={label} scroll={false}>
       <QueryList
@@ -33,7 +35,9 @@ export function NumbersScreen(): ReactNode {
         }
         filtered={search !== ''}
         empty={{ icon, title: t('empty'), hint: t('emptyHint') }}
-        sectionOf={({ emergency, category }) => (emergency ? t('emergency') : (category ?? t('others')))}
+        sectionOf={({ emergency, category }) =>
+          emergency ? t('emergency') : (spellings.get(fold(category ?? '')) ?? t('others'))
+        }
         renderItem={(number) => <NumberCard number={number} />}
       />
     </Screen>

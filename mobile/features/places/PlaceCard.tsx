@@ -1,4 +1,4 @@
-import { describeValues } from '@belfry/core/attributes/describe';
+import { listedValues } from '@belfry/core/attributes/describe';
 import { distanceText, type WithDistance } from '@belfry/core/geo/nearest';
 import type { Place } from '@belfry/core/places/api';
 import type { ReactNode } from 'react';
@@ -33,9 +33,7 @@ export function PlaceCard({ place, manifest, clock, onPress }: Props): ReactNode
   const where = [distance, place.address].filter(Boolean).join(' · ');
   // What may be nowhere is chosen for what it does.
   const caption = (manifest.mayBeNowhere && place.description) || where;
-  const hasPills = describeValues(manifest.attributes, place.attributes, language).some(
-    ({ attribute }) => attribute.inList,
-  );
+  const hasPills = listedValues(manifest.attributes, place.attributes, language).length > 0;
   return (
     <Stack>
       <Card onPress={onPress}>

@@ -1,19 +1,15 @@
 import { placesManifestOf, type PlacesKey } from '@belfry/core/places/api';
-import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AttributeFacts } from '@/components/attributes/AttributeValues';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
 import { IconSquare } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
+import { ListedItemScreen } from '@/components/ListedItemScreen';
 import { hasMap, PinMap } from '@/components/map/PinMap';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
 import { Heading, Text } from '@/components/Text';
-import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useTownClock } from '@/hooks/useTownClock';
 import { HoursCard } from './HoursCard';
@@ -62,18 +58,10 @@ function PlaceDetails(props: PlaceProps): ReactNode {
 export function PlaceScreen({ feature, id }: { feature: PlacesKey; id: string }): ReactNode {
   const t = useStrings(placesStrings);
   const clock = useTownClock();
-  const { label, icon } = useFeature(feature);
-  const toList = { label: t('seeList'), onPress: () => router.dismissTo(`/${feature}`) };
   return (
-    <Screen title={label} back={`/${feature}`}>
-      <QueryView query={usePlaces(feature)}>
-        {(places) => {
-          const place = places.find((candidate) => candidate.id === id);
-          if (!place) return <EmptyState icon={icon} title={t('gone')} action={toList} />;
-          return <PlaceDetails place={place} manifest={placesManifestOf(feature)} clock={clock} />;
-        }}
-      </QueryView>
-    </Screen>
+    <ListedItemScreen feature={feature} list={usePlaces(feature)} id={id} gone={t('gone')}>
+      {(place) => <PlaceDetails place={place} manifest={placesManifestOf(feature)} clock={clock} />}
+    </ListedItemScreen>
   );
 }
 

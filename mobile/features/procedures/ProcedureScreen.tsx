@@ -3,10 +3,8 @@ import type { Procedure } from '@belfry/core/procedures/api';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { ListedItemScreen } from '@/components/ListedItemScreen';
 import { Heading, Text } from '@/components/Text';
 import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
@@ -42,14 +40,9 @@ function Details({ procedure }: { procedure: Procedure }): ReactNode {
 export function ProcedureScreen(): ReactNode {
   const t = useStrings(proceduresStrings);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { label, icon } = useFeature('procedures');
-  const procedures = useProcedures();
-  const procedure = procedures.data?.find((candidate) => candidate.id === id);
   return (
-    <Screen title={label} back="/procedures">
-      <QueryView query={procedures}>
-        {() => (procedure ? <Details procedure={procedure} /> : <EmptyState icon={icon} title={t('gone')} />)}
-      </QueryView>
-    </Screen>
+    <ListedItemScreen feature="procedures" list={useProcedures()} id={id} gone={t('gone')}>
+      {(procedure) => <Details procedure={procedure} />}
+    </ListedItemScreen>
   );
 }

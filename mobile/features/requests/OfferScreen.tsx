@@ -2,12 +2,9 @@ import type { Offer } from '@belfry/core/requests/api';
 import { requestsManifest, type RequestsKey } from '@belfry/core/requests/features';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { ListedItemScreen } from '@/components/ListedItemScreen';
 import { Heading, Text } from '@/components/Text';
-import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useLanguage } from '@/store/languageStore';
 import { offerStrings } from './offerStrings';
@@ -40,21 +37,10 @@ function OfferDetails({ feature, offer }: { feature: RequestsKey; offer: Offer }
 
 export function OfferScreen({ feature, id }: { feature: RequestsKey; id: string }): ReactNode {
   const t = useStrings(offerStrings);
-  const { label, icon } = useFeature(feature);
-  const offers = useOffers(feature);
-  const offer = offers.data?.find((candidate) => candidate.id === id);
   return (
-    <Screen title={label} back={`/${feature}`}>
-      <QueryView query={offers}>
-        {() =>
-          offer ? (
-            <OfferDetails feature={feature} offer={offer} />
-          ) : (
-            <EmptyState icon={icon} title={t('gone')} />
-          )
-        }
-      </QueryView>
-    </Screen>
+    <ListedItemScreen feature={feature} list={useOffers(feature)} id={id} gone={t('gone')}>
+      {(offer) => <OfferDetails feature={feature} offer={offer} />}
+    </ListedItemScreen>
   );
 }
 

@@ -9,7 +9,9 @@ import {
 } from '@belfry/core/requests/api';
 import type { RequestsKey } from '@belfry/core/requests/features';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { Query } from '@/components/QueryView';
 import { useApi, useApiPages, useApiWhole } from '@/hooks/useApi';
+import { orListed } from '@/services/orListed';
 
 export const useOffers = (feature: RequestsKey): UseQueryResult<Offer[]> =>
   useApiWhole(listOffers, { params: { feature } });
@@ -17,7 +19,8 @@ export const useOffers = (feature: RequestsKey): UseQueryResult<Offer[]> =>
 export const useTakenTimes = (feature: RequestsKey, id: string): UseQueryResult<Period[]> =>
   useApiWhole(listTakenTimes, { params: { feature, id } });
 
-export const useMyRequests = (): UseInfiniteQueryResult<TownRequest[]> => useApiPages(listMyRequests);
+export const useMyRequests = (enabled = true): UseInfiniteQueryResult<TownRequest[]> =>
+  useApiPages(listMyRequests, {}, { enabled });
 
-export const useMyRequest = (id: string): UseQueryResult<TownRequest> =>
-  useApi(getMyRequest, { params: { id } });
+export const useMyRequest = (id: string): Query<TownRequest> =>
+  orListed(useApi(getMyRequest, { params: { id } }), [useMyRequests(false)], id);

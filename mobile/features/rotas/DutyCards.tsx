@@ -37,7 +37,6 @@ export function CurrentDuty({
         <Card style={styles.card}>
           <Fact icon="location-outline" text={address} />
           <Fact icon="call-outline" text={phone} />
-          <Fact icon="information-circle-outline" text={note} />
           <Inline wrap>
             {phone ? (
               <Button
@@ -51,6 +50,7 @@ export function CurrentDuty({
               <DirectionsButton kind="secondary" to={destination} style={styles.action} />
             ) : null}
           </Inline>
+          <Fact icon="information-circle-outline" text={note} />
         </Card>
       ) : null}
     </>

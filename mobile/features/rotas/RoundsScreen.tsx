@@ -54,7 +54,8 @@ export function RoundsScreen({ feature }: { feature: RotasKey }): ReactNode {
   const mine = useMyRounds(feature);
   const [changing, setChanging] = useState(false);
   const choosing = mine.mustChoose || changing;
-  const chosen = !choosing && (mine.zones.data?.length ?? 0) > 1 ? mine.zone : undefined;
+  const chosen = choosing ? undefined : mine.zone;
+  const hasOtherZones = mine.zones.data?.some((zone) => zone !== chosen);
 
   function choose({ id }: Zone): void {
     chooseForRounds(feature, { zoneId: id });
@@ -67,7 +68,8 @@ export function RoundsScreen({ feature }: { feature: RotasKey }): ReactNode {
       subtitle={chosen?.name}
       scroll={false}
       actions={
-        chosen && (
+        chosen &&
+        hasOtherZones && (
           <Button
             kind="secondary"
             icon="location-outline"

@@ -1,5 +1,5 @@
 import { found, invalidField } from '@belfry/core/api/refusal';
-import { describeValues } from '@belfry/core/attributes/describe';
+import { listedValues } from '@belfry/core/attributes/describe';
 import { validValues } from '@belfry/core/attributes/schema';
 import { kindOf } from '@belfry/core/notices/kinds';
 import type { NoticeKind } from '@belfry/core/notices/manifest';
@@ -15,9 +15,9 @@ type Saving = Call<typeof staffNotices.create>;
 
 /** "Rue des Tanneurs · 4 Jan to 12 Feb · Road closed" */
 function summaryOf({ now, town }: Context, notice: StaffNotice, kind: NoticeKind): string {
-  const listed = describeValues(kind.attributes, notice.attributes, town.language)
-    .filter(({ attribute }) => attribute.inList)
-    .flatMap(({ words }) => words);
+  const listed = listedValues(kind.attributes, notice.attributes, town.language).flatMap(
+    ({ words }) => words,
+  );
   const period = periodText(notice, kind, dayOf(now, town.timeZone), town.language);
   return [notice.place, period, ...listed].filter(Boolean).join(' · ');
 }

@@ -1,4 +1,5 @@
 import { staffMenus } from '@belfry/core/canteen/staffApi';
+import { capitalised } from '@belfry/core/text/capitalised';
 import type { ReactNode } from 'react';
 import { DateField } from '@/components/form/DateFields';
 import { TextField } from '@/components/form/TextField';
@@ -19,9 +20,9 @@ export function MenusEditor(): ReactNode {
       resource={staffMenus}
       texts={{ add: t('add'), empty: t('empty'), emptyHint: t('emptyHint') }}
       toolbar={<ImportExport feature="canteen" />}
-      sectionOf={({ day }) => formats.day(day, 'month')}
+      sectionOf={({ day }) => capitalised(formats.day(day, 'month'))}
       row={({ day, school, dishes }) => ({
-        title: formats.day(day, 'weekday'),
+        title: capitalised(formats.day(day, 'weekday')),
         subtitle: [school ?? t('allSchools'), dishes.map(({ name }) => name).join(', ')],
       })}
       blank={{ day: '', school: '', note: '', dishes: USUAL_COURSES.map(blankDish) }}

@@ -72,10 +72,11 @@ export function HoursFields({ form, mayBeMonthly }: { form: PlaceForm; mayBeMont
   return (
     <>
       <Introduction title={t('hours')} hint={t('hoursHint')} />
-      {fields.map(({ id }, index) => (
+      {fields.map(({ id, monthWeek }, index) => (
         <Entry key={id} name={t('span', { number: index + 1 })} onRemove={() => remove(index)}>
           <WeekdaysField form={form} name={`hours.${index}.weekdays`} label={t('days')} />
-          {mayBeMonthly && (
+          {/* Any place's hours can come from a file as monthly, and must not pass for weekly here. */}
+          {(mayBeMonthly || Boolean(monthWeek)) && (
             <ChoiceField
               form={form}
               name={`hours.${index}.monthWeek`}

@@ -1,8 +1,7 @@
 import { rotasManifestOf, type RotasKey } from '@belfry/core/rotas/api';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Segmented } from '@/components/Segmented';
 import { useSection } from '@/components/staff/section';
+import { SectionTabs } from '@/components/staff/SectionTabs';
 import { useStrings } from '@/hooks/useStrings';
 import { useLanguage } from '@/store/languageStore';
 import { ChangesEditor } from './ChangesEditor';
@@ -13,7 +12,7 @@ import { ZonesEditor } from './ZonesEditor';
 export function RotasSection(): ReactNode {
   const t = useStrings(rotasStaffStrings);
   const language = useLanguage();
-  const { key, title, path } = useSection();
+  const { key, path } = useSection();
   const feature = key as RotasKey;
   const { shape, texts } = rotasManifestOf(feature);
   const rotas = { value: 'rotas', label: texts.rotas[language], Editor: RotasEditor };
@@ -23,13 +22,5 @@ export function RotasSection(): ReactNode {
     { value: 'changes', label: t('changes'), Editor: ChangesEditor },
   ];
   const { value, Editor } = lists.find((list) => list.value === path[0]) ?? rotas;
-  const tabs = (
-    <Segmented
-      label={title}
-      options={lists}
-      value={value}
-      onChange={(list) => router.setParams({ path: [key, list] })}
-    />
-  );
-  return <Editor scope={{ feature }} at={[value]} toolbar={tabs} />;
+  return <Editor scope={{ feature }} at={[value]} toolbar={<SectionTabs tabs={lists} />} />;
 }

@@ -43,7 +43,8 @@ export const rotasStaffStrings = defineStrings('rotasStaff', {
     noDutiesHint: 'Add each one that takes a turn, with its days and hours.',
     noRoundsHint: 'Add the first one, or import the collector’s calendar (.ics).',
     noZones: 'No zones',
-    noZonesHint: 'You need zones only if the days differ from one part of town to another.',
+    noZonesHint:
+      'You need zones only if the days differ from one part of town to another. Every street must then be in one.',
     notAdded: 'This date counts only once you have added it.',
     note: 'Note',
     oddWeeks: 'Odd weeks',
@@ -110,7 +111,8 @@ export const rotasStaffStrings = defineStrings('rotasStaff', {
     noDutiesHint: 'Ajoutez chaque garde, avec ses jours et ses horaires.',
     noRoundsHint: 'Ajoutez la première, ou importez le calendrier du collecteur (.ics).',
     noZones: 'Aucun secteur',
-    noZonesHint: 'Les secteurs ne servent que si les jours diffèrent d’un quartier à l’autre.',
+    noZonesHint:
+      'Les secteurs ne servent que si les jours diffèrent d’un quartier à l’autre. Chaque rue doit alors avoir le sien.',
     notAdded: 'Cette date ne compte qu’une fois ajoutée.',
     note: 'Précision',
     oddWeeks: 'Semaines impaires',
