@@ -16,7 +16,12 @@ export interface Metro {
 export async function startMetro(): Promise<Metro> {
   await requireFree('APP_PORT');
   const expo = startExpo('dev/app', ['start', '--dev-client', '--port', String(portOf('APP_PORT'))], {
-    env: { EXPO_PUBLIC_DEV_SERVER_PORT: String(portOf('PORT')), BROWSER: 'none' },
+    env: {
+      EXPO_PUBLIC_DEV_SERVER_PORT: String(portOf('PORT')),
+      // Metro has no address for a lazy chunk outside the project's folder, and all the screens are outside it.
+      EXPO_NO_METRO_LAZY: '1',
+      BROWSER: 'none',
+    },
   });
   const exited = once(expo, 'exit');
   process.on('exit', () => expo.kill());
