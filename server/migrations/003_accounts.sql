@@ -10,10 +10,15 @@ create table users (
 create index on users (email) where role = 'staff';
 
 create table sign_in_codes (
-  email text primary key,
-  code_hash text not null,
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique,
+  asked_at timestamptz not null,
+  -- Null until its mail is about to leave.
+  code_hash text,
   tries integer not null default 0,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  last_failed_at timestamptz,
+  last_error text
 );
 
 create table sessions (

@@ -2,9 +2,10 @@ import { CODE_LIFETIME, CODE_TRIES } from '@belfry/core/auth/api';
 import type { Language } from '@belfry/core/i18n/language';
 import { after } from '@belfry/core/time/days';
 import type { Context } from '../context';
-import { job } from '../jobs/job';
+import { enqueue, job } from '../jobs/job';
 import { composeMail } from '../mail/compose';
 import { MailRejected } from '../mail/mailer';
+import { outageOf } from '../mail/smtpErrors';
 import { keyedHash, newSixDigitCode } from '../secrets';
 
 const wording = {
@@ -20,32 +21,50 @@ const wording = {
   },
 };
 
-interface CodeRequest {
-  email: string;
-  language: Language;
-  askedAt: string;
-}
-
 /** Makes the code only when its mail leaves, so that it never waits in a queue in the clear. */
-export const mailCode = job<CodeRequest>(
+export const mailCode = job<{ id: string; language: Language }>(
   'mail-sign-in-code',
-  async (context, { email, language, askedAt }) => {
-    const { db, mailer, now, settings, town } = context;
-    if (now > after(askedAt, CODE_LIFETIME)) return;
-    const code = newSixDigitCode();
-    await db.run(
-      `insert into sign_in_codes (email, code_hash, expires_at) values ($1, $2, $3)
-     on conflict (email) do update set code_hash = $2, expires_at = $3, tries = 0`,
-      [email, keyedHash(settings, email, code), after(now, CODE_LIFETIME)],
+  async ({ db, log, mailer, now, settings, town }, { id, language }) => {
+    const asked = await db.first<{ email: string }>(
+      `select email from sign_in_codes where id = $1 and asked_at >= $2`,
+      [id, after(now, -CODE_LIFETIME)],
     );
+    if (!asked) return;
+    const code = newSixDigitCode();
+    await db.run(`update sign_in_codes set code_hash = $2, expires_at = $3 where id = $1`, [
+      id,
+      keyedHash(settings, asked.email, code),
+      after(now, CODE_LIFETIME),
+    ]);
     const { subject, intro, outro } = wording[language];
-    await mailer
-      .send(composeMail(email, `${subject} · ${town.name || 'Belfry'}`, [intro, { code }, outro]))
-      .catch((error: unknown) => {
-        if (!(error instanceof MailRejected)) throw error;
-      });
+    const mail = composeMail(asked.email, `${subject} · ${town.name || 'Belfry'}`, [intro, { code }, outro]);
+    const record = (outage: string | null): Promise<number> =>
+      db.run(`update sign_in_codes set last_failed_at = $2, last_error = $3 where id = $1`, [
+        id,
+        outage && now,
+        outage,
+      ]);
+    try {
+      await mailer.send(mail);
+      await record(null);
+    } catch (error) {
+      if (error instanceof MailRejected) return log.warn('a sign-in code could not be delivered');
+      await record(outageOf(error));
+      throw error;
+    }
   },
 );
+
+/** Withdraws the address's last code, and has a new one mailed ahead of other mail. */
+export async function queueCode({ db, now }: Context, email: string, language: Language): Promise<void> {
+  const { id } = await db.one<{ id: string }>(
+    `insert into sign_in_codes (email, asked_at, expires_at) values ($1, $2, $3)
+     on conflict (email) do update set asked_at = $2, expires_at = $3, code_hash = null, tries = 0
+     returning id`,
+    [email, now, after(now, CODE_LIFETIME)],
+  );
+  await enqueue(db, mailCode, { id, language }, { priority: -1 });
+}
 
 /** Counts a try. The right code uses up all that are left in the same statement, so it works once. */
 export async function spendCode(

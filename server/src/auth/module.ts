@@ -5,9 +5,9 @@ import { DAY, HOUR, MINUTE } from '@belfry/core/time/days';
 import { bearerTokenOf } from '../http/caller';
 import type { Limit } from '../http/limits';
 import { route } from '../http/route';
-import { enqueue, recurringJob } from '../jobs/job';
+import { recurringJob } from '../jobs/job';
 import type { ServerModule } from '../module';
-import { deleteExpiredCodes, mailCode, spendCode } from './codes';
+import { deleteExpiredCodes, mailCode, queueCode, spendCode } from './codes';
 import { deleteExpiredSessions, deleteSession, deleteSessionsOf, openSession } from './sessions';
 import { ensureUser } from './users';
 
@@ -19,13 +19,8 @@ export const authModule: ServerModule = {
   routes: [
     route(
       requestCode,
-      async ({ db, body, language, now }) => {
-        await enqueue(
-          db,
-          mailCode,
-          { email: body.email, language, askedAt: now.toISOString() },
-          { priority: -1 },
-        );
+      async (call) => {
+        await queueCode(call, call.body.email, call.language);
         return DONE;
       },
       {

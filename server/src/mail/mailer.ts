@@ -1,5 +1,6 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import type { Settings } from '../settings';
+import { isFinal, isRefusal, type SmtpError } from './smtpErrors';
 
 export interface Mail {
   to: string;
@@ -21,19 +22,6 @@ export interface Mailer {
   /** Resolves once the mail server has accepted the mail. From is always the town's. */
   send(mail: Mail): Promise<void>;
   close(): void;
-}
-
-interface SmtpError extends Error {
-  responseCode?: number;
-  command?: string;
-}
-
-const isRefusal = ({ responseCode = 0 }: SmtpError): boolean => responseCode >= 500;
-
-/** A 5xx about the recipient or the content is final. One about our login or sender is the operator's to mend. */
-function isFinal(error: SmtpError): boolean {
-  const needsLogin = error.responseCode === 530;
-  return isRefusal(error) && !needsLogin && (error.command === 'RCPT TO' || error.command === 'DATA');
 }
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { enqueue, job, MOST_ATTEMPTS, type Job } from '../jobs/job';
 import { MailRejected, type Mail } from './mailer';
+import { outageOf } from './smtpErrors';
 
 const GIVE_UP_AFTER = 5 * DAY;
 
@@ -22,11 +23,10 @@ async function attempt({ db, mailer, now }: Context, id: string, queued: QueuedM
   } catch (error) {
     if (error instanceof MailRejected || now.getTime() - millis(queued.queuedAt) > GIVE_UP_AFTER)
       return 'failed';
-    const { code = 'unknown' } = error as { code?: string };
     await db.run(`update outgoing_mail set last_failed_at = $2, last_error = $3 where id = $1`, [
       id,
       now,
-      code,
+      outageOf(error),
     ]);
     throw error;
   }
