@@ -1,4 +1,5 @@
 import type { Endpoint } from '@belfry/core/api/endpoint';
+import { after, DAY } from '@belfry/core/time/days';
 import type { HonoRequest } from 'hono';
 import type { Db } from '../db/database';
 import { hash } from '../secrets';
@@ -19,8 +20,19 @@ export const findResult = (db: Db, requestHash: string): Promise<{ result: unkno
   db.first(`select result from idempotent_results where request_hash = $1`, [requestHash]);
 
 /** Fails on the primary key when a twin request got there first, which rolls this one back. */
-export const saveResult = (call: Call<Endpoint>, requestHash: string, result: unknown): Promise<number> =>
+export const saveResult = (call: Call<Endpoint>, { access }: Endpoint, result: unknown): Promise<number> =>
   call.db.run(
     `insert into idempotent_results (request_hash, device_id, result, created_at) values ($1, $2, $3, $4)`,
-    [requestHash, call.deviceId, JSON.stringify(result), call.now],
+    [call.requestHash, access === 'device' ? call.deviceId : null, JSON.stringify(result), call.now],
   );
+
+/** A phone may stay offline for months with a report whose answer it never got. That answer holds only ids. */
+const KEPT_FOR_DEVICES = 180 * DAY;
+/** Other answers can name people, such as the child that a clerk added, and erasure does not look inside them. */
+const KEPT_FOR_OTHERS = DAY;
+
+export const deleteOldResults = (db: Db, now: Date): Promise<number> =>
+  db.run(`delete from idempotent_results where created_at < $1 or (device_id is null and created_at < $2)`, [
+    after(now, -KEPT_FOR_DEVICES),
+    after(now, -KEPT_FOR_OTHERS),
+  ]);

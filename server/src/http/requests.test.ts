@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { requestCode } from '@belfry/core/auth/api';
 import { getConfig } from '@belfry/core/config/api';
 import { updateTown } from '@belfry/core/config/staffApi';
+import { sendReport } from '@belfry/core/reports/api';
 import { addColleague } from '@belfry/core/team/api';
+import { after, DAY } from '@belfry/core/time/days';
 import { test, townFor } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
 import { createLogger } from '../log';
+import { deleteOldResults } from './idempotency';
 
 test("every refusal has one shape, in the caller's language", async ({ town }) => {
   const french = town.guest({ 'Accept-Language': 'de, fr-FR;q=0.8' });
@@ -34,6 +37,20 @@ test('a create that is sent again, even at the same moment, gives the first resu
   const results = [...(await Promise.all(['a', 'b', 'c'].map(add))), await add('d')];
   expect(new Set(results.map(({ id }) => id)).size).toBe(1);
   expect(await town.db.run('select from users')).toBe(2);
+});
+
+test('a device can replay for months, but what staff were answered is forgotten after a day', async ({
+  town,
+}) => {
+  const [phone, idempotencyKey] = [town.guest(), randomUUID()];
+  const report = () =>
+    phone.call(sendReport, { body: { kind: 'suggestion', text: 'More benches, please.' }, idempotencyKey });
+  const receipt = await report();
+  await town.staff.call(addColleague, { body: { email: 'ana@town.example' }, idempotencyKey });
+  await deleteOldResults(town.db, after(new Date(), 2 * DAY));
+  expect(await town.db.rows('select result from idempotent_results')).toEqual([{ result: receipt }]);
+  await deleteOldResults(town.db, after(new Date(), 179 * DAY));
+  expect(await report()).toEqual(receipt);
 });
 
 test('a public read has an ETag, and is fresh as soon as a change is answered', async ({ town }) => {

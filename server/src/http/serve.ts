@@ -74,7 +74,7 @@ async function perform(
 
   const run = async (within: Call<Endpoint>): Promise<unknown> => {
     const result = await resultOf(route, within);
-    if (requestHash && !route.savesOwnResult) await saveResult(within, requestHash, result);
+    if (requestHash && !route.savesOwnResult) await saveResult(within, endpoint, result);
     return result;
   };
   const result = await (writes && route.transaction !== false ? inTransaction(call, run) : run(call));
