@@ -29,6 +29,26 @@ test('every missing or bad setting is named, and no value is repeated', () => {
   expect(read).not.toThrow(/hunter2/);
 });
 
+test.for([
+  ['PUBLIC_URL', 'https://town.example/app', 'must have no path'],
+  ['PUBLIC_URL', 'town.example', 'must be an address'],
+  ['DATABASE_URL', 'postgres://belfry:a#b@localhost/belfry', 'must have its password percent-encoded'],
+  ['SMTP_URL', 'smtps://hall:12/34@mail.town.example', 'must have its password percent-encoded'],
+  ['SMTP_URL', 'smtp:mail.town.example', 'must be an address'],
+  ['PORT', '80.5', 'must be a port number'],
+  ['TRUSTED_PROXY_HOPS', '-1', 'must be a whole number'],
+])('%s=%s is refused in one sentence', ([name, value, reason]) => {
+  expect(() => readSettings({ ...required, [name]: value })).toThrow(new RegExp(`^${name} ${reason}.*$`));
+});
+
+test('a login may be an e-mail address', () => {
+  const given = {
+    SMTP_URL: 'smtps://hall@town.example:a%23b@mail.town.example:465',
+    DATABASE_URL: 'postgres://localhost:5432/belfry?user=hall@town',
+  };
+  expect(readSettings({ ...required, ...given })).toMatchObject(given);
+});
+
 test("the app-link files name the town's apps", async () => {
   const fingerprint = Array(32).fill('AB').join(':');
   const links = createAppLinks(
