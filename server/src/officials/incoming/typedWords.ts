@@ -11,12 +11,9 @@ interface TypedOn {
 }
 
 /** The most that a line of the quote can hold from here: our words up to the end of our own line. */
-function restOfLine({ letter, at }: Place, most: number): string[] {
+function restOfLine({ letter, at }: Place): string[] {
   const end = [...letter.lineEnds].find((lineEnd) => lineEnd > at) ?? at;
-  return letter.words
-    .slice(at, end)
-    .split(' ', most + 1)
-    .slice(1);
+  return letter.words.slice(at, end).split(' ').slice(1);
 }
 
 function sharedStart(words: readonly string[], ours: readonly string[]): number {
@@ -28,9 +25,9 @@ function typedFrom(place: Place, line: Line, later: readonly Line[]): TypedOn | 
   const resumesAt = (point: Place): boolean =>
     later.some((other) => other.marked === line.marked && follows(point, other));
   if (line.marked !== place.marked || resumesAt(place)) return undefined;
-  const [rest, words] = [restOfLine(place, line.count - 1), line.words.split(' ').slice(1)];
+  const [rest, words] = [restOfLine(place), line.words.split(' ').slice(1)];
 
-  for (let count = rest.length; count > 0; count--) {
+  for (let count = Math.min(rest.length, words.length - 1); count > 0; count--) {
     const ours = rest.slice(0, count);
     const [first, last] = [
       sharedStart(words, ours),
