@@ -1,5 +1,7 @@
 import { featureKeys } from '@belfry/core/catalogue/catalogue';
 import { listFeatures, publishFeatures, updateTown } from '@belfry/core/config/staffApi';
+import { addColleague } from '@belfry/core/team/api';
+import { testLogins } from '../logins';
 import { DEMO_TOWN, type Demo } from './demo';
 import { fillAlerts } from './alerts';
 import { fillCanteen } from './canteen';
@@ -44,6 +46,7 @@ const fillers = [
 /** Fills an empty town with invented content, through the API, as its staff and residents would. */
 export async function fillTown(demo: Demo): Promise<void> {
   await demo.staff.call(updateTown, { body: DEMO_TOWN });
+  await demo.staff.call(addColleague, { body: { email: testLogins.staff, displayName: 'Noor Haddad' } });
   const { revision } = await demo.staff.call(listFeatures);
   const changes = featureKeys.map((key) => ({ key, state: 'on' as const }));
   await demo.staff.call(publishFeatures, { body: { revision, changes } });

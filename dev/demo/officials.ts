@@ -1,4 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { getMe } from '@belfry/core/auth/api';
+import { getConfig } from '@belfry/core/config/api';
+import { optionsOf } from '@belfry/core/config/featureSetting';
+import { dueDateOf } from '@belfry/core/officials/dueDate';
 import { rateAnswer, sendMessage, uploadAttachment } from '@belfry/core/officials/api';
 import {
   addNote,
@@ -60,18 +64,28 @@ async function fillCouncil(demo: Demo): Promise<Council> {
   };
 }
 
+/** Gives the mail to the official a moment to leave, or the trail would date that today. */
+async function waitUntilPassedOn({ db }: Demo, id: string): Promise<void> {
+  const underWay = `select from conversations where id = $1 and reader_email is not null and passed_on_at is null`;
+  for (let tries = 0; tries < 50 && (await db.run(underWay, [id])); tries++) await sleep(30);
+}
+
 /** Moves a conversation so far into the past, and what it holds by then with it. */
-async function age({ db }: Demo, { id }: { id: string }, days: number): Promise<void> {
-  await db.run(
+async function age(demo: Demo, { id }: { id: string }, days: number): Promise<void> {
+  await waitUntilPassedOn(demo, id);
+  const { createdAt } = await demo.db.one<{ createdAt: string }>(
     `with entries as (update conversation_entries set created_at = created_at - $2::interval where conversation_id = $1),
      trail as (update conversation_trail set created_at = created_at - $2::interval where conversation_id = $1)
-     update conversations set address_state = 'confirmed', due_on = due_on - $2::interval,
+     update conversations set address_state = 'confirmed',
        created_at = created_at - $2::interval, updated_at = updated_at - $2::interval,
        passed_on_at = case when reader_email is not null then created_at - $2::interval end,
        answered_at = answered_at - $2::interval, first_answered_at = first_answered_at - $2::interval
-     where id = $1`,
+     where id = $1 returning created_at`,
     [id, `${days} days`],
   );
+  const { town, features } = await demo.staff.call(getConfig);
+  const dueOn = dueDateOf(createdAt, optionsOf(features, 'officials').answerDays, town);
+  await demo.db.run(`update conversations set due_on = $2 where id = $1`, [id, dueOn]);
 }
 
 export async function fillOfficials(demo: Demo): Promise<void> {
