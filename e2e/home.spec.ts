@@ -29,11 +29,16 @@ test('1. Arrange home', async ({ open }) => {
   await expect(page.getByRole('group').first()).toHaveAccessibleName('Family');
 
   // Rows land where they are dropped in a list that has scrolled, too.
-  await page.setViewportSize({ width: 390, height: 520 });
+  await page.setViewportSize({ width: 390, height: 440 });
+  await page
+    .getByRole('group', { name: 'Report' })
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await dragRow(page, 'Report', 'Town info');
+  await expect(page.getByRole('group').nth(3)).toHaveAccessibleName('Report');
   await button(page, 'Move Settings up').click();
   await dragRow(page, 'Settings', 'Defibrillators');
   const arranged = [
-    ...['Family', 'News', 'Events', 'Town info', 'Report'],
+    ...['Family', 'News', 'Events', 'Report', 'Town info'],
     ...['Settings', 'Defibrillators', 'Officials', 'Polls'],
   ];
   await expect.poll(() => rowsOf(page)).toEqual(arranged);

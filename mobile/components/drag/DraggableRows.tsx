@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import type { DragItem, DragListProps } from '../DragList';
 import { useContentStyle } from '../Screen';
 import { Text } from '../Text';
@@ -21,7 +22,14 @@ function tick(): void {
 }
 
 export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactNode {
-  const letGo = useRef<() => void>(undefined);
+  // The list clears these two only when the order changes. Left over, they make the next row jump or stick.
+  const motion = useRef<Record<'activeIndexAnim' | 'touchTranslate', SharedValue<number>>>(undefined);
+  const putBack = (): void => motion.current?.activeIndexAnim.set(-1);
+
+  function lift(): void {
+    motion.current?.touchTranslate.set(0);
+    tick();
+  }
 
   function move(from: number, to: number): void {
     const keys = items.map((item) => item.key);
@@ -48,11 +56,10 @@ export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactN
             </View>
           );
         }}
-        onDragBegin={tick}
+        onDragBegin={lift}
         onPlaceholderIndexChange={tick}
-        // The list lets go of a row only when the order changes. One put back would later jump by what was scrolled.
-        onAnimValInit={({ activeIndexAnim }) => (letGo.current = () => activeIndexAnim.set(-1))}
-        onDragEnd={({ from, to }) => (from === to ? letGo.current?.() : move(from, to))}
+        onAnimValInit={(values) => (motion.current = values)}
+        onDragEnd={({ from, to }) => (from === to ? putBack() : move(from, to))}
         ListHeaderComponent={
           hint ? (
             <Text variant="small" colour="muted" style={styles.hint}>
