@@ -13,7 +13,7 @@ import type { FormOf } from '@/hooks/useApiForm';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useTownClock } from '@/hooks/useTownClock';
-import { DatesField } from './DatesField';
+import { DatesField } from '@/components/staff/DatesField';
 import { rotasStaffStrings } from './strings';
 
 export type RotaForm = FormOf<typeof rotaInput>;

@@ -4,7 +4,6 @@ export const rotasStaffStrings = defineStrings('rotasStaff', {
   en: {
     addChange: 'New moved day',
     addDate: 'Date to add',
-    addThisDate: 'Add this date',
     addZone: 'New zone',
     address: 'Address',
     allThatDay: 'Everything on that day',
@@ -45,7 +44,6 @@ export const rotasStaffStrings = defineStrings('rotasStaff', {
     noZones: 'No zones',
     noZonesHint:
       'You need zones only if the days differ from one part of town to another. Every street must then be in one.',
-    notAdded: 'This date counts only once you have added it.',
     note: 'Note',
     oddWeeks: 'Odd weeks',
     phone: 'Phone',
@@ -53,10 +51,8 @@ export const rotasStaffStrings = defineStrings('rotasStaff', {
     preview: 'Next: {{days}}',
     reason: 'Reason',
     red: 'Red',
-    removeDate: 'Remove {{day}}',
     repeats: 'Repeats',
     roundNoteHint: 'What goes in, and when to put it out.',
-    showAll: 'Show all {{total}} dates',
     starts: 'Starts',
     streets: 'Streets',
     streetsHint: 'One on each line. Residents find their zone by their street.',
@@ -72,7 +68,6 @@ export const rotasStaffStrings = defineStrings('rotasStaff', {
   fr: {
     addChange: 'Nouveau report',
     addDate: 'Date à ajouter',
-    addThisDate: 'Ajouter cette date',
     addZone: 'Nouveau secteur',
     address: 'Adresse',
     allThatDay: 'Tout ce qui est prévu ce jour-là',
@@ -113,7 +108,6 @@ export const rotasStaffStrings = defineStrings('rotasStaff', {
     noZones: 'Aucun secteur',
     noZonesHint:
       'Les secteurs ne servent que si les jours diffèrent d’un quartier à l’autre. Chaque rue doit alors avoir le sien.',
-    notAdded: 'Cette date ne compte qu’une fois ajoutée.',
     note: 'Précision',
     oddWeeks: 'Semaines impaires',
     phone: 'Téléphone',
@@ -121,10 +115,8 @@ export const rotasStaffStrings = defineStrings('rotasStaff', {
     preview: 'Prochaines dates : {{days}}',
     reason: 'Motif',
     red: 'Rouge',
-    removeDate: 'Retirer le {{day}}',
     repeats: 'Fréquence',
     roundNoteHint: 'Ce qu’on y met, et quand le sortir.',
-    showAll: 'Afficher les {{total}} dates',
     starts: 'Début',
     streets: 'Rues',
     streetsHint: 'Une par ligne. Les habitants trouvent leur secteur grâce à leur rue.',

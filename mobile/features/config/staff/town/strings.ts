@@ -2,12 +2,10 @@ import { defineStrings } from '@/services/i18n';
 
 export const townStrings = defineStrings('townSettings', {
   en: {
-    addDay: 'Add this day',
     basic: 'The essentials',
     blue: 'Blue',
     burgundy: 'Burgundy',
     city: 'City',
-    closedDay: 'Day to add',
     closedDays: 'Other closed days',
     closedDaysHint: 'Public holidays, for example. Answer times count working days only.',
     closedWeekdays: 'Closed every week on',
@@ -42,12 +40,10 @@ export const townStrings = defineStrings('townSettings', {
     workingDays: 'Working days',
   },
   fr: {
-    addDay: 'Ajouter ce jour',
     basic: 'L’essentiel',
     blue: 'Bleu',
     burgundy: 'Bordeaux',
     city: 'Grande ville',
-    closedDay: 'Jour à ajouter',
     closedDays: 'Autres jours de fermeture',
     closedDaysHint: 'Les jours fériés, par exemple. Les délais de réponse ne comptent que les jours ouvrés.',
     closedWeekdays: 'Fermée chaque semaine le',

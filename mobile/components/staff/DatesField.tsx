@@ -2,22 +2,22 @@ import type { Day } from '@belfry/core/time/days';
 import { day as validDay } from '@belfry/core/validation/fields';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Field, useField, type FieldProps } from '@/components/form/Field';
-import { FieldPair } from '@/components/form/FieldPair';
-import { MomentInput } from '@/components/form/MomentInput';
-import { Inline } from '@/components/Layout';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Field, useField, type FieldProps } from '../form/Field';
+import { FieldPair } from '../form/FieldPair';
+import { MomentInput } from '../form/MomentInput';
+import { Inline } from '../Layout';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useTownClock } from '@/hooks/useTownClock';
-import { rotasStaffStrings } from './strings';
+import { staffKitStrings } from './strings';
 
 const FIRST_SHOWN = 12;
 
 /** Holds a list of days, in order. Of an imported calendar's hundreds, it starts with the next few. */
 export function DatesField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
-  const t = useStrings(rotasStaffStrings);
+  const t = useStrings(staffKitStrings);
   const formats = useFormats();
   const { today } = useTownClock();
   const { field, frame } = useField(props);
