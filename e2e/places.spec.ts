@@ -1,6 +1,8 @@
+import { manifestOf } from '@belfry/core/catalogue/catalogue';
 import { staffPlaces } from '@belfry/core/places/staffApi';
 import { button, heading, shown, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { returnToForeground } from './support/home';
 
 /** 10:00 on a Tuesday in the town, and still Monday on a phone in Honolulu. */
 const NOW = '2030-01-08T09:00Z';
@@ -29,6 +31,14 @@ async function expectOnly(page, filter, name) {
   await expect(row(page, name)).toBeVisible();
 }
 
+async function goHome(page) {
+  while (new URL(page.url()).pathname !== '/') {
+    const from = page.url();
+    await button(page, 'Back').click();
+    await expect(page).not.toHaveURL(from);
+  }
+}
+
 /** For each feature: a place that is there already, what staff fill in for a new one, and what a resident then does. */
 const stories = {
   facilities: {
@@ -50,6 +60,7 @@ const stories = {
       await row(page, 'Town pool').click();
       await expect(shown(page, 'Closed from 7 January 2030 to 9 January 2030 · Draining')).toBeVisible();
       await expect(shown(page, 'Closed · opens Friday at 09:00')).toBeVisible();
+      await page.unrouteAll();
     },
   },
   shops: {
@@ -111,7 +122,7 @@ const stories = {
       await expect(heading(page, 'Primary')).toBeVisible();
       await expect(button(page, /^Canteen menu/)).toHaveCount(0);
       await town.setFeature('canteen', 'on');
-      await page.reload();
+      await returnToForeground(page);
       await button(page, 'Canteen menu: Pierre & Marie Curie').click();
       await expect(page).toHaveURL(
         (url) => url.pathname === '/canteen' && url.searchParams.get('school') === 'Pierre & Marie Curie',
@@ -121,7 +132,6 @@ const stories = {
   parking: {
     job: 'puts the nearest first with its figures, and finds charging bays',
     another: { lat: 43.62, lng: 3.8797, attributes: { chargingBays: 0 } },
-    device: AT_THE_TOWN_HALL,
     name: 'Station',
     async fill(page) {
       const figures = {
@@ -173,23 +183,37 @@ const stories = {
   },
 };
 
-for (const [feature, { job, another, name, address = '2 rue Haute', device, fill, visit }] of Object.entries(
-  stories,
-)) {
-  test(`${feature}: ${job}`, async ({ open, town }) => {
+// One town and two pages serve all eight, since loading the app costs more than any of the stories.
+test('each places feature is switched on, filled in its editor and used by a resident', async ({
+  open,
+  town,
+}) => {
+  test.slow();
+  for (const [feature, { another }] of Object.entries(stories)) {
     await town.setFeature(feature, 'on');
     await town.staff.call(staffPlaces.create, {
       params: { feature },
       body: { name: 'Another', address: '1 rue Haute', ...another },
     });
+  }
+  const desk = await open('/staff', { as: 'staff' });
+  const phone = await open('/', { now: NOW, timezoneId: 'Pacific/Honolulu', ...AT_THE_TOWN_HALL });
 
-    const desk = await open(`/staff/${feature}/new`, { as: 'staff' });
-    await textbox(desk, 'Name').fill(name);
-    await textbox(desk, 'Address').fill(address);
-    await fill(desk);
-    await button(desk, 'Save').click();
-    await expect(row(desk, name)).toBeVisible();
+  for (const [feature, { job, name, address = '2 rue Haute', fill, visit }] of Object.entries(stories)) {
+    await test.step(`${feature}: ${job}`, async () => {
+      const label = manifestOf(feature).name.en;
+      await row(desk.getByRole('navigation'), label).click();
+      await expect(heading(desk, label)).toBeVisible();
+      await button(desk, 'Add').click();
+      await textbox(desk, 'Name').fill(name);
+      await textbox(desk, 'Address').fill(address);
+      await fill(desk);
+      await button(desk, 'Save').click();
+      await expect(row(desk, name)).toBeVisible();
 
-    await visit(await open(`/${feature}`, { now: NOW, timezoneId: 'Pacific/Honolulu', ...device }), town);
-  });
-}
+      await row(phone, label).click();
+      await visit(phone, town);
+      await goHome(phone);
+    });
+  }
+});
