@@ -99,7 +99,9 @@ test("without a reply address, no reply or bounce brings it to the town's own ma
   await town.guest().call(renewAnswerLink, { params: link });
   await town.guest().call(answerByLink, { params: link, body: { body: 'I will come on Friday.' } });
   expect((await lastMailTo(town, MESSAGE.replyEmail)).text).toContain('I will come on Friday.');
-  expect(JSON.stringify(await town.mailsTo(INES.email))).not.toMatch(PRIVATE);
+  const toOfficial = await town.mailsTo(INES.email);
+  expect(toOfficial[0].text).toContain(MESSAGE.body);
+  expect(toOfficial.map((mail) => mail.subject).join()).not.toMatch(PRIVATE);
   for (const mail of town.mailbox.mails) expect(mail).toMatchObject({ replyTo: mail.to, envelopeFrom: '' });
 });
 

@@ -23,7 +23,6 @@ const en = {
   },
   about: (subject: string) => `About “${subject}”`,
   personalSubject: 'A personal message from a resident',
-  behindLink: 'To keep it private, its text is not in this e-mail. Open the conversation to read it.',
   resident: 'The resident',
   team: 'The town hall team',
   byPhone: 'Answered by phone.',
@@ -40,7 +39,6 @@ const en = {
     'There you can answer, hand it on or report abuse. The link is yours alone: do not forward this e-mail.',
   receiptSubject: 'Your answer was sent',
   receipt: 'Your answer has been sent to the resident, as follows.',
-  receiptBehindLink: 'Your answer has been sent to the resident. You can read it again in the conversation.',
   leftOut: (names: string) =>
     `Not sent, because only ten photos or PDFs of up to 10 MB each can be: ${names}`,
   reminderSubject: (count: number) => `${count} residents’ messages are waiting for your answer`,
@@ -83,8 +81,6 @@ const fr: typeof en = {
   },
   about: (subject) => `Au sujet de « ${subject} »`,
   personalSubject: 'Message personnel d’un habitant',
-  behindLink:
-    'Par confidentialité, son texte ne figure pas dans cet e-mail. Ouvrez la conversation pour le lire.',
   resident: 'L’habitant',
   team: 'L’équipe de la mairie',
   byPhone: 'Réponse donnée par téléphone.',
@@ -103,7 +99,6 @@ const fr: typeof en = {
     'Vous pourrez y répondre, passer la main ou signaler un abus. Ce lien vous est réservé : ne transférez pas cet e-mail.',
   receiptSubject: 'Votre réponse a été envoyée',
   receipt: 'Votre réponse a été envoyée à l’habitant, telle que ci-dessous.',
-  receiptBehindLink: 'Votre réponse a été envoyée à l’habitant. Vous pouvez la relire dans la conversation.',
   leftOut: (names) => `Non envoyé, car seuls dix photos ou PDF de 10 Mo au plus peuvent l’être : ${names}`,
   reminderSubject: (count) => `${count} messages d’habitants attendent votre réponse`,
   reminder:

@@ -27,10 +27,6 @@ function entryBlocks({ town, settings }: Context, entries: Entry[], token: strin
   });
 }
 
-/** With no mailbox of Belfry's own, whatever quotes a letter could reach the town's, which staff read. */
-const staysBehindLink = ({ settings }: Context, { handling }: Conversation): boolean =>
-  handling === 'personal' && !settings.REPLY_ADDRESS;
-
 /** Every letter to an official ends with how to answer, and a fresh link. */
 async function write(
   context: Context,
@@ -42,7 +38,9 @@ async function write(
   const { token, link } = await issueLink(context, official, 'answer');
   const letter = compose(token);
   const howToAnswer = context.settings.REPLY_ADDRESS ? say.replyByMail : say.replyByLink;
-  const subject = staysBehindLink(context, conversation) ? say.personalSubject : conversation.subject;
+  // With no mailbox of Belfry's own, a bounce can bring a letter's headers to the town's, which staff read.
+  const discreet = conversation.handling === 'personal' && !context.settings.REPLY_ADDRESS;
+  const subject = discreet ? say.personalSubject : conversation.subject;
   await post(
     context,
     { participant: official, conversation },
@@ -78,9 +76,8 @@ export async function passOn(
     passesOn: why !== 'reminder' && why !== 'consent_refused',
     blocks: [
       say.news[why],
-      ...(staysBehindLink(context, conversation)
-        ? [say.behindLink]
-        : [heading, ...entryBlocks(context, entries, token)]),
+      heading,
+      ...entryBlocks(context, entries, token),
       `${say.due(formatsFor(town.language, town.timeZone).day(dueOn))} ${say.readers[handling]}`,
     ],
   }));
@@ -100,13 +97,11 @@ export async function sendReceipt(
     await ensureParticipant(context.db, conversation, 'official'),
     (token) => ({
       subject: say.receiptSubject,
-      blocks: staysBehindLink(context, conversation)
-        ? [say.receiptBehindLink]
-        : [
-            say.receipt,
-            ...entryBlocks(context, sent, token),
-            leftOut.length > 0 && say.leftOut(leftOut.join(', ')),
-          ],
+      blocks: [
+        say.receipt,
+        ...entryBlocks(context, sent, token),
+        leftOut.length > 0 && say.leftOut(leftOut.join(', ')),
+      ],
     }),
   );
 }
