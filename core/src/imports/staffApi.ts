@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
 import { featureKeys } from '../catalogue/catalogue';
 import { MEGABYTE } from '../files/api';
-import { line, says } from '../validation/fields';
+import { id, line, says } from '../validation/fields';
 
 export const IMPORT_MAX_BYTES = 10 * MEGABYTE;
 export const IMPORT_MAX_ROWS = 50_000;
@@ -41,6 +41,9 @@ const importReport = z.object({
   fields: z.array(mappedField),
 });
 export type ImportReport = z.infer<typeof importReport>;
+
+const importProgress = z.object({ step: z.enum(['reading', 'saving']), done: z.number(), total: z.number() });
+export type ImportProgress = z.infer<typeof importProgress>;
 
 /** A JSON object in a query parameter, since the body holds the file. */
 const jsonObject = <Value extends z.ZodType>(
@@ -81,9 +84,20 @@ export const importFile = endpoint({
   path: '/staff/imports/{featureKey}',
   summary:
     'Fill a feature from a CSV, XLSX, GeoJSON or iCalendar file, or with dryRun preview what that would do',
-  query: importQuery,
+  /** `run` is an id of the caller's making, by which to ask for progress meanwhile. */
+  query: importQuery.extend({ run: id.optional() }),
   upload: { maxBytes: IMPORT_MAX_BYTES },
   response: importReport,
+});
+
+export const getImportProgress = endpoint({
+  access: 'staff',
+  feature: null,
+  method: 'get',
+  path: '/staff/import-runs/{id}',
+  summary: 'How many rows an import under way has read or saved',
+  params: z.object({ id }),
+  response: z.object({ progress: importProgress.nullable() }),
 });
 
 export const exportList = endpoint({

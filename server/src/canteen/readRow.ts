@@ -79,12 +79,12 @@ export function readMenuRow(row: Row<keyof typeof columns>, language: Language):
   const lead = { en: 'Allergens: ', fr: 'Allergènes : ' }[language];
   const notes = [row.text('note'), byCourse && allergens.length > 0 && lead + allergens.join(', ')];
   return {
+    rank: row.integer('rank'),
     ...row.valid(menuHeading, {
       day: row.day('day'),
       school: row.text('school'),
       note: notes.filter(Boolean).join(' · '),
     }),
     dishes: served.map((dish) => row.valid(dishInput, dish)),
-    rank: row.integer('rank'),
   };
 }

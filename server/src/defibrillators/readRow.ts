@@ -61,8 +61,10 @@ function floorText(floor: string, language: Language): string {
 
 export function readDefibrillator(row: Row<ColumnKey>, language: Language): ListedDefibrillator {
   requireInPlace(row);
+  const { lat, lng } = row.position({ required: true });
   const input = row.valid(details, {
-    ...row.position({ required: true }),
+    lat,
+    lng,
     name: row.text('name') || undefined,
     address: addressOf(row),
     accessHours: joined(' · ', readableHours(row.text('accessHours'), language), row.text('hoursNote')),
@@ -73,5 +75,5 @@ export function readDefibrillator(row: Row<ColumnKey>, language: Language): List
       row.paragraphs('locationNote'),
     ),
   });
-  return { ...input, status: row.choice('status', statusWords) };
+  return { status: row.choice('status', statusWords), ...input };
 }

@@ -33,7 +33,7 @@ export const defibrillatorsImporter = tableImporter({
       context.db,
       'defibrillators',
       ['name', 'lat', 'lng', 'address', 'accessHours', 'locationNote', 'updatedAt'],
-      items.map((item) => ({ ...item, name: nameOf(item, context), updatedAt: context.now })),
+      items.map((item) => Object.assign(item, { name: nameOf(item, context), updatedAt: context.now })),
     );
     await saveListedStatuses(context.db, items);
   },

@@ -65,14 +65,15 @@ export function importerOf(feature: DocumentsKey): Importer {
         reference: row.text('reference'),
         link: row.webAddress('link'),
       });
-      return { ...document, relisted: storedHeadings.has(headingOf(document)) };
+      return { relisted: storedHeadings.has(headingOf(document)), ...document };
     },
     combine(documents) {
       const days = new Set(documents.filter(({ relisted }) => relisted).map(({ day }) => day));
-      return documents.map((document) => ({ ...document, relisted: days.has(document.day) }));
+      for (const document of documents) document.relisted = days.has(document.day);
+      return documents;
     },
     stored: async ({ db }) =>
-      (await allDocuments(db, feature)).map((stored) => ({ ...stored, relisted: true })),
+      (await allDocuments(db, feature)).map((stored) => Object.assign(stored, { relisted: true })),
     identities: [
       ({ day, title, reference }) => [day, title, reference],
       ({ day, title, reference }) => (reference ? [day.slice(0, 4), title, reference] : null),
@@ -87,8 +88,8 @@ export function importerOf(feature: DocumentsKey): Importer {
         'documents',
         ['feature', 'title', 'kind', 'reference', 'day', 'lastDay', 'link'],
         documents.map(({ kind, lastDay, ...document }) => ({
-          ...document,
           feature,
+          ...document,
           kind: kind ?? kinds.at(-1)?.[0],
           // The file may have moved the first day past the last one that was stored.
           lastDay: lastDay !== null && lastDay >= document.day ? lastDay : null,

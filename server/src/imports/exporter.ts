@@ -3,6 +3,7 @@ import type { Language, Localized } from '@belfry/core/i18n/language';
 import Papa from 'papaparse';
 import type { Context } from '../context';
 import { guardText } from './cells/text';
+import { piecesOf } from './turns';
 
 export type Cell = string | number | boolean | readonly string[] | null | undefined;
 export type ExportContext = Context & { language: Language };
@@ -11,7 +12,7 @@ export interface Exporter {
   feature: FeatureKey;
   /** For a feature with several lists. */
   kind?: string;
-  csv(context: ExportContext): Promise<string>;
+  csv(context: ExportContext): Promise<Buffer>;
 }
 
 /** What a spreadsheet set to each language expects. */
@@ -20,7 +21,7 @@ const conventions = {
   fr: { delimiter: ';', decimalMark: ',', yes: 'oui', no: 'non' },
 };
 
-export function writeCsv(rows: readonly (readonly Cell[])[], language: Language): string {
+function csvLines(rows: readonly (readonly Cell[])[], language: Language): string {
   const { delimiter, decimalMark, yes, no } = conventions[language];
   const write = (cell: Cell): string => {
     if (typeof cell === 'number') return String(cell).replace('.', decimalMark);
@@ -32,9 +33,11 @@ export function writeCsv(rows: readonly (readonly Cell[])[], language: Language)
     // LibreOffice splits on commas, semicolons and tabs alike.
     { delimiter, quotes: (text: string) => /[,;\t]/.test(text) },
   );
-  // Without the byte-order mark, Excel does not take the file for UTF-8.
-  return `\uFEFF${csv}\r\n`;
+  return `${csv}\r\n`;
 }
+
+/** Without the byte-order mark, Excel does not take the file for UTF-8. */
+export const writeCsv: typeof csvLines = (rows, language) => `\uFEFF${csvLines(rows, language)}`;
 
 /** Given its importer's columns, the export imports back. */
 export function csvExporter<Key extends string>({
@@ -52,7 +55,12 @@ export function csvExporter<Key extends string>({
       const items = await rows(context);
       const keys = (Object.keys(columns) as Key[]).filter((key) => key in (items[0] ?? columns));
       const header = keys.map((key) => columns[key].label[context.language]);
-      return writeCsv([header, ...items.map((item) => keys.map((key) => item[key]))], context.language);
+      const parts = [Buffer.from(writeCsv([header], context.language))];
+      for await (const batch of piecesOf(items)) {
+        const cells = batch.map((item) => keys.map((key) => item[key]));
+        parts.push(Buffer.from(csvLines(cells, context.language)));
+      }
+      return Buffer.concat(parts);
     },
   };
 }

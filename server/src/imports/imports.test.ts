@@ -1,13 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { exportList, importFile } from '@belfry/core/imports/staffApi';
+import { exportList, getImportProgress, importFile } from '@belfry/core/imports/staffApi';
 import { staffNumbers } from '@belfry/core/numbers/staffApi';
 import { test } from '@belfry/dev/testing/vitest';
 import fc from 'fast-check';
 import { expect, onTestFinished, vi } from 'vitest';
 import { importCommand } from './command';
-import { matchItems } from './identity';
+import { matched, pairItems } from './identity';
 import { column, required } from './table/columns';
 import { tableImporter } from './table/tableImporter';
 
@@ -116,19 +117,41 @@ test("the command reads from the operator's folder, takes answers, and saves all
   expect(await numbersIn(town)).toHaveLength(2);
 });
 
-test('whatever the rows and their order, a second import pairs each with its own stored item', () => {
+test('whatever the rows and their order, a second import pairs each with its own stored item', async () => {
   const row = fc.record({
     name: fc.constantFrom('Martin', 'MARTIN', 'Roche'),
     role: fc.constantFrom('Mayor', 'Deputy'),
     line: fc.nat(),
   });
   const identities = [({ name, role }) => [name, role], ({ name }) => [name]];
-  fc.assert(
-    fc.property(fc.array(row), (rows) => {
-      const stored = matchItems(rows, [], identities);
-      const again = matchItems(rows.toReversed(), stored, identities);
-      expect(again.map(({ id }) => id).sort()).toEqual(stored.map(({ id }) => id).sort());
-      expect(again.every(({ role, before }) => role === before.role)).toBe(true);
+  await fc.assert(
+    fc.asyncProperty(fc.array(row), async (rows) => {
+      const stored = rows.map((item) => matched(item));
+      const pairs = await pairItems(rows.toReversed(), stored, identities);
+      expect(new Set(pairs.values())).toEqual(new Set(stored));
+      expect([...pairs].every(([item, before]) => item.role === before.role)).toBe(true);
     }),
   );
+});
+
+test('a long import tells how many rows it has saved, and shows none of them before the last', async ({
+  town,
+}) => {
+  const run = randomUUID();
+  const progress = async () => (await town.staff.call(getImportProgress, { params: { id: run } })).progress;
+  const rows = Array.from(
+    { length: 600 },
+    (_, index) => `Desk ${index};3949;"${'x'.repeat(95)}\n${'y'.repeat(95)}"`,
+  );
+  await send(town, 'Name;Phone\nDesk 599;3949');
+
+  let importing;
+  await town.db.transaction(async (db) => {
+    await db.run('select from useful_numbers for update');
+    importing = send(town, ['Name;Phone;Other', ...rows, 'Pool;soon'].join('\n'), { run });
+    await expect.poll(progress).toEqual({ step: 'saving', done: 500, total: 600 });
+    expect(await numbersIn(town)).toHaveLength(1);
+  });
+  expect((await importing).body).toMatchObject({ created: 599, updated: 1, problems: [{ line: 1202 }] });
+  expect(await progress()).toBeNull();
 });

@@ -1,17 +1,26 @@
 import { found } from '@belfry/core/api/refusal';
-import { exportList, importFile } from '@belfry/core/imports/staffApi';
+import { exportList, getImportProgress, importFile } from '@belfry/core/imports/staffApi';
 import { download } from '../files/store';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
 import { importCommand } from './command';
 import { runImport } from './runImport';
+import { progressOf, queueRun } from './runs';
 
 export const importsModule: ServerModule = {
   routes: [
-    route(importFile, (call) => runImport(call, call.params.featureKey, call.file.bytes, call.query), {
-      // No connection is held while the file is read.
-      transaction: false,
-    }),
+    route(
+      importFile,
+      (call) =>
+        queueRun(call.query.run, (onProgress) =>
+          runImport({ ...call, onProgress }, call.params.featureKey, call.file.bytes, call.query),
+        ),
+      {
+        // No connection is held while the file is read.
+        transaction: false,
+      },
+    ),
+    route(getImportProgress, ({ params }) => ({ progress: progressOf(params.id) })),
     route(exportList, async (call) => {
       const { modules, params, query } = call;
       const exporter = modules

@@ -1,11 +1,10 @@
 import { Refusal } from '@belfry/core/api/refusal';
-import type { Language } from '@belfry/core/i18n/language';
 import type { ImportOptions, ImportReport } from '@belfry/core/imports/staffApi';
 import type { Context } from '../context';
 import { openFile, type ImportFile } from './files/openFile';
 import { badFile } from './files/refusals';
 import type { Importer } from './importer';
-import { openSession, Undecided, type Session } from './session';
+import { openSession, Undecided, type ImportContext, type Session } from './session';
 
 const PROBLEMS_LISTED = 1000;
 
@@ -65,13 +64,13 @@ function listProblems({ report, note, formats }: Session): ImportReport['problem
 
 /** The whole flow, for the console, the API and the command alike. */
 export async function runImport(
-  context: Context & { language: Language },
+  context: ImportContext,
   feature: string,
   bytes: Buffer,
   { kind, answers, ...options }: ImportOptions,
 ): Promise<ImportReport> {
   const importers = importersOf(context, feature);
-  const session = openSession(context, context.language, {
+  const session = openSession(context, {
     ...options,
     answers: { ...(kind && { kind }), ...answers },
   });

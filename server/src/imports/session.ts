@@ -1,4 +1,3 @@
-import { setImmediate as breathe } from 'node:timers/promises';
 import { invalidField, Refusal } from '@belfry/core/api/refusal';
 import type { Language, Localized } from '@belfry/core/i18n/language';
 import type { ImportOptions, ImportReport } from '@belfry/core/imports/staffApi';
@@ -6,6 +5,8 @@ import { fold } from '@belfry/core/text/search';
 import { formatsFor, type Formats } from '@belfry/core/time/formats';
 import type { Context } from '../context';
 import type { Lined } from './identity';
+import type { OnProgress } from './runs';
+import { eachInTurns } from './turns';
 
 interface Asking {
   key: string;
@@ -15,9 +16,13 @@ interface Asking {
   suggested?: string;
 }
 
-/** One run of an import: its context, the clerk's choices, and the report that it fills. */
-export interface Session extends Context {
+export interface ImportContext extends Context {
   language: Language;
+  onProgress?: OnProgress;
+}
+
+/** One run of an import: its context, the clerk's choices, and the report that it fills. */
+export interface Session extends ImportContext {
   formats: Formats;
   options: ImportOptions;
   report: ImportReport;
@@ -62,7 +67,8 @@ function ask({ options, report, language }: Session, { key, text, choices, sugge
   return answer;
 }
 
-export function openSession(context: Context, language: Language, options: ImportOptions): Session {
+export function openSession(context: ImportContext, options: ImportOptions): Session {
+  const { language } = context;
   const counts = { created: 0, updated: 0, leftOut: 0 };
   const report: ImportReport = {
     ...counts,
@@ -75,7 +81,6 @@ export function openSession(context: Context, language: Language, options: Impor
   };
   const session: Session = {
     ...context,
-    language,
     formats: formatsFor(language, context.town.timeZone),
     options,
     report,
@@ -90,19 +95,6 @@ export function openSession(context: Context, language: Language, options: Impor
   return session;
 }
 
-const BATCH = 2000;
-
-/** Keeps each statement of a large import to a modest size. */
-export async function inBatches<Item>(
-  items: readonly Item[],
-  work: (batch: Item[]) => unknown,
-): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH) await work(items.slice(start, start + BATCH));
-}
-
-/** Milliseconds of reading after which residents' requests get their turn. */
-const TURN = 15;
-
 /** Reads each row or event. One that gives null is passed over; one that throws `LeftOut` is reported. */
 export async function readEach<Source extends { line: number }, Item extends object>(
   sources: readonly Source[],
@@ -111,19 +103,19 @@ export async function readEach<Source extends { line: number }, Item extends obj
 ): Promise<Lined<Item>[]> {
   const { problems } = session.report;
   const items: Lined<Item>[] = [];
-  let turnStart = performance.now();
-  for (const source of sources) {
-    if (performance.now() - turnStart > TURN) turnStart = await breathe().then(() => performance.now());
+  let done = 0;
+  await eachInTurns(sources, (source) => {
+    session.onProgress?.({ step: 'reading', done: ++done, total: sources.length });
     const problemsBefore = problems.length;
     try {
       const item = read(source);
-      if (item) items.push({ ...item, line: source.line });
+      if (item) items.push({ line: source.line, ...item });
     } catch (thrown) {
       if (!(thrown instanceof LeftOut)) throw thrown;
       // Its lesser problems no longer matter.
       problems.length = problemsBefore;
       session.leaveOut(source.line, thrown.text);
     }
-  }
+  });
   return items;
 }

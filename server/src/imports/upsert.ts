@@ -1,10 +1,9 @@
 import type { Db } from '../db/database';
-import { inBatches } from './session';
 
 const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /**
- * Inserts or updates thousands of rows a statement. Only `fields` are written, each to the column of the same
+ * Inserts or updates rows in one statement. Only `fields` are written, each to the column of the same
  * name, so a status that is not among them stays as it was set.
  */
 export function upsertById<Item extends { id: string }>(
@@ -12,16 +11,14 @@ export function upsertById<Item extends { id: string }>(
   table: string,
   fields: readonly (keyof Item & string)[],
   items: readonly Item[],
-): Promise<void> {
+): Promise<number> {
   const columns = fields.map(snakeCase);
   const recordOf = (item: Item): object =>
     Object.fromEntries([['id', item.id], ...fields.map((field, index) => [columns[index], item[field]])]);
-  return inBatches(items, (batch) =>
-    db.run(
-      `insert into ${table} (id, ${columns.join()})
+  return db.run(
+    `insert into ${table} (id, ${columns.join()})
        select id, ${columns.join()} from jsonb_populate_recordset(null::${table}, $1)
        on conflict (id) do update set ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
-      [JSON.stringify(batch.map(recordOf))],
-    ),
+    [JSON.stringify(items.map(recordOf))],
   );
 }

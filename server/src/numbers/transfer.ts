@@ -24,13 +24,13 @@ export const numbersImporter = tableImporter({
   feature: 'numbers',
   columns,
   read: (row) => ({
+    emergency: row.boolean('emergency'),
     ...row.valid(details, {
       name: row.text('name'),
       phone: row.phone('phone'),
       note: row.text('note'),
       category: row.text('category'),
     }),
-    emergency: row.boolean('emergency'),
   }),
   stored: ({ db }) => allNumbers(db),
   identities: [({ name, phone }) => [name, phone.replace(/\D/g, '')], ({ name }) => [name]],

@@ -66,10 +66,14 @@ function fieldsIn(row: Row, manifest: PlacesManifest): ReturnType<typeof rowFiel
 }
 
 const markSharedNames: Destination<ImportedPlace>['combine'] = (places) => {
-  const counts = new Map<string, number>();
-  const nameOf = (place: ImportedPlace): string => fold(place.name ?? '');
-  for (const name of places.map(nameOf)) counts.set(name, (counts.get(name) ?? 0) + 1);
-  return places.map((place) => ({ ...place, sharesName: counts.get(nameOf(place)) !== 1 }));
+  const byName = new Map<string, ImportedPlace>();
+  for (const place of places) {
+    const name = fold(place.name ?? '');
+    const namesake = byName.get(name);
+    if (namesake) place.sharesName = namesake.sharesName = true;
+    else byName.set(name, place);
+  }
+  return places;
 };
 
 const identitiesOf = ({ unnamed }: PlacesManifest): Destination<ImportedPlace>['identities'] => [
@@ -88,7 +92,7 @@ export function placesImporter(feature: PlacesKey): Importer {
   return tableImporter<string, ImportedPlace>({
     feature,
     columns: columnsOf(manifest),
-    read: (row) => ({ ...fieldsIn(row, manifest), ...readAttributes(row) }),
+    read: (row) => Object.assign(fieldsIn(row, manifest), readAttributes(row)),
     combine: markSharedNames,
     stored: ({ db }) => allPlaces(db, feature),
     identities: identitiesOf(manifest),
@@ -101,13 +105,14 @@ export function placesImporter(feature: PlacesKey): Importer {
         db,
         'places',
         ['feature', 'attributes', ...rowFields.keyof().options],
-        places.map((place) => ({
-          ...place,
-          feature,
-          name: place.name ?? manifest.unnamed?.[town.language],
-          description: place.description ?? (place.unknown.slice(0, 10).join(', ') || null),
-          attributes: { ...place.attributes, ...place.values },
-        })),
+        places.map((place) =>
+          Object.assign(place, {
+            feature,
+            name: place.name ?? manifest.unnamed?.[town.language],
+            description: place.description ?? (place.unknown.slice(0, 10).join(', ') || null),
+            attributes: { ...place.attributes, ...place.values },
+          }),
+        ),
       ),
   });
 }

@@ -104,4 +104,5 @@ export const roundsImporter = (feature: RotasKey): Importer =>
     unique: true,
     describe: ({ sourceName, day }, { formats }) => `${sourceName} · ${formats.day(day)}`,
     save: ({ db }, collections) => saveCollections(db, feature, collections),
+    batchSize: Infinity,
   });

@@ -32,7 +32,7 @@ export function ImportSheet({ feature, file, onChooseAnother, onClose }: Props):
   const t = useStrings(importStrings);
   const common = useStrings(commonStrings);
   const formats = useFormats();
-  const { report, done, progress, error, ...actions } = useImport(feature, file);
+  const { report, done, applying, progress, error, ...actions } = useImport(feature, file);
   const outcome = report && !error && isDecided(report) ? report : undefined;
   const count = outcome ? outcome.created + outcome.updated : 0;
   const retry = { label: common('retry'), onPress: actions.previewAgain };
@@ -71,12 +71,7 @@ export function ImportSheet({ feature, file, onChooseAnother, onClose }: Props):
       {done ? (
         <Button label={common('done')} onPress={onClose} />
       ) : (
-        <Button
-          kind="plain"
-          label={t('another')}
-          disabled={progress?.step === 'saving'}
-          onPress={onChooseAnother}
-        />
+        <Button kind="plain" label={t('another')} disabled={applying} onPress={onChooseAnother} />
       )}
       {outcome && <Details report={outcome} />}
     </Sheet>

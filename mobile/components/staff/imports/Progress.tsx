@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { radius, TOUCH_TARGET } from '@/constants/layout';
+import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles, useColours } from '@/hooks/useTheme';
 import { Inline, Stack } from '../../Layout';
@@ -8,20 +9,16 @@ import { Text } from '../../Text';
 import type { Import } from './import.service';
 import { importStrings } from './strings';
 
-/** The bar follows the upload; then the label says what the server is doing. */
-export function Progress({ step, sent }: NonNullable<Import['progress']>): ReactNode {
+/** The bar follows the upload, then the rows that the server has read, then those that it has saved. */
+export function Progress({ step, sent, done, total }: NonNullable<Import['progress']>): ReactNode {
   const t = useStrings(importStrings);
   const styles = useStyles();
-  const percent = Math.round(sent * 100);
-  const label = sent < 1 ? t('sending', { percent }) : t(step);
+  const { number } = useFormats();
+  const percent = Math.round(100 * (total > 0 ? done / total : sent));
+  const beforeRows = sent < 1 ? t('sending', { percent }) : t('opening');
+  const label = total > 0 ? t(step, { done: number(done), total: number(total) }) : beforeRows;
   return (
-    <Stack
-      gap={8}
-      role="progressbar"
-      aria-label={label}
-      aria-valuenow={sent < 1 ? percent : undefined}
-      style={styles.progress}
-    >
+    <Stack gap={8} role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.progress}>
       <Inline>
         <ActivityIndicator aria-hidden size={18} color={useColours().action} />
         <Text variant="small" grow>

@@ -1,14 +1,23 @@
 import { API_PREFIX, pathOf } from '@belfry/core/api/endpoint';
 import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import { MEGABYTE } from '@belfry/core/files/api';
-import { exportList, IMPORT_MAX_BYTES, importFile, type ImportReport } from '@belfry/core/imports/staffApi';
+import {
+  exportList,
+  getImportProgress,
+  IMPORT_MAX_BYTES,
+  importFile,
+  type ImportProgress,
+  type ImportReport,
+} from '@belfry/core/imports/staffApi';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useApi } from '@/hooks/useApi';
 import { request } from '@/services/api';
 import { ApiError } from '@/services/apiError';
 import { download } from '@/services/download';
 import type { LocalFile } from '@/services/localFile';
 import { refreshAll } from '@/services/queryClient';
+import { newUuid } from '@/services/uuid';
 import { staffKitStrings } from '../strings';
 
 export interface List {
@@ -32,8 +41,9 @@ export interface Import {
   /** The latest preview, or the result once `done`. */
   report: ImportReport | undefined;
   done: boolean;
-  /** While a request is under way: what it is for, and what share of the file has been sent. */
-  progress: { step: 'reading' | 'saving'; sent: number } | null;
+  applying: boolean;
+  /** While a request is under way: what share of the file has been sent, then how far the server is. */
+  progress: (ImportProgress & { sent: number }) | null;
   error: Error | null;
   answer(key: string, value: string): void;
   setColumn(key: string, column: number): void;
@@ -44,6 +54,18 @@ export interface Import {
 /** Answers after which the file has other columns, or the list other fields. */
 const STARTS_AFRESH = ['kind', 'sheet'];
 
+const NOT_BEGUN: ImportProgress = { step: 'reading', done: 0, total: 0 };
+const ASK_EVERY = 500;
+
+function useServerProgress(run = '', enabled: boolean): ImportProgress {
+  const { data } = useApi(
+    getImportProgress,
+    { params: { id: run } },
+    { enabled, refetchInterval: ASK_EVERY },
+  );
+  return data?.progress ?? NOT_BEGUN;
+}
+
 /** Previews a file, again after each of the clerk's choices, and applies it when asked. */
 export function useImport(feature: FeatureKey, file: LocalFile): Import {
   const [choices, setChoices] = useState<Choices>({ answers: {}, columns: {} });
@@ -51,11 +73,12 @@ export function useImport(feature: FeatureKey, file: LocalFile): Import {
   const [sent, setSent] = useState(0);
 
   const { mutate, variables, isPending, isSuccess, error } = useMutation({
-    async mutationFn({ dryRun, answers, columns }: Choices & { dryRun: boolean }) {
+    async mutationFn({ dryRun, run, answers, columns }: Choices & { dryRun: boolean; run: string }) {
       if (file.size > IMPORT_MAX_BYTES)
         throw new ApiError('refused', staffKitStrings()('tooLarge', { size: IMPORT_MAX_BYTES / MEGABYTE }));
       setSent(0);
       const query = {
+        run,
         dryRun: String(dryRun),
         answers: JSON.stringify(answers),
         columns: JSON.stringify(columns),
@@ -71,15 +94,20 @@ export function useImport(feature: FeatureKey, file: LocalFile): Import {
     },
   });
   // Only the latest call's own callback runs, so a slow preview never replaces a newer one.
-  useEffect(() => mutate({ ...choices, dryRun: true }, { onSuccess: setReport }), [mutate, choices]);
-  const run = (dryRun: boolean): void => mutate({ ...choices, dryRun }, { onSuccess: setReport });
+  useEffect(
+    () => mutate({ ...choices, dryRun: true, run: newUuid() }, { onSuccess: setReport }),
+    [mutate, choices],
+  );
+  const start = (dryRun: boolean): void =>
+    mutate({ ...choices, dryRun, run: newUuid() }, { onSuccess: setReport });
+  const rows = useServerProgress(variables?.run, isPending);
 
-  const applying = variables?.dryRun === false;
   return {
     report,
     error,
-    done: applying && isSuccess,
-    progress: isPending ? { step: applying ? 'saving' : 'reading', sent } : null,
+    done: isSuccess && !variables.dryRun,
+    applying: isPending && !variables.dryRun,
+    progress: isPending ? { ...rows, sent } : null,
     answer: (key, value) =>
       setChoices(({ answers, columns }) => {
         if (!STARTS_AFRESH.includes(key)) return { answers: { ...answers, [key]: value }, columns };
@@ -87,7 +115,7 @@ export function useImport(feature: FeatureKey, file: LocalFile): Import {
       }),
     setColumn: (key, column) =>
       setChoices(({ answers, columns }) => ({ answers, columns: { ...columns, [key]: column } })),
-    previewAgain: () => run(true),
-    apply: () => run(false),
+    previewAgain: () => start(true),
+    apply: () => start(false),
   };
 }

@@ -3,7 +3,6 @@ import { bookingInput } from '@belfry/core/family/staffApi';
 import { fold } from '@belfry/core/text/search';
 import type { Context } from '../../context';
 import { csvExporter } from '../../imports/exporter';
-import { inBatches } from '../../imports/session';
 import { column, required } from '../../imports/table/columns';
 import { tableImporter } from '../../imports/table/tableImporter';
 import { allBookings } from '../bookings';
@@ -42,16 +41,14 @@ const unknownChild = {
 
 const whatAndWhen = bookingInput.omit({ status: true });
 
-const saveBookings = ({ db }: Context, bookings: readonly object[]): Promise<void> =>
-  inBatches(bookings, (batch) =>
-    db.run(
-      `insert into bookings (child_id, service, date, status)
+const saveBookings = ({ db }: Context, bookings: readonly object[]): Promise<number> =>
+  db.run(
+    `insert into bookings (child_id, service, date, status)
        select "childId", service, date, coalesce(status, 'booked')
        from jsonb_to_recordset($1) as given ("childId" uuid, service text, date date, status text)
        on conflict (child_id, date, service) do update set status = excluded.status
        where not bookings.status_set_by_staff`,
-      [JSON.stringify(batch)],
-    ),
+    [JSON.stringify(bookings)],
   );
 
 export const bookingsImporter = tableImporter({
@@ -60,13 +57,13 @@ export const bookingsImporter = tableImporter({
   columns,
   prepare: (_rows, session) => childIds(session),
   read: (row, children) => ({
+    firstName: row.text('firstName'),
     ...row.valid(whatAndWhen, {
       childId:
         children.get(childKey(row.email('parentEmail'), row.text('firstName'))) ?? row.leaveOut(unknownChild),
       service: row.choice('service', serviceWords),
       date: row.day('date'),
     }),
-    firstName: row.text('firstName'),
     status: row.choice('status', statusWords),
   }),
   stored: ({ db }) => allBookings(db),

@@ -5,7 +5,7 @@ import { fold } from '@belfry/core/text/search';
 import { dayOf, instantAt } from '@belfry/core/time/days';
 import type { Context } from '../../context';
 import { csvExporter } from '../../imports/exporter';
-import { inBatches, type Session } from '../../imports/session';
+import type { Session } from '../../imports/session';
 import { column, required } from '../../imports/table/columns';
 import type { Row } from '../../imports/table/row';
 import { tableImporter } from '../../imports/table/tableImporter';
@@ -79,18 +79,17 @@ function readInvoice(
   }
   const paidOn = row.day('paidAt');
   return {
-    ...invoice,
     numbered: invoice.ref !== null,
+    ...invoice,
     status: row.choice('status', statusWords) ?? (paidOn ? 'paid' : null),
     paidAt: paidOn && instantAt(paidOn, '12:00', town.timeZone).toISOString(),
   };
 }
 
 /** A file can say that the town hall has been paid, or has withdrawn an invoice. It reopens none. */
-const saveInvoices = ({ db, now, town }: Context, invoices: readonly Listed[]): Promise<void> =>
-  inBatches(invoices, (batch) =>
-    db.run(
-      `insert into invoices (id, ref, parent_email, period, description, amount_cents, created_at,
+const saveInvoices = ({ db, now, town }: Context, invoices: readonly Listed[]): Promise<number> =>
+  db.run(
+    `insert into invoices (id, ref, parent_email, period, description, amount_cents, created_at,
                              status, payment_method, paid_at)
        select id, coalesce(ref, next_invoice_ref($3)), "parentEmail", period, description, "amountCents", $2,
          case when status in ('paid', 'withdrawn') then status else 'unpaid' end,
@@ -104,8 +103,7 @@ const saveInvoices = ({ db, now, town }: Context, invoices: readonly Listed[]): 
          status = coalesce(nullif(excluded.status, 'unpaid'), invoices.status),
          decline_reason = case excluded.status when 'unpaid' then invoices.decline_reason end
        where invoices.status in ('unpaid', 'failed')`,
-      [JSON.stringify(batch), now, dayOf(now, town.timeZone)],
-    ),
+    [JSON.stringify(invoices), now, dayOf(now, town.timeZone)],
   );
 
 /** A row without a number is known by whom and what it bills. */

@@ -6,7 +6,10 @@ const event = (...lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT'].join('\n');
 
 async function read(...components) {
   const town = { timeZone: 'Europe/Paris', lat: 43.6, lng: 3.88 };
-  const session = openSession({ town, now: new Date('2027-01-10T10:00:00Z') }, 'en', { answers: {} });
+  const session = openSession(
+    { town, now: new Date('2027-01-10T10:00:00Z'), language: 'en' },
+    { answers: {} },
+  );
   const occurrences = await readOccurrences(
     ['BEGIN:VCALENDAR', ...components, 'END:VCALENDAR'].join('\n'),
     session,

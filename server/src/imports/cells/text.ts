@@ -15,7 +15,7 @@ export function cleanText(cell: string): string {
   const text = stripVTControlCharacters(cell)
     .normalize('NFC')
     .replace(/[\0-\x08\x0E-\x1F\x7F\u200B\uFEFF]|\p{Surrogate}/gu, '')
-    .replace(/[^\S\n]+/g, ' ')
+    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/ ?\n ?/g, '\n')
     .trim();
   if (PLACEHOLDER.test(text)) return '';

@@ -14,13 +14,13 @@ export interface ImportFile {
 }
 
 const ZIP = 'PK\x03\x04';
-/** A PDF, a web page, or the control bytes of an old .xls or a picture. */
-const OTHER_FORMAT = /^\s*(%PDF|<[!?h])|[\x01-\x08]/i;
+/** A PDF, a web page, or the control bytes of an old .xls, a picture or unmarked UTF-16. */
+const OTHER_FORMAT = /^\s*(%PDF|<[!?h])|[\x01-\x08]|\0.\0.\0/i;
 const JSON_START = /^\s*(\[\s*)?\{|"FeatureCollection"[,\s]/;
 
 /** What spreadsheets save in. Among all the world's encodings, a few accents fit too many. */
 const DETECTION = {
-  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'windows-1252'],
+  includeEncodings: ['utf-8', 'utf-16', 'windows-1252'],
   maxBytes: IMPORT_MAX_BYTES,
 };
 
@@ -37,5 +37,5 @@ export async function openFile(bytes: Buffer): Promise<ImportFile> {
   const start = text.slice(0, 1000);
   if (OTHER_FORMAT.test(start)) throw unknownFormat();
   if (/^\s*BEGIN:VCALENDAR/im.test(start)) return { sheets: [], calendar: text };
-  return { sheets: [JSON_START.test(start) ? readGeoJson(text) : readCsv(text)], calendar: null };
+  return { sheets: [JSON_START.test(start) ? readGeoJson(text) : await readCsv(text)], calendar: null };
 }

@@ -15,7 +15,10 @@ interface TableImport<Key extends string, Item extends object, Prepared> extends
   columns: Columns<Key>;
   /** Runs once before the rows are read: to look things up, or to `session.ask` which rows are wanted. */
   prepare?(rows: readonly Row<Key>[], session: Session): Prepared | Promise<Prepared>;
-  /** Null passes the row over without a word; `row.leaveOut` gives a reason. Leave blanks blank: they erase nothing. */
+  /**
+   * Null passes the row over without a word; `row.leaveOut` gives a reason. Leave blanks blank: they erase nothing.
+   * Start no object with a spread: on Node 20, each would get a hidden class of its own, heavier than its values.
+   */
   read(row: Row<Key>, prepared: Prepared, session: Session): Item | null;
 }
 

@@ -129,10 +129,12 @@ async function saveCouncil(context: Context, items: Matched<Listed>[]): Promise<
   );
 
   // A changed address has the same consequences as in the editor.
-  const addresses = new Map(items.map((item) => [item.id, item.email]));
+  const readdressed = items.filter(({ before, email: address }) => before && address !== before.email);
+  if (readdressed.length === 0) return;
+  const addresses = new Map(readdressed.map((item) => [item.id, item.email]));
   for (const official of await selectAllOfficials(db)) {
     const address = addresses.get(official.id);
-    if (address && address !== official.email)
+    if (address)
       await saveOfficial(
         context,
         official.id,
