@@ -1,4 +1,5 @@
 import type { Idea } from '@belfry/core/ideas/api';
+import { statusLabels } from '@belfry/core/ideas/labels';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -10,6 +11,7 @@ import type { Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
+import { useLanguage } from '@/store/languageStore';
 import { ideasStrings } from './strings';
 
 const FOLDED_FROM = 400;
@@ -18,8 +20,7 @@ const FOLDED_LINES = 4;
 const tones: Record<Idea['status'], Tone> = { pending: 'warning', published: 'good', rejected: 'neutral' };
 
 export function IdeaPill({ status }: Pick<Idea, 'status'>): ReactNode {
-  const t = useStrings(ideasStrings);
-  return <Pill tone={tones[status]} label={t(status)} />;
+  return <Pill tone={tones[status]} label={statusLabels[status][useLanguage()]} />;
 }
 
 /** Gives "4 January 2027 · 18 supporters". */

@@ -1,4 +1,5 @@
 import type { TownRequest } from '@belfry/core/requests/api';
+import { statusLabels } from '@belfry/core/requests/labels';
 import { whenText } from '@belfry/core/requests/rules';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
@@ -9,6 +10,7 @@ import { Heading } from '@/components/Text';
 import type { Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { useLanguage } from '@/store/languageStore';
 import { requestsStrings } from './strings';
 import { TitledCard } from './TitledCard';
 
@@ -20,8 +22,7 @@ const tones: Record<TownRequest['status'], Tone> = {
 };
 
 export function RequestPill({ status }: Pick<TownRequest, 'status'>): ReactNode {
-  const t = useStrings(requestsStrings);
-  return <Pill tone={tones[status]} label={t(status)} />;
+  return <Pill tone={tones[status]} label={statusLabels[status][useLanguage()]} />;
 }
 
 /** What was asked and answered, as both the resident and staff see it. */

@@ -1,8 +1,7 @@
 import { EVENT_TEXT_MAX } from '@belfry/core/events/staffApi';
 import { clipped } from '@belfry/core/text/clipped';
-import { clockTimeOf, dayOf } from '@belfry/core/time/days';
 import { calendarImporter } from '../imports/calendar/calendarImporter';
-import { csvExporter } from '../imports/exporter';
+import { csvExporter, onTownClocks } from '../imports/exporter';
 import { LeftOut } from '../imports/session';
 import { upsertById } from '../imports/upsert';
 import { allEvents, EVENT_FIELDS } from './queries';
@@ -54,13 +53,10 @@ export const eventsExporter = csvExporter({
     lat: { label: { en: 'Latitude', fr: 'Latitude' } },
     lng: { label: { en: 'Longitude', fr: 'Longitude' } },
   },
-  async rows({ db, town: { timeZone } }) {
-    const onTownClocks = (instant: string): string =>
-      `${dayOf(instant, timeZone)} ${clockTimeOf(instant, timeZone)}`;
-    return (await allEvents(db)).map((event) => ({
+  rows: async (context) =>
+    (await allEvents(context.db)).map((event) => ({
       ...event,
-      startsAt: onTownClocks(event.startsAt),
-      endsAt: onTownClocks(event.endsAt),
-    }));
-  },
+      startsAt: onTownClocks(event.startsAt, context),
+      endsAt: onTownClocks(event.endsAt, context),
+    })),
 });

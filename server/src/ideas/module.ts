@@ -1,11 +1,13 @@
 import { recurringJob } from '../jobs/job';
 import type { ServerModule } from '../module';
+import { ideasExporter } from './exporter';
 import { countPending, deleteOldUnpublished, eraseIdeasOf } from './queries';
 import { ideasRoutes } from './routes';
 
 export const ideasModule: ServerModule = {
   routes: ideasRoutes,
   jobs: [recurringJob('delete-unpublished-ideas', '41 2 * * *', deleteOldUnpublished)],
+  exporters: [ideasExporter],
   async readiness({ db }) {
     const waiting = await countPending(db);
     const openWork = waiting

@@ -34,6 +34,8 @@ export const searchIdeas = (db: Db, query: ProposalsQuery): Promise<Page<Idea>> 
     query,
   );
 
+export const allIdeas = (db: Db): Promise<Idea[]> => db.rows(`select * from ideas order by created_at, id`);
+
 export const findIdea = (db: Db, id: string): Promise<StoredIdea | undefined> =>
   db.first(`select * from ideas where id = $1`, [id]);
 

@@ -1,5 +1,6 @@
 import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import type { Language, Localized } from '@belfry/core/i18n/language';
+import { clockTimeOf, dayOf } from '@belfry/core/time/days';
 import Papa from 'papaparse';
 import type { Context } from '../context';
 import { guardText } from './cells/text';
@@ -14,6 +15,10 @@ export interface Exporter {
   kind?: string;
   csv(context: ExportContext): Promise<Buffer>;
 }
+
+/** A moment as a spreadsheet reads it. */
+export const onTownClocks = (instant: string | null, { town }: Context): Cell =>
+  instant && `${dayOf(instant, town.timeZone)} ${clockTimeOf(instant, town.timeZone)}`;
 
 /** What a spreadsheet set to each language expects. */
 const conventions = {
@@ -45,7 +50,7 @@ export function csvExporter<Key extends string>({
   rows,
   ...list
 }: Omit<Exporter, 'csv'> & {
-  columns: Record<Key, { label: Localized }>;
+  columns: Partial<Record<Key, { label: Localized }>>;
   /** A column that the rows lack is left out of the file. */
   rows(context: ExportContext): Promise<readonly Partial<Record<NoInfer<Key>, Cell>>[]>;
 }): Exporter {
@@ -54,7 +59,7 @@ export function csvExporter<Key extends string>({
     async csv(context) {
       const items = await rows(context);
       const keys = (Object.keys(columns) as Key[]).filter((key) => key in (items[0] ?? columns));
-      const header = keys.map((key) => columns[key].label[context.language]);
+      const header = keys.map((key) => columns[key]?.label[context.language]);
       const parts = [Buffer.from(writeCsv([header], context.language))];
       for await (const batch of piecesOf(items)) {
         const cells = batch.map((item) => keys.map((key) => item[key]));

@@ -4,6 +4,7 @@ import { staffNews } from '@belfry/core/news/staffApi';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
+import { newsExporter } from './exporter';
 import {
   countNews,
   deleteNewsItem,
@@ -29,5 +30,6 @@ export const newsModule: ServerModule = {
       remove: ({ db, params }) => deleteNewsItem(db, params.id),
     }),
   ],
+  exporters: [newsExporter],
   readiness: async ({ db }) => ({ news: await countNews(db) }),
 };

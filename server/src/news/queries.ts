@@ -26,6 +26,9 @@ export const searchNews = (db: Db, query: SearchQuery): Promise<Page<StaffNewsIt
     query,
   );
 
+export const allNews = (db: Db): Promise<StaffNewsItem[]> =>
+  db.rows(`select ${COLUMNS} from news_items order by published_at, id`);
+
 export const findNewsItem = (db: Db, id: string): Promise<StaffNewsItem | undefined> =>
   db.first(`select ${COLUMNS} from news_items where id = $1`, [id]);
 

@@ -15,6 +15,7 @@ import type { Limit } from '../http/limits';
 import { resourceRoutes } from '../http/resource';
 import { route, type Call } from '../http/route';
 import type { FeatureReadiness, ServerModule } from '../module';
+import { pollsExporter } from './exporter';
 import {
   countPolls,
   deletePoll,
@@ -99,6 +100,7 @@ export const pollsModule: ServerModule = {
       remove: ({ db, params }) => deletePoll(db, params.id),
     }),
   ],
+  exporters: [pollsExporter],
   readiness: async (context) => ({ polls: await readinessOf(context) }),
   eraseDevice: ({ db, now }, deviceId) => eraseVotes(db, deviceId, now),
 };

@@ -29,6 +29,14 @@ export async function searchPolls(db: Db, query: SearchQuery): Promise<Page<Staf
   return { items: items.map(withResults), nextCursor };
 }
 
+type PollAnswer = Pick<Poll, 'question' | 'closesAt'> & { voters: number; label: string; votes: number };
+
+export const allPollAnswers = (db: Db): Promise<PollAnswer[]> =>
+  db.rows(
+    `select question, closes_at, voters, label, votes from polls join poll_options on poll_id = polls.id
+     order by closes_at, polls.id, position`,
+  );
+
 export async function findPoll(db: Db, id: string): Promise<StaffPoll | undefined> {
   const poll = await db.first<Poll & Tally>(`${POLLS} where id = $1`, [id]);
   return poll && withResults(poll);

@@ -3,6 +3,7 @@ import { procedureResource } from '@belfry/core/procedures/staffApi';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
+import { proceduresExporter } from './exporter';
 import {
   countProcedures,
   deleteProcedure,
@@ -23,5 +24,6 @@ export const proceduresModule: ServerModule = {
       remove: ({ db, params }) => deleteProcedure(db, params.id),
     }),
   ],
+  exporters: [proceduresExporter],
   readiness: async ({ db }) => ({ procedures: await countProcedures(db) }),
 };

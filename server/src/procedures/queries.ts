@@ -29,6 +29,9 @@ export const selectProcedures = (db: Db, query: SearchQuery): Promise<Page<Proce
     query,
   );
 
+export const allProcedures = (db: Db): Promise<Procedure[]> =>
+  db.rows(`select * from procedures order by title, id`);
+
 export const findProcedure = (db: Db, id: string): Promise<Procedure | undefined> =>
   db.first(`select * from procedures where id = $1`, [id]);
 

@@ -2,6 +2,7 @@ import { requestsKeys } from '@belfry/core/requests/features';
 import type { Db } from '../db/database';
 import type { ByFeature, ServerModule } from '../module';
 import { anonymiseClosed, eraseRequestsOf } from './erasure';
+import { exportersOf } from './exporters';
 import { declineUnanswered } from './lapse';
 import { countWork, type Counts } from './queries';
 import { residentRoutes, staffRoutes } from './routes';
@@ -14,6 +15,7 @@ async function byFeature<Value>(db: Db, describe: (counts: Counts) => Value): Pr
 export const requestsModule: ServerModule = {
   routes: [...residentRoutes, ...staffRoutes],
   jobs: [declineUnanswered, anonymiseClosed],
+  exporters: requestsKeys.flatMap(exportersOf),
   readiness: ({ db }) =>
     byFeature(db, ({ offers, waiting }) => ({
       contentCount: offers,

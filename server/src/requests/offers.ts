@@ -27,6 +27,9 @@ export const selectOffers = (db: Db, feature: string, query: SearchQuery): Promi
     query,
   );
 
+export const allOffers = (db: Db, feature: string): Promise<Offer[]> =>
+  db.rows(`select * from request_offers where feature = $1 and not deleted order by name, id`, [feature]);
+
 export const findOffer = (db: Db, { feature, id }: Target): Promise<Offer | undefined> =>
   db.first(`select * from request_offers where ${TARGET}`, [feature, id]);
 

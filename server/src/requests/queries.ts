@@ -64,6 +64,9 @@ export function searchRequests(
   return selectPage(db, listings[query.filter], query);
 }
 
+export const allRequests = (db: Db, feature: string): Promise<StaffRequest[]> =>
+  db.rows(`${SELECT} where feature = $1 order by created_at, id`, [feature]);
+
 /** A request is looked up on behalf of its device, or of the staff of its feature. */
 export type Lookup = { id: string } & ({ deviceId: string } | { feature: string });
 

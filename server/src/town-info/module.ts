@@ -5,6 +5,7 @@ import { orderInfoPages, staffInfoPages } from '@belfry/core/town-info/staffApi'
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
+import { infoPagesExporter } from './exporter';
 import {
   countInfoPages,
   deleteInfoPage,
@@ -30,5 +31,6 @@ export const townInfoModule: ServerModule = {
     }),
     route(orderInfoPages, ({ db, body }) => saveOrder(db, body.ids).then(() => DONE)),
   ],
+  exporters: [infoPagesExporter],
   readiness: async ({ db }) => ({ 'town-info': await countInfoPages(db) }),
 };

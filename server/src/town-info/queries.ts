@@ -16,6 +16,9 @@ export const selectInfoPages = (db: Db, query: SearchQuery): Promise<Page<InfoPa
     query,
   );
 
+export const allInfoPages = (db: Db): Promise<InfoPage[]> =>
+  db.rows(`select * from info_pages order by sort_order, id`);
+
 export const findInfoPage = (db: Db, id: string): Promise<InfoPage | undefined> =>
   db.first(`select * from info_pages where id = $1`, [id]);
 

@@ -2,6 +2,7 @@ import { idea } from '@belfry/core/ideas/api';
 import { getProposal, listProposals } from '@belfry/core/ideas/staffApi';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
+import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { Inbox } from '@/components/staff/Inbox';
 import { Text } from '@/components/Text';
 import { useStrings } from '@/hooks/useStrings';
@@ -16,6 +17,7 @@ export function IdeasInbox(): ReactNode {
     <Inbox
       list={listProposals}
       find={getProposal}
+      toolbar={<ImportExport feature="ideas" only="export" />}
       filters={idea.shape.status.options.map((value) => ({
         value,
         label: t(`filter.${value}`),

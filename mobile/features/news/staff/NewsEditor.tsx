@@ -6,6 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { Pill } from '@/components/Pill';
 import { ContentEditor } from '@/components/staff/ContentEditor';
 import { FileField } from '@/components/staff/FileField';
+import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { useFormats } from '@/hooks/useConfig';
 import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
@@ -21,6 +22,7 @@ export function NewsEditor(): ReactNode {
   return (
     <ContentEditor
       resource={staffNews}
+      toolbar={<ImportExport feature="news" only="export" />}
       texts={{ add: t('add'), empty: resident('empty'), emptyHint: t('emptyHint') }}
       row={({ title, publishedAt }) => ({
         title,

@@ -7,6 +7,7 @@ import { DateTimeField } from '@/components/form/DateFields';
 import { TextField } from '@/components/form/TextField';
 import { Pill } from '@/components/Pill';
 import { ContentEditor } from '@/components/staff/ContentEditor';
+import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { useFormats, useTown } from '@/hooks/useConfig';
 import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
@@ -27,6 +28,7 @@ export function PollsEditor(): ReactNode {
   return (
     <ContentEditor
       resource={staffPolls}
+      toolbar={<ImportExport feature="polls" only="export" />}
       texts={{
         add: t('add'),
         empty: t('empty'),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ChoiceField, SwitchField } from '@/components/form/ChoiceFields';
 import { TextField } from '@/components/form/TextField';
 import { ContentEditor } from '@/components/staff/ContentEditor';
+import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { useStrings } from '@/hooks/useStrings';
 import { useLanguage } from '@/store/languageStore';
 import { proceduresStrings } from '../strings';
@@ -17,6 +18,7 @@ export function ProceduresEditor(): ReactNode {
   return (
     <ContentEditor
       resource={procedureResource}
+      toolbar={<ImportExport feature="procedures" only="export" />}
       texts={{ add: t('add'), empty: shared('empty'), emptyHint: t('emptyHint') }}
       row={({ title, situation }) => ({
         icon: situations[situation].icon,

@@ -2,6 +2,7 @@ import { requestsManifest, type RequestsKey } from '@belfry/core/requests/featur
 import { getRequest, listRequests, requestFilters } from '@belfry/core/requests/staffApi';
 import type { ReactNode } from 'react';
 import { Fact } from '@/components/Fact';
+import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { Inbox } from '@/components/staff/Inbox';
 import { useSection } from '@/components/staff/section';
 import { SectionTabs } from '@/components/staff/SectionTabs';
@@ -19,21 +20,25 @@ export function RequestsSection(): ReactNode {
   const { key, path } = useSection();
   const feature = key as RequestsKey;
   const offers = requestsManifest(feature).texts.offers[useLanguage()];
-  const tabs = (
-    <SectionTabs
-      tabs={[
-        { value: '', label: t('requests') },
-        { value: OFFERS, label: offers },
-      ]}
-    />
+  const kind = path[0] === OFFERS ? OFFERS : undefined;
+  const toolbar = (
+    <>
+      <SectionTabs
+        tabs={[
+          { value: '', label: t('requests') },
+          { value: OFFERS, label: offers },
+        ]}
+      />
+      <ImportExport feature={feature} kind={kind} only="export" />
+    </>
   );
-  if (path[0] === OFFERS) return <OffersEditor feature={feature} toolbar={tabs} />;
+  if (kind) return <OffersEditor feature={feature} toolbar={toolbar} />;
   return (
     <Inbox
       list={listRequests}
       find={getRequest}
       scope={{ feature }}
-      toolbar={tabs}
+      toolbar={toolbar}
       filters={requestFilters.map((value) => ({
         value,
         label: t(`filter.${value}`),

@@ -2,7 +2,9 @@ import { staffInfoPages } from '@belfry/core/town-info/staffApi';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
+import { Inline } from '@/components/Layout';
 import { ContentEditor } from '@/components/staff/ContentEditor';
+import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { useSection } from '@/components/staff/section';
 import { useStrings } from '@/hooks/useStrings';
 import { townInfoStrings } from '../strings';
@@ -21,12 +23,15 @@ export function TownInfoEditor(): ReactNode {
       resource={staffInfoPages}
       texts={{ add: t('add'), empty: resident('empty'), emptyHint: t('emptyHint') }}
       toolbar={
-        <Button
-          kind="secondary"
-          icon="swap-vertical"
-          label={t('order')}
-          onPress={() => section.open(ORDER)}
-        />
+        <Inline wrap>
+          <Button
+            kind="secondary"
+            icon="swap-vertical"
+            label={t('order')}
+            onPress={() => section.open(ORDER)}
+          />
+          <ImportExport feature="town-info" only="export" />
+        </Inline>
       }
       row={({ title, phone }) => ({ title, subtitle: phone })}
       blank={{ title: '', body: '', phone: '' }}

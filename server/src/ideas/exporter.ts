@@ -1,0 +1,22 @@
+import { statusLabels } from '@belfry/core/ideas/labels';
+import { csvExporter, onTownClocks } from '../imports/exporter';
+import { column } from '../imports/table/columns';
+import { allIdeas } from './queries';
+
+export const ideasExporter = csvExporter({
+  feature: 'ideas',
+  columns: {
+    createdAt: column('Sent on', 'Envoyée le'),
+    title: column('Title', 'Titre'),
+    body: column('Description', 'Description'),
+    status: column('Status', 'État'),
+    supportCount: column('Supporters', 'Soutiens'),
+    answer: column('Answer', 'Réponse'),
+  },
+  rows: async (context) =>
+    (await allIdeas(context.db)).map((idea) => ({
+      ...idea,
+      createdAt: onTownClocks(idea.createdAt, context),
+      status: statusLabels[idea.status][context.language],
+    })),
+});

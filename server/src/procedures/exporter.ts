@@ -1,0 +1,22 @@
+import { situations } from '@belfry/core/procedures/situations';
+import { csvExporter } from '../imports/exporter';
+import { column } from '../imports/table/columns';
+import { allProcedures } from './queries';
+
+export const proceduresExporter = csvExporter({
+  feature: 'procedures',
+  columns: {
+    title: column('Title', 'Titre'),
+    situation: column('Life situation', 'Moment de vie'),
+    description: column('Description', 'Description'),
+    checklist: column('To do and bring', 'À faire et à apporter'),
+    place: column('Place', 'Lieu'),
+    url: column('Link', 'Lien'),
+    byAppointment: column('By appointment', 'Sur rendez-vous'),
+  },
+  rows: async ({ db, language }) =>
+    (await allProcedures(db)).map((procedure) => ({
+      ...procedure,
+      situation: situations[procedure.situation].name[language],
+    })),
+});
