@@ -1,4 +1,5 @@
 import { column, positionColumns, usualColumns } from '../imports/table/columns';
+import { streetColumns } from '../imports/table/street';
 
 /** Names that start with c_ are those of Géo'DAE, France's national register. */
 export const columns = {
@@ -7,7 +8,7 @@ export const columns = {
     'Nom',
     `${usualColumns.name.names}, c_nom, site, lieu, établissement, bâtiment, nom site, nom dae, nom établissement`,
   ),
-  streetNumber: column('Street number', 'Numéro de voie', 'c_adr_num, adr_num, addr:housenumber'),
+  ...streetColumns,
   address: column('Address', 'Adresse', `${usualColumns.address.names}, c_adr_voie, adr_voie`),
   town: column('Town', 'Commune', 'c_com_nom, com_nom, ville, city'),
   ...positionColumns,

@@ -4,6 +4,7 @@ import { defibrillatorInput, type DefibrillatorInput } from '@belfry/core/defibr
 import type { Language } from '@belfry/core/i18n/language';
 import { fold } from '@belfry/core/text/search';
 import type { Row } from '../imports/table/row';
+import { streetOf } from '../imports/table/street';
 import { readableHours } from './accessHours';
 import type { ColumnKey } from './columns';
 
@@ -47,11 +48,9 @@ function requireInPlace(row: Row<ColumnKey>): void {
     });
 }
 
-/** The street's cell often holds the number and the town already. */
 function addressOf(row: Row<ColumnKey>): string {
-  const [street, town] = [row.text('address'), row.text('town')];
-  const numbered = /^\d/.test(street) ? street : joined(' ', row.text('streetNumber'), street);
-  return fold(street).endsWith(fold(town)) ? numbered : joined(', ', numbered, town);
+  const [street, town] = [streetOf(row), row.text('town')];
+  return fold(street).endsWith(fold(town)) ? street : joined(', ', street, town);
 }
 
 function floorText(floor: string, language: Language): string {

@@ -34,7 +34,7 @@ function columnsOf(feature: DocumentsKey): Columns<Field> {
       lastDay: column(
         lastDayLabel.en,
         lastDayLabel.fr,
-        'date fin, fin, au, jusqu’au, until, to, end date, date fin*',
+        'date fin, fin, au, jusqu’au, until, to, end date, date fin*, *retrait, fin affichage',
       ),
     }),
     ...(kinds && { kind: column('Kind', 'Type', 'type document, type acte, nature acte, nature') }),

@@ -12,7 +12,11 @@ const fitted = (field: keyof typeof EVENT_TEXT_MAX, text: string): string =>
 
 export const eventsImporter = calendarImporter({
   feature: 'events',
-  read({ uid, recurrenceId, summary, description, location, categories, position, startsAt, endsAt }) {
+  read(event) {
+    const { uid, recurrenceId, summary, description, location, categories, position, startsAt, endsAt } =
+      event;
+    if (event.isPrivate)
+      throw new LeftOut({ en: 'It is marked as private.', fr: 'Il est marqué comme privé.' });
     if (!summary) throw new LeftOut({ en: 'It has no title.', fr: 'Il n’a pas de titre.' });
     if (endsAt < startsAt)
       throw new LeftOut({ en: 'It ends before it starts.', fr: 'Il se termine avant de commencer.' });

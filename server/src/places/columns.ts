@@ -1,5 +1,6 @@
 import type { PlacesManifest } from '@belfry/core/places/manifest';
 import { column, positionColumns, usualColumns, type Columns } from '../imports/table/columns';
+import { streetColumns } from '../imports/table/street';
 import { attributeColumns } from './attributeColumns';
 
 const hoursColumns = {
@@ -8,31 +9,36 @@ const hoursColumns = {
     'Horaires',
     'opening_hours, horaires, horaires d’ouverture, heures d’ouverture, jours et horaires, ouverture, horaire*',
   ),
+  days: column('Days', 'Jours', 'jour, day, jour* d’ouverture, jour* de marché, jour* de tenue'),
   hoursNote: column('Note on the hours', 'Précision sur les horaires'),
 };
 
-export function columnsOf({ name, attributes, hours, unnamed }: PlacesManifest): Columns {
+export function columnsOf({ key, name, attributes, hours, unnamed }: PlacesManifest): Columns {
   // A list of shops often heads its names with "Shop".
-  const singulars = Object.values(name).map((plural) => plural.replace(/s$/, ''));
+  const singulars = [name, unnamed ?? {}]
+    .flatMap(Object.values<string>)
+    .map((plural) => plural.replace(/s$/, ''));
   const names = [
     usualColumns.name.names,
     singulars,
-    'enseigne, raison sociale, établissement, praticien, appellation*',
+    'enseigne, raison sociale, établissement, praticien, nom d’exercice, nom park, appellation*',
   ];
   const longer = [...singulars, 'établissement', 'lieu', 'structure', 'praticien'].map(
-    (thing) => `nom ${thing}`,
+    (thing) => `nom ${thing}*`,
   );
   return {
     name: { ...column('Name', 'Nom', [names, longer].join()), required: !unnamed },
+    ...(key === 'health' && { firstName: column('First name', 'Prénom', 'prénom d’exercice') }),
     ...attributeColumns(attributes),
     description: column('Description', 'Description', `${usualColumns.description.names}, objet`),
-    houseNumber: column('Street number', 'Numéro de voie', 'addr:housenumber, num voie, numéro de rue'),
-    address: usualColumns.address,
+    ...streetColumns,
+    address: column('Address', 'Adresse', `${usualColumns.address.names}, lieu, emplacement`),
     ...positionColumns,
     phone: usualColumns.phone,
     email: usualColumns.email,
     website: usualColumns.website,
     ...(hours !== 'none' && hoursColumns),
+    closedOn: column('Closed for good on', 'Fermé définitivement le', 'date disso*'),
     sourceId: column('Identifier', 'Identifiant', 'osm_id, full_id, siret, rna, numéro uai, id'),
   };
 }

@@ -6,6 +6,7 @@ import { fold } from '@belfry/core/text/search';
 import { line, optional } from '@belfry/core/validation/fields';
 import type { Destination, Importer } from '../imports/importer';
 import type { Row } from '../imports/table/row';
+import { streetOf } from '../imports/table/street';
 import { tableImporter } from '../imports/table/tableImporter';
 import { upsertById } from '../imports/upsert';
 import { attributesReader } from './attributeColumns';
@@ -30,7 +31,7 @@ const LONGEST_HOURS = 2000;
 const SHORTEST_IDENTIFIER = 7;
 
 function hoursIn(row: Row): Pick<PlaceFields, 'hours' | 'hoursNote'> {
-  const text = row.paragraphs('hours');
+  const text = `${row.text('days')} ${row.paragraphs('hours')}`.trim();
   const { hours, complete } = readHours(text.length > LONGEST_HOURS ? '' : text);
   return {
     hours,
@@ -39,7 +40,7 @@ function hoursIn(row: Row): Pick<PlaceFields, 'hours' | 'hoursNote'> {
 }
 
 function whereaboutsIn(row: Row, { mayBeNowhere }: PlacesManifest): Partial<PlaceFields> {
-  const street = row.text('address');
+  const street = streetOf(row);
   const hasPositions = row.has('lat') || row.has('position');
   const isLost = !street && !mayBeNowhere;
   if (isLost && !hasPositions)
@@ -48,13 +49,19 @@ function whereaboutsIn(row: Row, { mayBeNowhere }: PlacesManifest): Partial<Plac
       fr: 'L’adresse et la position manquent.',
     });
   const position = isLost ? row.position({ required: true }) : row.position();
-  return { address: street && `${row.text('houseNumber')} ${street}`, ...position };
+  return { address: street, ...position };
 }
 
 function fieldsIn(row: Row, manifest: PlacesManifest): ReturnType<typeof rowFields.parse> {
+  // The register of associations writes 0001-01-01 for those that go on.
+  if (!/^(0001-|$)/.test(row.text('closedOn')) && row.day('closedOn'))
+    row.leaveOut({
+      en: 'It is marked as closed for good.',
+      fr: 'Une date de fermeture définitive est indiquée.',
+    });
   const sourceId = row.text('sourceId');
   return row.valid(rowFields, {
-    name: row.text('name'),
+    name: row.has('firstName') ? `${row.text('firstName')} ${row.text('name')}` : row.text('name'),
     description: row.paragraphs('description'),
     phone: row.phone('phone'),
     email: row.email('email'),

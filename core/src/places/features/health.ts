@@ -69,7 +69,15 @@ export const health = definePlaces({
         },
         specialist: {
           label: { en: 'Specialist', fr: 'Spécialiste' },
-          synonyms: ['cardiologue', 'dermatologue', 'gynécologue', 'radiologue'],
+          synonyms: [
+            'cardiologue',
+            'dermatologue',
+            'gynécologue',
+            'radiologue',
+            'rhumatologue',
+            'orl',
+            'médecin orl',
+          ],
         },
         pharmacy: {
           label: { en: 'Pharmacy', fr: 'Pharmacie' },

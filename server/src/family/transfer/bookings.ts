@@ -19,7 +19,14 @@ const columns = {
 
 const serviceWords = wordsFor(serviceLabels, {
   canteen: ['restauration', 'restauration scolaire', 'restaurant scolaire', 'repas', 'lunch'],
-  after_school: ['garderie', 'accueil périscolaire', 'accueil du soir', 'étude', 'after-school club'],
+  after_school: [
+    'garderie',
+    'garderie du soir',
+    'accueil périscolaire',
+    'accueil du soir',
+    'étude',
+    'after-school club',
+  ],
   holiday_club: ['ALSH', 'accueil de loisirs', 'centre aéré', 'vacances', 'extrascolaire'],
 });
 const statusWords = wordsFor(bookingStatusLabels, {

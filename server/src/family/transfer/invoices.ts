@@ -4,6 +4,7 @@ import { invoiceInput, type InvoiceInput, type StaffInvoice } from '@belfry/core
 import { fold } from '@belfry/core/text/search';
 import { dayOf, instantAt } from '@belfry/core/time/days';
 import type { Context } from '../../context';
+import { readBoolean } from '../../imports/cells/values';
 import { csvExporter } from '../../imports/exporter';
 import type { Session } from '../../imports/session';
 import { column, required } from '../../imports/table/columns';
@@ -28,7 +29,11 @@ const columns = {
     ),
   ),
   status: column('Status', 'Statut', 'état'),
-  paidAt: column('Paid on', 'Payée le', 'date paiement, date règlement, payment date'),
+  paidAt: column(
+    'Paid on',
+    'Payée le',
+    'date paiement, date règlement, payment date, payé, réglé, réglée, paid',
+  ),
 };
 
 const statusWords = wordsFor(invoiceStatusLabels, {
@@ -77,11 +82,13 @@ function readInvoice(
       fr: 'Une facture d’un autre parent ou d’une autre période porte déjà ce numéro.',
     });
   }
-  const paidOn = row.day('paidAt');
+  // A column headed "Payée" holds yes or no as often as a date.
+  const isPaid = readBoolean(row.text('paidAt'));
+  const paidOn = isPaid === undefined ? row.day('paidAt') : null;
   return {
     numbered: invoice.ref !== null,
     ...invoice,
-    status: row.choice('status', statusWords) ?? (paidOn ? 'paid' : null),
+    status: row.choice('status', statusWords) ?? (isPaid || paidOn ? 'paid' : null),
     paidAt: paidOn && instantAt(paidOn, '12:00', town.timeZone).toISOString(),
   };
 }

@@ -1,5 +1,6 @@
 import type { Position } from '@belfry/core/geo/distance';
 import { IMPORT_MAX_ROWS } from '@belfry/core/imports/staffApi';
+import { compile } from 'html-to-text';
 import ICAL from 'ical.js';
 import { cleanText, oneLine } from '../cells/text';
 import { readWebAddress } from '../cells/values';
@@ -44,7 +45,22 @@ export interface Details {
   categories: string[];
   url: string | null;
   position: Position | null;
+  isPrivate: boolean;
 }
+
+const htmlToText = compile({
+  wordwrap: false,
+  preserveNewlines: true,
+  limits: { maxDepth: 100 },
+  selectors: [
+    { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: false } },
+    { selector: 'img', format: 'skip' },
+  ],
+});
+
+/** Google Calendar writes its descriptions in HTML. */
+const plain = (text: string): string =>
+  /<br ?\/?>|<\/[a-z]+>/i.test(text) ? cleanText(htmlToText(text)) : text;
 
 export function detailsOf(event: ICAL.Component): Details {
   const text = (name: string): string => cleanText(String(event.getFirstPropertyValue(name) ?? ''));
@@ -52,12 +68,13 @@ export function detailsOf(event: ICAL.Component): Details {
   return {
     uid: oneLine(text('uid')),
     summary: oneLine(text('summary')),
-    description: text('description'),
+    description: plain(text('description')),
     location: oneLine(text('location')),
     categories: event
       .getAllProperties('categories')
       .flatMap((property) => property.getValues().map((value) => oneLine(cleanText(String(value)))))
       .filter(Boolean),
+    isPrivate: /^(private|confidential)$/i.test(text('class')),
     url: readWebAddress(text('url')) ?? null,
     position: typeof lat === 'number' && typeof lng === 'number' && (lat || lng) ? { lat, lng } : null,
   };

@@ -2,7 +2,7 @@ import { formatsFor } from '@belfry/core/time/formats';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dateOrderOf, readDay, readMonth, readTime } from './dates';
-import { decimalMarkOf, readCents, readInteger, readNumber } from './numbers';
+import { decimalMarkOf, readCents, readInteger, readNumber, withoutUnit } from './numbers';
 import { objectionTo, readLatLng, readPair } from './positions';
 import { cleanText, guardText } from './text';
 import { readBoolean, readEmail, readPhone, readWebAddress } from './values';
@@ -73,6 +73,7 @@ test('a number that could be read two ways needs its column to tell', () => {
   expect(['1 234,5', '1.234,5', '1,234.5', '1.2345e3'].map((text) => readNumber(text))).toEqual(
     Array(4).fill(1234.5),
   );
+  expect(readNumber(withoutUnit('1m90'))).toBe(1.9);
   expect(readNumber('1.234')).toBeUndefined();
   expect(readNumber('1.234', decimalMarkOf(['1.234', '12,50 €']))).toBe(1234);
   expect(['1,200', '12.0', '120 places', '1.5', 'NaN'].map(readInteger)).toEqual([
@@ -99,6 +100,10 @@ test('contact details and answers are read as people type them', () => {
     '01 99 00 10 00',
     undefined,
   ]);
+  expect(
+    ['01.99.00.10.00 - 01.99.00.10.01', '18 - 112', '33199001000', cleanText('="0199001000"')].map(readPhone),
+  ).toEqual(['01.99.00.10.00', '18', '+33199001000', '0199001000']);
+  expect(readEmail('ana@town.example ben@town.example')).toBe('ana@town.example');
   expect(['Ana <Ana@town.example>', 'ana(at)town'].map(readEmail)).toEqual(['ana@town.example', undefined]);
   expect(['www.town.example/a', 'minutes.pdf', 'javascript:alert(1)'].map(readWebAddress)).toEqual([
     'https://www.town.example/a',

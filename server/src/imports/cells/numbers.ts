@@ -24,9 +24,11 @@ export function readNumber(text: string, mark?: DecimalMark): number | undefined
   return mark && readWith(mark, digits);
 }
 
-/** Without its unit: "1,90 m", "€12.50", "120 places". */
+/** Without its unit: "1,90 m", "1m90", "€12.50", "120 places". */
 export const withoutUnit = (text: string): string =>
-  text.replace(/^(?:€|eur) ?| ?(?:€|eur|euros?|m|places?|spaces?)$/gi, '');
+  text
+    .replace(/^(\d) ?m ?(?=\d\d$)/i, '$1,')
+    .replace(/^(?:€|eur) ?| ?(?:€|eur|euros?|m|places?|spaces?)$/gi, '');
 
 /** The decimal mark that a column's values show, if any does. */
 export function decimalMarkOf(texts: readonly string[]): DecimalMark | undefined {

@@ -7,6 +7,9 @@ const NOT_TAKEN_AS_TEXT = /^'*(?:[=+\-@\t\r]|(?:0\d+|\d{12,})$)/;
 /** Puts the apostrophe by which a spreadsheet knows text. `cleanText` takes it off again. */
 export const guardText = (text: string): string => (NOT_TAKEN_AS_TEXT.test(text) ? `'${text}` : text);
 
+/** How programs keep Excel from dropping a leading zero: ="0467022160". */
+const KEPT_AS_TEXT = /^="([^"]*)"$/;
+
 /** What people and programs write for "nothing". */
 const PLACEHOLDER = /^(?:[-–—_/?.]+|#?n\/a|null|#[A-Z/0]+[!?])$/i;
 
@@ -17,7 +20,8 @@ export function cleanText(cell: string): string {
     .replace(/[\0-\x08\x0E-\x1F\x7F\u200B\uFEFF]|\p{Surrogate}/gu, '')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/ ?\n ?/g, '\n')
-    .trim();
+    .trim()
+    .replace(KEPT_AS_TEXT, '$1');
   if (PLACEHOLDER.test(text)) return '';
   return text.startsWith("'") && NOT_TAKEN_AS_TEXT.test(text) ? text.slice(1) : text;
 }

@@ -9,18 +9,25 @@ export function readBoolean(text: string): boolean | undefined {
   return YES.has(word) || (NO.has(word) ? false : undefined);
 }
 
-/** The first of the numbers in a cell. A spreadsheet drops the 0 of 0467022160, which is put back. */
+const FRENCH_NUMBER = /^(?:0|\+33[ .]?(?:\(0\) ?)?)[1-9](?:[ .-]?\d){8}(?!\d)/;
+
+/** The first of the numbers in a cell. A spreadsheet drops the 0 of 0467022160 and the + of +33, which are put back. */
 export function readPhone(text: string): string | undefined {
   const [first = ''] = text
     .normalize('NFKC')
     .replace(/^t[eé]l[a-zé]*[ .:]*/i, '')
-    .split(/[/;]|, | ou | or | \(\D/);
-  return phone.safeParse(first.trim().replace(/^([1-9]\d{8})(?:[.,]0)?$/, '0$1')).data;
+    .split(/[/;]|, | ou | or | \(\D|(?<=^ ?\d{2,4}) - (?=\d{2,4}$)/);
+  const number = first
+    .trim()
+    .replace(/^([1-9]\d{8})(?:[.,]0)?$/, '0$1')
+    .replace(/^33\d{9}$/, '+$&');
+  return phone.safeParse(FRENCH_NUMBER.exec(number)?.[0] ?? number).data;
 }
 
 /** The first of the addresses in a cell, also from "Name <name@example.org>". */
 export const readEmail = (text: string): string | undefined =>
-  email.safeParse(/<([^<>]+)>/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '').split(/;|, | \/ /)[0]).data;
+  email.safeParse(/<([^<>]+)>/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '').split(/(?<=@\S+)[;,/ ]/)[0])
+    .data;
 
 export const readWebAddress = (text: string): string | undefined =>
   webAddress.safeParse(

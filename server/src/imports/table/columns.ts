@@ -34,7 +34,7 @@ export const usualColumns = {
   address: column(
     'Address',
     'Adresse',
-    'adresse, address, adresse postale, adresse complète, adresse 1, street address, rue, voie, street, addr:street',
+    'adresse, address, adresse postale, adresse complète, adresse 1, street address, rue, voie, street, addr:street, adrs libvoie, libellé voie*, nom voie, nom rue',
   ),
   phone: column(
     'Phone',

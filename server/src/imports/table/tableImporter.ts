@@ -89,6 +89,11 @@ function dataRows({ header, rows }: Table, session: Session): SheetRow[] {
   });
 }
 
+const takenAsHeader = {
+  en: 'This line is taken as the columns’ names. If it is an item, add a line of names above it.',
+  fr: 'Cette ligne est lue comme les noms des colonnes. Si c’est un élément, ajoutez une ligne de noms au-dessus.',
+};
+
 /** An importer for CSV, XLSX and GeoJSON. `numbers/transfer.ts` is a short example. */
 export function tableImporter<Key extends string, Item extends object, Prepared = undefined>(
   definition: TableImport<Key, Item, Prepared>,
@@ -104,6 +109,7 @@ export function tableImporter<Key extends string, Item extends object, Prepared 
       const mapping = corrected(found.mapping, session.options.columns, columns, found.header.cells);
       const table = { ...found, mapping };
       reportMapping(table, columns, session);
+      if (found.mapping.size === 0) session.warn(found.header.line, takenAsHeader);
 
       const conventions = conventionsOf(table, session);
       const reading = { columns, mapping, conventions, session };
