@@ -14,9 +14,12 @@ test('files as clerks type them and registers publish them give the right values
     return exported(town, featureKey, kind);
   }
 
-  expect(await imported('markets', 'Marché;Jour;Horaires;Lieu\nHalles;Samedi;8h-13h;Grand-Place')).toMatch(
-    /Halles,.*Grand-Place,.*Sa 08:00-13:00/,
-  );
+  expect(
+    await imported(
+      'markets',
+      'Marché;Jour;Horaires;Lieu\nHalles;Samedi;8h-13h;Grand-Place\nPuces;;9h-12h;Stade',
+    ),
+  ).toMatch(/Halles,.*Grand-Place,.*Sa 08:00-13:00.*\r\nPuces,.*Stade,+9h-12h/);
   expect(
     await imported(
       'health',

@@ -30,8 +30,18 @@ const LONGEST_HOURS = 2000;
 /** A shorter identifier is a row number, which another file gives to another place. */
 const SHORTEST_IDENTIFIER = 7;
 
-function hoursIn(row: Row): Pick<PlaceFields, 'hours' | 'hoursNote'> {
+const TIMES_ALONE = /^(?:[\d\s:,.–h-]|de|à|et|from|to|and|[ap]m)+$/i;
+
+function hoursIn(row: Row, manifest: PlacesManifest): Pick<PlaceFields, 'hours' | 'hoursNote'> {
   const text = `${row.text('days')} ${row.paragraphs('hours')}`.trim();
+  // Times alone mean every day, which a market hardly ever is.
+  if (manifest.hours === 'sessions' && TIMES_ALONE.test(text.slice(0, LONGEST_HOURS))) {
+    row.warn({
+      en: 'Its hours name no day, so they are kept as a note. Choose the column that holds the days.',
+      fr: 'Ses horaires ne citent aucun jour et sont gardés en précision. Choisissez la colonne des jours.',
+    });
+    return { hours: [], hoursNote: text.replaceAll('\n', '; ') };
+  }
   const { hours, complete } = readHours(text.length > LONGEST_HOURS ? '' : text);
   return {
     hours,
@@ -68,7 +78,7 @@ function fieldsIn(row: Row, manifest: PlacesManifest): ReturnType<typeof rowFiel
     website: row.webAddress('website'),
     sourceId: sourceId.length < SHORTEST_IDENTIFIER ? null : sourceId,
     ...whereaboutsIn(row, manifest),
-    ...(manifest.hours !== 'none' && hoursIn(row)),
+    ...(manifest.hours !== 'none' && hoursIn(row, manifest)),
   });
 }
 
