@@ -1,10 +1,7 @@
 import { z } from 'zod';
-import { id, line } from '../validation/fields';
+import { id } from '../validation/fields';
 import type { Endpoint } from './endpoint';
-import { done, page, pageQuery } from './shapes';
-
-export const searchQuery = pageQuery.extend({ q: line(0, 200).optional() });
-export type SearchQuery = z.infer<typeof searchQuery>;
+import { done, page, searchQuery } from './shapes';
 
 type Staff<Parts> = Pick<Endpoint, 'method' | 'path' | 'summary' | 'feature'> & { access: 'staff' } & Parts;
 type ItemParams<Scope extends z.ZodRawShape> = z.ZodObject<Scope & { id: typeof id }>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { line } from '../validation/fields';
 
 export const errorBody = z.object({
   error: z.object({
@@ -18,6 +19,9 @@ const limit = z.coerce.number().int().min(1).max(1000);
 
 export const pageQuery = z.object({ cursor, limit: limit.default(30) });
 export type PageQuery = z.infer<typeof pageQuery>;
+
+export const searchQuery = pageQuery.extend({ q: line(0, 200).optional() });
+export type SearchQuery = z.infer<typeof searchQuery>;
 
 /** For lists that the phone fetches whole, to sort or search them: most towns then need one request. */
 export const wholeListQuery = z.object({ cursor, limit: limit.default(200) });

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
-import { searchQuery } from '../api/resource';
-import { page } from '../api/shapes';
+import { page, searchQuery } from '../api/shapes';
 import { fileUrl } from '../files/api';
 import { day, id, line, optional, webAddress } from '../validation/fields';
 import { documentsKeys } from './shelves';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
-import { searchQuery, staffResource } from '../api/resource';
-import { done } from '../api/shapes';
+import { staffResource } from '../api/resource';
+import { done, searchQuery } from '../api/shapes';
 import { day, email, id, idParams, instant, line, optional, says } from '../validation/fields';
 import { booking, child, invoice } from './api';
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
-import { searchQuery } from '../api/resource';
-import { page } from '../api/shapes';
+import { page, searchQuery } from '../api/shapes';
 import { idParams, says, text } from '../validation/fields';
 import { idea } from './api';
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
-import { searchQuery } from '../api/resource';
-import { done, page, pageQuery } from '../api/shapes';
+import { done, page, pageQuery, searchQuery } from '../api/shapes';
 import { fileQuery } from '../files/api';
 import { id, idParams, instant, optional, text } from '../validation/fields';
 import {

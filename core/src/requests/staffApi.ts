@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
-import { searchQuery, staffResource } from '../api/resource';
-import { done, page } from '../api/shapes';
+import { staffResource } from '../api/resource';
+import { done, page, searchQuery } from '../api/shapes';
 import { instant, line, optional, says, text } from '../validation/fields';
 import { featureParams, headcount, itemParams, offer, townRequest } from './api';
 

@@ -1,3 +1,4 @@
+import { getISOWeek } from 'date-fns/getISOWeek';
 import { addDays, daysBetween, weekdayOf, type Day } from '../time/days';
 import { isInMonthWeek, type MonthWeek } from '../time/periods';
 
@@ -25,11 +26,8 @@ export interface Change {
   reason: string | null;
 }
 
-/** The number printed on calendars (ISO 8601): a week belongs to the year of its Thursday. */
-export function weekNumberOf(day: Day): number {
-  const thursday = addDays(day, 4 - weekdayOf(day));
-  return Math.floor(daysBetween(`${thursday.slice(0, 4)}-01-01`, thursday) / 7) + 1;
-}
+/** The number printed on calendars. Noon is on that day in whatever zone this runs. */
+export const weekNumberOf = (day: Day): number => getISOWeek(`${day}T12:00:00`);
 
 export function fallsOn(rule: Recurrence, day: Day): boolean {
   const { repeats, firstDay, lastDay } = rule;

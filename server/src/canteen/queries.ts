@@ -1,6 +1,5 @@
 import { invalidField } from '@belfry/core/api/refusal';
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page } from '@belfry/core/api/shapes';
+import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { CanteenView, Menu } from '@belfry/core/canteen/api';
 import type { MenuInput } from '@belfry/core/canteen/staffApi';
 import type { Day } from '@belfry/core/time/days';

@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page, PageQuery } from '@belfry/core/api/shapes';
+import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { Defibrillator, DefibrillatorStatus } from '@belfry/core/defibrillators/api';
 import type { DefibrillatorInput, StaffDefibrillator } from '@belfry/core/defibrillators/staffApi';
 import type { Context } from '../context';

@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page } from '@belfry/core/api/shapes';
+import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { DocumentInput, DocumentsQuery, TownDocument } from '@belfry/core/documents/api';
 import { shelfOf, type DocumentsKey } from '@belfry/core/documents/shelves';
 import type { Day } from '@belfry/core/time/days';

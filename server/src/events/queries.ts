@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page, PageQuery } from '@belfry/core/api/shapes';
+import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { EventOutline, TownEvent } from '@belfry/core/events/api';
 import type { EventInput } from '@belfry/core/events/staffApi';
 import type { Db } from '../db/database';

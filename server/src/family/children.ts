@@ -1,6 +1,5 @@
 import { invalidField } from '@belfry/core/api/refusal';
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page, PageQuery } from '@belfry/core/api/shapes';
+import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { ChildInput, StaffChild } from '@belfry/core/family/staffApi';
 import { onViolation } from '../db/constraints';
 import type { Db } from '../db/database';

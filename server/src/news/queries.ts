@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page, PageQuery } from '@belfry/core/api/shapes';
+import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { NewsItem } from '@belfry/core/news/api';
 import type { NewsInput, StaffNewsItem } from '@belfry/core/news/staffApi';
 import type { Db } from '../db/database';

@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page, PageQuery } from '@belfry/core/api/shapes';
+import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { Notice } from '@belfry/core/notices/api';
 import { kindOf, type NoticeFeature } from '@belfry/core/notices/kinds';
 import type { NoticeInput, StaffNotice } from '@belfry/core/notices/staffApi';

@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page } from '@belfry/core/api/shapes';
+import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { NumberInput, UsefulNumber } from '@belfry/core/numbers/api';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';

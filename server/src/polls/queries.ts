@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page, PageQuery } from '@belfry/core/api/shapes';
+import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { Poll } from '@belfry/core/polls/api';
 import { resultsOf, type Tally } from '@belfry/core/polls/rules';
 import type { PollInput, StaffPoll } from '@belfry/core/polls/staffApi';

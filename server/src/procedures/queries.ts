@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page } from '@belfry/core/api/shapes';
+import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { Procedure } from '@belfry/core/procedures/api';
 import type { ProcedureInput } from '@belfry/core/procedures/staffApi';
 import type { Db } from '../db/database';

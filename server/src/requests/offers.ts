@@ -1,6 +1,5 @@
 import { found, Refusal } from '@belfry/core/api/refusal';
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page } from '@belfry/core/api/shapes';
+import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { Offer } from '@belfry/core/requests/api';
 import type { OfferInput } from '@belfry/core/requests/staffApi';
 import type { Context } from '../context';

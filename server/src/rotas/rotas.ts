@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page } from '@belfry/core/api/shapes';
+import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { RotasItemKey, RotasKey } from '@belfry/core/rotas/api';
 import type { RotaInput, StaffRota } from '@belfry/core/rotas/staffApi';
 import type { Db } from '../db/database';

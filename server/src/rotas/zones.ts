@@ -1,6 +1,5 @@
 import { invalidField } from '@belfry/core/api/refusal';
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page } from '@belfry/core/api/shapes';
+import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { RotasItemKey, RotasKey, Zone } from '@belfry/core/rotas/api';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';

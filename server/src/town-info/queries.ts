@@ -1,5 +1,4 @@
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page } from '@belfry/core/api/shapes';
+import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { InfoPage } from '@belfry/core/town-info/api';
 import type { InfoPageInput } from '@belfry/core/town-info/staffApi';
 import type { Db } from '../db/database';

@@ -1,6 +1,5 @@
 import { invalidField, Refusal } from '@belfry/core/api/refusal';
-import type { SearchQuery } from '@belfry/core/api/resource';
-import type { Page, PageQuery } from '@belfry/core/api/shapes';
+import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import { rankOfRole } from '@belfry/core/officials/directory';
 import type { OfficialInput, StaffOfficial } from '@belfry/core/officials/staffApi';
 import type { Db } from '../../db/database';
