@@ -67,7 +67,7 @@ function readEntries(calendar: string, session: Session): Promise<Entry[]> {
         });
       }
       const cancelled = /^cancelled$/i.test(String(event.getFirstPropertyValue('status')));
-      return { ...schedule, details: detailsOf(event), cancelled };
+      return { details: detailsOf(event), cancelled, ...schedule };
     } catch (thrown) {
       throw thrown instanceof LeftOut || thrown instanceof Refusal ? thrown : unreadable;
     } finally {
@@ -93,9 +93,9 @@ function occurrencesOf(entry: Entry, replaced: readonly Moment[], { town, warn }
   return except(starts, replaced).map((start) => {
     const startsAt = instantOf(start);
     return {
+      line,
       ...details,
       position: objection ? null : details.position,
-      line,
       recurrenceId: replaces ? instantOf(replaces) : repeats ? startsAt : null,
       allDay: start.isDate,
       day: dayOf(startsAt, town.timeZone),
