@@ -20,9 +20,19 @@ function auditor(page) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
     const standIns = await page.locator('h2').filter({ hasText: STAND_INS }).allTextContents();
-    const faults = [...standIns, ...(await overflowsOf(page)), ...(await violationsOf(page))];
+    // The console's menu is the same beside every section, so once in each scheme is enough.
+    const violations = await violationsOf(page, visits > 2 && 'nav');
+    const faults = [...standIns, ...(await overflowsOf(page)), ...violations];
     expect.soft(faults, `${path}, ${colorScheme}`).toEqual([]);
   };
+}
+
+async function audit(page, addresses) {
+  const { goTo, visit } = await startWalk(page, auditor(page));
+  for (const address of addresses) {
+    await goTo(address);
+    await visit();
+  }
 }
 
 test('every resident’s and mailed-link screen meets WCAG 2.2 AA, in French at 320 px', async ({
@@ -33,14 +43,15 @@ test('every resident’s and mailed-link screen meets WCAG 2.2 AA, in French at 
   const demo = await fillDemoTown(town);
   const addresses = await residentAddresses(town, demo);
   const page = await open('/', { as: 'parent', device: demo.parent, viewport: NARROWEST, locale: 'fr-FR' });
-  const { goTo, visit } = await startWalk(page, auditor(page));
-  for (const address of addresses) {
-    await goTo(address);
-    await visit();
-  }
+  await audit(page, addresses);
 
   const guest = await open('/sign-in', { viewport: NARROWEST });
-  await (await startWalk(guest, auditor(guest))).visit();
+  await (
+    await guest.context().newCDPSession(guest)
+  ).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await guest.reload();
+  // At 200% text, these items' e-mail addresses are wider than the window.
+  await audit(guest, ['/sign-in', ...addresses.filter((path) => /^\/(jobs|associations)\//.test(path))]);
 });
 
 test('every section of the console meets WCAG 2.2 AA, with its form or an item open', async ({

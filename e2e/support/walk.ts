@@ -11,8 +11,11 @@ export async function fillDemoTown(town) {
 /** Runs in the page. */
 async function isDrawn() {
   await new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
-  const shows = (selector) => [...document.querySelectorAll(selector)].some((one) => one.checkVisibility());
-  return shows('h1') && !shows('[role=progressbar]');
+  const visible = (selector) =>
+    [...document.querySelectorAll(selector)].filter((one) => one.checkVisibility());
+  // A header can be there before the code of what scrolls below it.
+  const hasBody = visible('main div:not(nav *)').some((one) => getComputedStyle(one).overflowY === 'auto');
+  return hasBody && visible('h1').length > 0 && visible('[role=progressbar]').length === 0;
 }
 
 /**

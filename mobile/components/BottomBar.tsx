@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BROWSER_TEXT_SCALE, COLUMN_WIDTH } from '@/constants/layout';
+import { COLUMN_WIDTH } from '@/constants/layout';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
 import { defineStrings } from '@/services/i18n';
@@ -22,7 +22,6 @@ const tabs = [
 
 /** Four labels share a narrow phone's width, so they grow only this much, as in the systems' own bars. */
 const MOST_ENLARGED = 1.35;
-const labelScale = Math.min(BROWSER_TEXT_SCALE, MOST_ENLARGED);
 
 interface Props {
   active: string | undefined;
@@ -52,7 +51,6 @@ export function BottomBar({ active, onSelect, bottomInset = 0 }: Props): ReactNo
                 variant={selected ? 'pill' : 'caption'}
                 colour={colour}
                 maxFontSizeMultiplier={MOST_ENLARGED}
-                style={styles.label}
               >
                 {t(name)}
               </Text>
@@ -68,5 +66,4 @@ const useStyles = themedStyles((colours) => ({
   bar: { backgroundColor: colours.surface, borderTopWidth: 1, borderTopColor: colours.border },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   tab: { flex: 1, alignItems: 'center', paddingVertical: 8, gap: 2 },
-  label: { fontSize: 12 * labelScale, lineHeight: 16 * labelScale },
 }));

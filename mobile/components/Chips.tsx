@@ -67,6 +67,7 @@ const useStyles = themedStyles((colours) => ({
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderRadius: radius.large,
     borderWidth: 1,
     borderColor: colours.border,
@@ -77,5 +78,5 @@ const useStyles = themedStyles((colours) => ({
     justifyContent: 'center',
   },
   checked: { backgroundColor: colours.action, borderColor: colours.action },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

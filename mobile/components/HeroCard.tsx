@@ -41,7 +41,9 @@ export function HeroCard({ icon, label, title, text, onPress }: Props): ReactNod
     </LinearGradient>
   );
   return onPress ? (
-    <Touchable onPress={onPress}>{card}</Touchable>
+    <Touchable onPress={onPress} style={styles.rounded}>
+      {card}
+    </Touchable>
   ) : (
     <Stack role="group" aria-label={label}>
       {card}
@@ -50,6 +52,7 @@ export function HeroCard({ icon, label, title, text, onPress }: Props): ReactNod
 }
 
 const useStyles = themedStyles((colours) => ({
+  rounded: { borderRadius: radius.large },
   hero: {
     flexDirection: 'row',
     alignItems: 'center',

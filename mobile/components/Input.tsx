@@ -1,5 +1,5 @@
 import { useContext, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, TOUCH_TARGET } from '@/constants/layout';
 import { typography } from '@/constants/typography';
 import { themedStyles, useColours } from '@/hooks/useTheme';
@@ -58,6 +58,9 @@ export function SearchBox({
   );
 }
 
+/** A phone's box grows with its text by itself. */
+const growing: object = { fieldSizing: 'content', maxHeight: '45vh' };
+
 export const useInputStyles = themedStyles((colours) => ({
   box: {
     minHeight: TOUCH_TARGET + 2,
@@ -69,7 +72,7 @@ export const useInputStyles = themedStyles((colours) => ({
     backgroundColor: colours.surface,
   },
   text: { ...typography.body, color: colours.text },
-  tall: { minHeight: 132, textAlignVertical: 'top' },
+  tall: { minHeight: 132, textAlignVertical: 'top', ...Platform.select({ web: growing }) },
   invalid: { borderColor: colours.bad },
   search: { justifyContent: 'center' },
   searchBox: { borderRadius: radius.large, paddingLeft: 44 },

@@ -32,7 +32,7 @@ export function Row({
 }: RowProps): ReactNode {
   const lines = [subtitle].flat().filter(Boolean);
   const flexBasis = 110 * useTextScale();
-  // With large text on a small phone, the icon gives up its room so that words stay whole.
+  // With large text on a small phone, the icons give up their room so that words stay whole.
   const cramped = useWindowDimensions().width < 2 * flexBasis;
   return (
     <Card {...card}>
@@ -49,7 +49,7 @@ export function Row({
           </Stack>
           {trailing}
         </Inline>
-        {card.onPress && <Icon name="chevron-forward" colour="muted" />}
+        {card.onPress && !cramped && <Icon name="chevron-forward" colour="muted" />}
       </Inline>
       {children}
     </Card>

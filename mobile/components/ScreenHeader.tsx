@@ -5,7 +5,7 @@ import { COLUMN_WIDTH, GUTTER, radius, TOUCH_TARGET } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useTextScale } from '@/hooks/useWindow';
+import { useScaleThatFits, useTextScale } from '@/hooks/useWindow';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Layout';
 import { Heading, Text } from './Text';
@@ -62,7 +62,11 @@ export function ScreenHeader({
       ) : null}
       <Inline grow wrap>
         <Stack gap={2} style={[styles.titles, { flexBasis }]}>
-          <Heading level={1} variant={isPage ? 'header' : 'title'}>
+          <Heading
+            level={1}
+            variant={isPage ? 'header' : 'title'}
+            maxFontSizeMultiplier={useScaleThatFits(185)}
+          >
             {title}
           </Heading>
           {subtitle ? (

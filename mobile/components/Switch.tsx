@@ -85,7 +85,13 @@ export function Check({
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderRadius: radius.tiny,
+  },
   track: { width: 46, height: 28, padding: 3, borderRadius: radius.pill, backgroundColor: colours.outline },
   on: { backgroundColor: colours.action, alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colours.surface },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColourName } from '@/constants/theme';
-import { typography, type TextVariant } from '@/constants/typography';
+import { limitedFace, typography, type TextVariant } from '@/constants/typography';
 import { useColours } from '@/hooks/useTheme';
 
 interface Props extends TextProps {
@@ -16,7 +16,13 @@ export function Text({ variant = 'body', colour = 'text', centred, grow, style, 
   const color = useColours()[colour];
   return (
     <NativeText
-      style={[faces[variant], { color }, centred && styles.centred, grow && styles.grow, style]}
+      style={[
+        faces[variant],
+        { color, ...limitedFace(variant, rest.maxFontSizeMultiplier) },
+        centred && styles.centred,
+        grow && styles.grow,
+        style,
+      ]}
       {...rest}
     />
   );
@@ -32,7 +38,8 @@ export function Heading({ level = 2, style, ...rest }: Props & { level?: 1 | 2 |
 const faces = StyleSheet.create(typography);
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
-  grow: { flex: 1 },
+  // In a browser, text in a row would be as wide as its longest word, such as an e-mail address.
+  grow: { flex: 1, minWidth: 0 },
   // A title is given the focus so that it is read out. It is no control, so it shows no ring.
   heading: { outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -34,11 +34,16 @@ export function Touchable({ role = 'button', style, disabled, onPress, ...rest }
       role={role}
       disabled={disabled}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.ring, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...{ onKeyDown }}
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({
+  // Set off from the control, the focus ring shows on a filled button too.
+  ring: { outlineOffset: 2 },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

@@ -26,3 +26,11 @@ export const typography = {
   pill: face(12, 16, '600'),
 };
 export type TextVariant = keyof typeof typography;
+
+/** What `maxFontSizeMultiplier` does on a phone, for a browser, which ignores it. */
+export function limitedFace(variant: TextVariant, most?: number | null): TextStyle | undefined {
+  if (!most || most >= BROWSER_TEXT_SCALE) return undefined;
+  const { fontSize = 0, lineHeight = 0 } = typography[variant];
+  const share = most / BROWSER_TEXT_SCALE;
+  return { fontSize: fontSize * share, lineHeight: lineHeight * share };
+}

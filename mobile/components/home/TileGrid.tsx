@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { radius } from '@/constants/layout';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useTextScale } from '@/hooks/useWindow';
+import { useScaleThatFits, useTextScale } from '@/hooks/useWindow';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
@@ -33,7 +33,7 @@ function TileButton({ tile }: { tile: Tile }): ReactNode {
           </View>
         )}
       </View>
-      <Text variant="tile" centred selectable={false}>
+      <Text variant="tile" centred selectable={false} maxFontSizeMultiplier={useScaleThatFits(205)}>
         {label}
       </Text>
     </Touchable>

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { radius } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStrings } from '@/hooks/useStrings';
 import { ApiError } from '@/services/apiError';
 import type { LocalFile } from '@/services/localFile';
@@ -63,8 +64,9 @@ export function AttachmentsField<Values extends FieldValues>({
 
   const failure = picking.error ?? adding.error;
   const error = failure instanceof ApiError ? failure.message : failure ? t('notKept') : frame.error;
+  useAnnouncement(error);
   return (
-    <Stack gap={6} role="group" aria-label={frame.label}>
+    <Stack gap={6} role="group" aria-label={frame.label} style={styles.field}>
       {files.map((file, index) => (
         <Inline key={file.key ?? file.uri} gap={12}>
           <Preview file={file} />
@@ -107,4 +109,7 @@ export function AttachmentsField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({ preview: { width: 48, height: 48, borderRadius: radius.small } });
+const styles = StyleSheet.create({
+  field: { maxWidth: '100%' },
+  preview: { width: 48, height: 48, borderRadius: radius.small },
+});
