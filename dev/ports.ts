@@ -10,8 +10,13 @@ export const EVERY_INTERFACE = '0.0.0.0';
 
 export const portOf = (setting: PortSetting): number => Number(process.env[setting]) || defaults[setting];
 
-export const listenOn = (setting: PortSetting, host: string): Promise<Server> =>
-  listen(portOf(setting), host, setting);
+/** Takes a port at once. Until its handler is added it answers 503, where Node would leave the caller hanging. */
+export async function listenOn(setting: PortSetting, host: string): Promise<Server> {
+  const server = await listen(portOf(setting), host, setting);
+  return server.on('request', (_request, response) => {
+    if (server.listenerCount('request') === 1) response.writeHead(503, { Connection: 'close' }).end();
+  });
+}
 
 export async function requireFree(setting: PortSetting): Promise<void> {
   await once((await listenOn(setting, EVERY_INTERFACE)).close(), 'close');
