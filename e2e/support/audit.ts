@@ -13,19 +13,16 @@ function partsOutsideWindow() {
 
 export const overflowsOf = (page) => page.evaluate(partsOutsideWindow);
 
-const pagesWithAxe = new WeakSet();
+/** Loading axe costs more than running it, so a page gets it once, and keeps it as `window.axe`. */
+export const loadAxe = (page) =>
+  new AxeBuilder({ page }).setLegacyMode().withRules('html-has-lang').analyze();
 
-/** Each WCAG 2.2 AA violation on the page, as one line. `skipped` is a selector. */
-export async function violationsOf(page, skipped) {
-  // Loading axe costs more than running it, so a page gets it once. Legacy mode opens no second page.
-  const axe = new AxeBuilder({ page, axeSource: pagesWithAxe.has(page) ? 'window.axe' : undefined });
-  pagesWithAxe.add(page);
-  if (skipped) axe.exclude(skipped);
-  const { violations } = await axe
-    .setLegacyMode()
-    .options({ runOnly: WCAG_22_AA, resultTypes: ['violations'] })
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
+/** Each WCAG 2.2 AA violation on the page, as one line. `exclude` lists selectors. */
+export const violationsOf = (page, exclude) =>
+  page.evaluate(
+    async ([context, options]) =>
+      (await window.axe.run(context, options)).violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
+      ),
+    [{ exclude }, { runOnly: WCAG_22_AA, resultTypes: ['violations'], selectors: false }],
   );
-}

@@ -28,7 +28,7 @@ export async function startWalk(page, visit) {
   page.on('requestfinished', (request) => loading.delete(request));
   page.on('requestfailed', (request) => loading.delete(request));
   const isSettled = async () => loading.size === 0 && (await page.evaluate(isDrawn)) && loading.size === 0;
-  const settle = () => expect.poll(isSettled, { intervals: [20], message: page.url() }).toBe(true);
+  const settle = () => expect.poll(isSettled, { intervals: [50], message: page.url() }).toBe(true);
 
   async function goTo(path) {
     await page.evaluate((to) => {
