@@ -33,7 +33,8 @@ export function SheetFrame({ title, onClose, children }: SheetProps): ReactNode 
         />
         <View style={[styles.sheet, centred && styles.floating]}>
           <Inline style={styles.header}>
-            <Heading variant="header" grow>
+            {/* It does not scroll, so a long name in large text would push the buttons out of reach. */}
+            <Heading variant="header" grow numberOfLines={5}>
               {title}
             </Heading>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
