@@ -4,7 +4,7 @@ import { MINUTE } from '@belfry/core/time/days';
 import type { Handler, Context as HonoContext } from 'hono';
 import { findSessionUser } from '../auth/sessions';
 import { availabilityIn, inTransaction, openContext, type Runtime } from '../context';
-import { prepareSharedAnswer, privateAnswer, sendSharedAnswer } from './answers';
+import { prepareSharedAnswer, privateAnswer, sendSharedAnswer, type SharedAnswer } from './answers';
 import { bearerTokenOf, deviceIdOf, networkOf } from './caller';
 import { languageOf, refuse, toRefusal } from './errors';
 import { findResult, requestHashOf, saveResult } from './idempotency';
@@ -53,24 +53,22 @@ async function perform(
 ): Promise<Response> {
   const { endpoint, cachedFrom } = route;
   if (!worksInEveryState(endpoint)) requireFeature(endpoint, caller, http);
-  const call = Object.assign(caller, await readInput(endpoint, http.req), { requestHash }) as Call<Endpoint>;
-  const writes = endpoint.method !== 'get';
-
-  const usualLimits = writes && endpoint.access !== 'staff' ? [writesPerNetwork] : [];
-  await limiter(route.limits?.(call) ?? usualLimits.map((limit) => [limit, call.network()]));
+  const readCall = async (): Promise<Call<Endpoint>> =>
+    Object.assign(caller, await readInput(endpoint, http.req), { requestHash }) as Call<Endpoint>;
 
   // Staff also get what is in preview, which must reach neither the shared cache nor their browser's.
-  if (cachedFrom && call.user?.role !== 'staff') {
-    const key = `${call.revision} ${call.language} ${http.req.path} ${JSON.stringify(call.query)}`;
-    const second = Math.floor(call.now.getTime() / 1000);
-    const answer = call.cache.get(
-      key,
-      cachedFrom,
-      () => resultOf(route, call).then(prepareSharedAnswer),
-      second,
-    );
-    return sendSharedAnswer(await answer, http.req);
+  if (cachedFrom && caller.user?.role !== 'staff') {
+    const key = `${caller.revision} ${caller.language} ${http.req.url}`;
+    const prepare = async (): Promise<SharedAnswer> =>
+      prepareSharedAnswer(await resultOf(route, await readCall()));
+    const second = Math.floor(caller.now.getTime() / 1000);
+    return sendSharedAnswer(await caller.cache.get(key, cachedFrom, prepare, second), http.req);
   }
+
+  const call = await readCall();
+  const writes = endpoint.method !== 'get';
+  const usualLimits = writes && endpoint.access !== 'staff' ? [writesPerNetwork] : [];
+  await limiter(route.limits?.(call) ?? usualLimits.map((limit) => [limit, call.network()]));
 
   const run = async (within: Call<Endpoint>): Promise<unknown> => {
     const result = await resultOf(route, within);

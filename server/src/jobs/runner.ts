@@ -1,10 +1,16 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
 import pg from 'pg';
 import { openContext, type Runtime } from '../context';
 import { surviveLostConnections } from '../db/database';
 import { capBackOff, HEARTBEAT_EVERY, recordHeartbeat, releaseAbandonedJobs } from './recovery';
 import { workerLogger } from './workerLogger';
+
+/** In a rush, people who are waiting for an answer go first. A job is held back for a second at most. */
+async function giveWay(pool: pg.Pool): Promise<void> {
+  for (let pauses = 0; pool.waitingCount > 0 && pauses < 4; pauses += 1) await sleep(250);
+}
 
 /** Runs every module's jobs in this process, and returns how to stop once those under way are done. */
 export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> {
@@ -13,7 +19,10 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
   const taskList: TaskList = Object.fromEntries(
     jobs.map((job) => [
       job.name,
-      async (payload: unknown) => job.run(await openContext(runtime), payload as never),
+      async (payload: unknown) => {
+        await giveWay(db.pool);
+        await job.run(await openContext(runtime), payload as never);
+      },
     ]),
   );
 
