@@ -13,6 +13,7 @@ import { inventContent } from '../standin/content';
 
 // Only what has native code is replaced.
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-maps', () => ({
   __esModule: true,

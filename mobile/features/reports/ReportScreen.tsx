@@ -2,10 +2,9 @@ import type { Receipt } from '@belfry/core/reports/api';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { Reference } from '@/components/Reference';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useNotifyPermission, wayToAllow } from '@/services/notifications/permission';
@@ -20,14 +19,7 @@ function Confirmation({ receipt, onAnother }: { receipt: Receipt; onAnother(): v
   return (
     <>
       <EmptyState icon="checkmark-circle-outline" tone="good" title={t('sent')} hint={t('sentHint')}>
-        <Card role="alert">
-          <Text variant="caption" colour="muted" centred>
-            {t('reference')}
-          </Text>
-          <Text variant="display" centred selectable>
-            {receipt.ref}
-          </Text>
-        </Card>
+        <Reference value={receipt.ref} />
         {allow && <Button kind="plain" icon="notifications-outline" {...allow} />}
       </EmptyState>
       <Button label={t('seeMine')} onPress={() => router.replace('/my-reports')} />

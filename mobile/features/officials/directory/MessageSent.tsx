@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { Stack } from '@/components/Layout';
-import { Text } from '@/components/Text';
+import { Reference } from '@/components/Reference';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { AddressCard } from '../messages/AddressCard';
@@ -23,14 +22,7 @@ export function MessageSent({ receipt }: { receipt: Receipt }): ReactNode {
         hint={t('sentDue', { day: formats.day(receipt.dueOn, 'weekday') })}
         action={{ label: t('follow'), onPress: () => router.replace(`/messages/${receipt.id}`) }}
       >
-        <Stack gap={0} role="status">
-          <Text variant="caption" colour="muted" centred>
-            {t('reference')}
-          </Text>
-          <Text variant="display" centred selectable>
-            {receipt.ref}
-          </Text>
-        </Stack>
+        <Reference value={receipt.ref} />
       </EmptyState>
       {conversation && <AddressCard conversation={conversation} />}
     </>
