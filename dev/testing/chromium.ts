@@ -14,9 +14,29 @@ function findChromium(): string {
   return path;
 }
 
-export const launchOptions = (): LaunchOptions => ({
+const DISABLED_FEATURES = [
+  // Each window would otherwise spend a second of CPU on its address bar.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'],
+  // Our list replaces Playwright's, which has these to keep tests steady and the browser off the network.
+  ...[
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'PaintHolding',
+    'HttpsUpgrades',
+  ],
+  ...[
+    'AimEnabled',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PreconnectToSearch',
+  ],
+];
+
+export const launchOptions = (...flags: string[]): LaunchOptions => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`, ...flags],
 });
 
 /** What a browser holds once it has this session, or none; and this device id, or none yet. */
