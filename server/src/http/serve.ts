@@ -97,8 +97,7 @@ async function answer(
       : requestHashOf(http.req, caller.deviceId, access === 'device' ? undefined : caller.user?.id);
   if (!requestHash) return perform(route, caller, http, limiter);
 
-  // A route that saves its own result meets a replay on that key, and so is spared this round trip.
-  const earlier = route.savesOwnResult ? undefined : await findResult(caller.db, requestHash);
+  const earlier = await findResult(caller.db, requestHash);
   if (earlier) return privateAnswer(earlier.result);
   try {
     return await perform(route, caller, http, limiter, requestHash);
