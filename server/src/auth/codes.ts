@@ -3,6 +3,7 @@ import type { Language } from '@belfry/core/i18n/language';
 import { after } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import { enqueue, job } from '../jobs/job';
+import { recordSent } from '../jobs/recordSent';
 import { composeMail } from '../mail/compose';
 import { MailRejected } from '../mail/mailer';
 import { outageOf } from '../mail/smtpErrors';
@@ -26,8 +27,8 @@ export const mailCode = job<{ id: string; language: Language }>(
   'mail-sign-in-code',
   async ({ db, log, mailer, now, settings, town }, { id, language }) => {
     const asked = await db.first<{ email: string }>(
-      `select email from sign_in_codes where id = $1 and asked_at >= $2`,
-      [id, after(now, -CODE_LIFETIME)],
+      `select email from sign_in_codes where id = $1 and asked_at >= $2 and not mailed and tries < $3`,
+      [id, after(now, -CODE_LIFETIME), CODE_TRIES],
     );
     if (!asked) return;
     const code = newSixDigitCode();
@@ -38,28 +39,29 @@ export const mailCode = job<{ id: string; language: Language }>(
     ]);
     const { subject, intro, outro } = wording[language];
     const mail = composeMail(asked.email, `${subject} · ${town.name || 'Belfry'}`, [intro, { code }, outro]);
-    const record = (outage: string | null): Promise<number> =>
-      db.run(`update sign_in_codes set last_failed_at = $2, last_error = $3 where id = $1`, [
-        id,
-        outage && now,
-        outage,
-      ]);
     try {
       await mailer.send(mail);
-      await record(null);
     } catch (error) {
       if (error instanceof MailRejected) return log.warn('a sign-in code could not be delivered');
-      await record(outageOf(error));
+      await db.run(`update sign_in_codes set last_failed_at = $2, last_error = $3 where id = $1`, [
+        id,
+        now,
+        outageOf(error),
+      ]);
       throw error;
     }
+    await recordSent(() =>
+      db.run(`update sign_in_codes set mailed = true, last_error = null where id = $1`, [id]),
+    );
   },
 );
 
-/** Withdraws the address's last code, and has a new one mailed ahead of other mail. */
+/** Has a new code mailed ahead of other mail. The new id withdraws the last code's job, if that still waits. */
 export async function queueCode({ db, now }: Context, email: string, language: Language): Promise<void> {
   const { id } = await db.one<{ id: string }>(
     `insert into sign_in_codes (email, asked_at, expires_at) values ($1, $2, $3)
-     on conflict (email) do update set asked_at = $2, expires_at = $3, code_hash = null, tries = 0
+     on conflict (email) do update
+       set id = excluded.id, asked_at = $2, expires_at = $3, code_hash = null, tries = 0, mailed = false
      returning id`,
     [email, now, after(now, CODE_LIFETIME)],
   );

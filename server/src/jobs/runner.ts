@@ -4,7 +4,7 @@ import { parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-
 import pg from 'pg';
 import { openContext, type Runtime } from '../context';
 import { surviveLostConnections } from '../db/database';
-import { capBackOff, HEARTBEAT_EVERY, recordHeartbeat, releaseAbandonedJobs } from './recovery';
+import { startRecovery } from './recovery';
 import { workerLogger } from './workerLogger';
 
 /** In a rush, people who are waiting for an answer go first. A job is held back for a second at most. */
@@ -48,17 +48,11 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
     ),
   });
 
-  const recover = (): Promise<void> =>
-    recordHeartbeat(db, runnerId)
-      .then(() => releaseAbandonedJobs(db))
-      .then(() => capBackOff(db))
-      .catch((err: unknown) => log.warn({ err }, 'job recovery failed'));
-  let recovering = recover();
-  const timer = setInterval(() => (recovering = recover()), HEARTBEAT_EVERY);
+  const stopRecovery = startRecovery(runtime, runnerId);
 
   return async () => {
-    clearInterval(timer);
-    await Promise.all([recovering, runner.stop()]);
+    // The heartbeat goes on until the last job is done, or another process would take that job over.
+    await runner.stop().finally(stopRecovery);
     await pgPool.end();
   };
 }

@@ -3,6 +3,7 @@ import { DAY, millis } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { enqueue, job, MOST_ATTEMPTS, type Job } from '../jobs/job';
+import { recordSent } from '../jobs/recordSent';
 import { MailRejected, type Mail } from './mailer';
 import { outageOf } from './smtpErrors';
 
@@ -32,6 +33,13 @@ async function attempt({ db, mailer, now }: Context, id: string, queued: QueuedM
   }
 }
 
+const settle = (database: Db, id: string, { outcomeJob }: QueuedMail, outcome: MailOutcome): Promise<void> =>
+  database.transaction(async (db) => {
+    const settled = await db.run(`delete from outgoing_mail where id = $1`, [id]);
+    if (settled && outcomeJob) await enqueue(db, outcomeJob, { ...outcomeJob.payload, outcome });
+  });
+
+/** One job sends one mail to one address, so no other's failure can have it sent again. */
 export const sendMail = job<{ id: string }>('send-mail', async (context, { id }) => {
   const queued = await context.db.first<QueuedMail>(
     `select mail, outcome_job, queued_at from outgoing_mail where id = $1`,
@@ -40,11 +48,7 @@ export const sendMail = job<{ id: string }>('send-mail', async (context, { id })
   if (!queued) return;
   const outcome = await attempt(context, id, queued);
   if (outcome === 'failed') context.log.warn({ mail: id }, 'mail could not be delivered');
-  await context.db.transaction(async (db) => {
-    const settled = await db.run(`delete from outgoing_mail where id = $1`, [id]);
-    if (settled && queued.outcomeJob)
-      await enqueue(db, queued.outcomeJob, { ...queued.outcomeJob.payload, outcome });
-  });
+  await recordSent(() => settle(context.db, id, queued, outcome));
 });
 
 interface QueueOptions<Payload> {
@@ -65,7 +69,7 @@ export async function queueMail<Payload extends object>(
 ): Promise<void> {
   const id = randomUUID();
   // With a fixed Message-ID, mailboxes drop the second copy when a crash makes us send one twice.
-  const messageId = mail.messageId ?? `<${id}@${new URL(settings.PUBLIC_URL).hostname}>`;
+  const messageId = `<${id}@${new URL(settings.PUBLIC_URL).hostname}>`;
   const outcomeJob = onOutcome && { name: onOutcome.job.name, payload: onOutcome.payload };
   await db.run(
     `with queued as (

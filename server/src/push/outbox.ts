@@ -4,12 +4,13 @@ import { millis } from '@belfry/core/time/days';
 import { availabilityIn, type Context } from '../context';
 import type { Db } from '../db/database';
 import { enqueue, job, type Job } from '../jobs/job';
+import { recordSent } from '../jobs/recordSent';
 import { deleteTokens, selectRecipients, type Audience, type Recipient } from './devices';
 import { recordPushHealth } from './health';
 import { PushFailed, type Push, type PushOutcome, type PushRelay } from './relay';
 
 /** The most that Google takes in one call. */
-export const BATCH_SIZE = 500;
+const BATCH_SIZE = 500;
 const AFTER_MAIL = { priority: 1 };
 
 interface Batch {
@@ -71,8 +72,11 @@ export const sendPushBatch: Job<Batch> = job('send-push-batch', async (context, 
   const outcome = relay && pushes.length > 0 ? await handOver(context, relay, pushes) : undefined;
 
   const last = recipients[BATCH_SIZE - 1];
-  if (last) await queueNextBatch(db, batch, last.id);
-  else await db.run(`delete from outgoing_pushes where id = $1`, [batch.id]);
+  await recordSent(() =>
+    last
+      ? queueNextBatch(db, batch, last.id)
+      : db.run(`delete from outgoing_pushes where id = $1`, [batch.id]),
+  );
 
   if (!outcome) return;
   await deleteTokens(db, outcome.deadTokens);
