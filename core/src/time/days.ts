@@ -11,6 +11,10 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** No input lies outside these days. */
+export const FIRST_DAY: Day = '1900-01-01';
+export const LAST_DAY: Day = '2199-12-31';
+
 export const millis = (instant: Instant): number => new Date(instant).getTime();
 
 /** The moment `duration` milliseconds after (or, when negative, before) another. */

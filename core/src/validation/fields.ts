@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { languages, type Localized } from '../i18n/language';
+import { FIRST_DAY, LAST_DAY } from '../time/days';
 
 /** Gives a refinement its message in both languages: `.refine(rule, says({ en, fr }, 'endsAt'))`. */
 export const says = (
@@ -58,7 +59,7 @@ export const phone = line(2, 30).refine(
 /** A page on the web. Other schemes, such as javascript:, are refused. */
 export const webAddress = line(1, 2000).check(z.url({ protocol: /^https?$/, hostname: z.regexes.domain }));
 
-const inKnownYears = (value: string): boolean => value >= '1900' && value < '2200';
+const inKnownYears = (value: string): boolean => FIRST_DAY <= value && value.slice(0, 10) <= LAST_DAY;
 const unknownYear = says({
   en: 'Pick a year from 1900 to 2199.',
   fr: 'Choisissez une année entre 1900 et 2199.',
@@ -69,8 +70,8 @@ export const day = z.iso.date({ abort: true }).refine(inKnownYears, unknownYear)
 /** Any ISO 8601 moment, rewritten in UTC so that two of them compare correctly as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(inKnownYears, unknownYear)
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  .refine(inKnownYears, unknownYear);
 
 export const clockTime = z.iso.time({ precision: -1 });
 

@@ -3,7 +3,7 @@ import { invalidField } from '@belfry/core/api/refusal';
 import type { Page } from '@belfry/core/api/shapes';
 import type { listRotas, Rota, RotasKey } from '@belfry/core/rotas/api';
 import { calendarOf } from '@belfry/core/rotas/recurrence';
-import { addDays, dayOf, daysBetween } from '@belfry/core/time/days';
+import { addDays, dayOf, daysBetween, LAST_DAY } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import { changesBetween, changesTo } from './changes';
 import { selectRotas } from './rotas';
@@ -16,7 +16,10 @@ export async function selectCalendars(
   feature: RotasKey,
   query: Validated<typeof listRotas, 'query'>,
 ): Promise<Page<Rota>> {
-  const { from = addDays(dayOf(now, town.timeZone), -1), to = addDays(from, MOST_DAYS) } = query;
+  const {
+    from = addDays(dayOf(now, town.timeZone), -1),
+    to = addDays(from, Math.min(MOST_DAYS, daysBetween(from, LAST_DAY))),
+  } = query;
   if (to < from || daysBetween(from, to) > MOST_DAYS) {
     throw invalidField('to', {
       en: 'Pick a day within the year that follows the first.',

@@ -23,11 +23,12 @@ export const selectChanges = (db: Db, feature: RotasKey, query: PageQuery): Prom
     query,
   );
 
-/** Those for one rota come last, so that they overrule those for all. */
+/** All the changes of each day that is in the period or moves into it. Those for one rota come last, and so overrule. */
 export const changesBetween = (db: Db, feature: RotasKey, from: Day, to: Day): Promise<ChangeInput[]> =>
   db.rows(
     `select rota_id, day, moved_to, reason from rota_changes
-     where feature = $1 and (day between $2 and $3 or moved_to between $2 and $3)
+     where feature = $1 and (day between $2 and $3
+       or day in (select day from rota_changes where feature = $1 and moved_to between $2 and $3))
      order by rota_id nulls first`,
     [feature, from, to],
   );

@@ -46,6 +46,11 @@ test("a zone has its own bins and the whole town's, and a change to one bin over
     Yellow: ['2027-05-03', '2027-05-08'],
     Bulky: ['2027-05-08'],
   });
+  expect(await daysByName(town, { ...week, from: '2027-05-02', zoneId: north.id })).toEqual({
+    Yellow: ['2027-05-03', '2027-05-08'],
+    Bulky: ['2027-05-08'],
+  });
+  expect((await daysByName(town, { from: '2199-12-25' })).Bulky).toEqual(['2199-12-28']);
 
   expect(await refusedFields(town, staffChanges, { day: '2027-05-01' })).toEqual(['day']);
   expect(await refusedFields(town, staffChanges, { day: '2027-05-02', rotaId: bulky.id })).toEqual(['day']);
