@@ -19,6 +19,11 @@ export function parseHeaders(raw: Buffer): Promise<ParsedMail> {
   return parseMail(raw.subarray(0, Math.min(raw.length, ...ends) + 1));
 }
 
+/** For a parse's `catch`. mailparser refuses too many headers or parts, and would do so at every try. */
+export function unlessPastLimits(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'EMAXLEN') throw error;
+}
+
 export const headerOf = ({ headerLines }: ParsedMail, name: string): string =>
   headerLines
     .filter(({ key }) => key === name)

@@ -36,6 +36,15 @@ test('a mail is stored first, so a fault while sorting it only delays it', async
   await expect.poll(async () => (await sent.asResident()).answered).toBe(true);
 });
 
+test('a mail that can never be parsed gets an outcome, and so holds up no other', async ({ town }) => {
+  const { mail } = await mailedMessage(town);
+  const tooManyHeaders = `${'X-Filler: filler\r\n'.repeat(70_000)}\r\nYes.`;
+  const tooManyParts = `Content-Type: multipart/mixed; boundary=b\r\n\r\n${'--b\r\n\r\nYes.\r\n'.repeat(1100)}--b--`;
+  const send = (rest) => deliver(town.runtime, `From: ${INES.email}\r\nTo: ${mail.replyTo}\r\n${rest}`);
+  expect([await send(tooManyHeaders), await send(tooManyParts)]).toEqual(['ignored', 'refused']);
+  expect((await lastMailTo(town, INES.email)).text).toContain('Nothing was sent');
+});
+
 test('an out-of-office reply, a delay and a bounce are not answers and get none, and only the bounce is flagged', async ({
   town,
 }) => {

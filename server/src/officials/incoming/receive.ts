@@ -3,7 +3,7 @@ import { inTransaction, type Context } from '../../context';
 import { enqueue, job } from '../../jobs/job';
 import { hash } from '../../secrets';
 import { selectHolders } from '../letters/participants';
-import { parseHeaders, replyTokensOf } from './parse';
+import { parseHeaders, replyTokensOf, unlessPastLimits } from './parse';
 import { sortMail } from './sort';
 import type { Outcome } from './store';
 
@@ -41,7 +41,8 @@ export async function receiveMail(
   raw: Buffer,
 ): Promise<Outcome | 'ignored' | 'duplicate' | 'stored'> {
   const { db, log } = context;
-  const headers = await parseHeaders(raw);
+  const headers = await parseHeaders(raw).catch(unlessPastLimits);
+  if (!headers) return 'ignored';
   const [participant] = await selectHolders(db, replyTokensOf(headers), 'reply');
   if (!participant) return 'ignored';
   const id = await store(context, participant.id, hash(headers.messageId ?? raw.toString('latin1')), raw);

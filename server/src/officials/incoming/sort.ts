@@ -8,7 +8,7 @@ import type { Participant, Party } from '../letters/participants';
 import { tellOfficial } from '../letters/toOfficial';
 import { tellTeam } from '../letters/toTeam';
 import { machineKindOf, type MachineKind } from './machineMail';
-import { parseMail, senderOf, textOf } from './parse';
+import { parseHeaders, parseMail, senderOf, textOf, unlessPastLimits } from './parse';
 import { acceptReply, readReply, tellNothingWasSent, type Reply } from './reply';
 import { lockMail, settle, type HeldDetails, type Outcome, type StoredMail } from './store';
 
@@ -54,14 +54,15 @@ async function act(context: Context, stored: StoredMail): Promise<[Outcome, Held
   const isBlocked = participant.role === 'resident' && (await isSenderBlocked(context, conversation));
   if (isBlocked || isEnded(conversation)) return ['refused'];
 
-  const mail = await parseMail(stored.raw);
+  const whole = await parseMail(stored.raw).catch(unlessPastLimits);
+  const mail = whole ?? (await parseHeaders(stored.raw));
   const machineKind = machineKindOf(mail, conversation.subject);
   if (machineKind) {
     await noteMachineMail(context, stored, machineKind);
     return [machineKind];
   }
 
-  if (textOf(mail).length > LONGEST_TEXT) {
+  if (!whole || textOf(mail).length > LONGEST_TEXT) {
     if (senderOf(mail) === participant.email) await tellNothingWasSent(context, stored);
     return ['refused'];
   }
