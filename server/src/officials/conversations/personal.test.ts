@@ -23,6 +23,7 @@ import {
 } from '@belfry/dev/testing/messages';
 import { test, townFor } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
+import { lockOfficial } from '../directory/queries';
 
 const PRIVATE = /crossing|barrier|camille|Fontaine|plan\.pdf|Friday|other\.example/i;
 
@@ -177,6 +178,25 @@ test('a transfer waits for consent to that very reader, and the message stays pe
   });
 });
 
+test('a transfer that meets a change of address goes to the new one', async ({ town }) => {
+  const { official, sent, decide } = await personalMessage(town);
+  const forTeam = await writeTo(town, official, { handling: 'team' });
+  const body = { officialId: (await addOfficial(town, TAREK)).id };
+  await town.staff.call(inbox.transferMessage, { ...sent, body });
+
+  let transfers;
+  await town.db.transaction(async (db) => {
+    await lockOfficial(db, body.officialId);
+    await db.run(`update officials set email = 'new@council.example' where id = $1`, [body.officialId]);
+    transfers = [decide(true), town.staff.call(inbox.transferMessage, { ...forTeam, body })];
+    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await expect.poll(() => town.db.run(waiting)).toBe(2);
+  });
+  await Promise.all(transfers);
+  expect(await town.mailsTo(TAREK.email)).toEqual([]);
+  expect(await town.mailsTo('new@council.example')).toHaveLength(2);
+});
+
 test('handed to the team, it stays closed to them if its sender refuses, and opens if they agree', async ({
   town,
 }) => {
@@ -241,4 +261,12 @@ test('one that cannot be delivered is told to its sender, and is not "passed on"
     handover: { reason: 'undeliverable' },
   });
   expect(await sent.asStaff()).toMatchObject({ bounced: true, body: null });
+});
+
+test('once the mailbox works again, a follow-up brings along the message that bounced', async ({ town }) => {
+  town.mailbox.unknownAddresses.add(INES.email);
+  const sent = await writeTo(town, await addOfficial(town, { handling: 'personal' }));
+  town.mailbox.unknownAddresses.clear();
+  await sent.resident.call(followUp, { ...sent, body: { body: 'Any news?' } });
+  expect((await lastMailTo(town, INES.email)).text).toMatch(/Cars park[^]*Any news/);
 });

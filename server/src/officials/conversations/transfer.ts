@@ -2,7 +2,7 @@ import { found, Refusal } from '@belfry/core/api/refusal';
 import type { TransferResult } from '@belfry/core/officials/conversation';
 import type { StaffOfficial } from '@belfry/core/officials/staffApi';
 import type { Context } from '../../context';
-import { findOfficial } from '../directory/queries';
+import { findOfficial, holdOfficial } from '../directory/queries';
 import { revokeParticipants } from '../letters/participants';
 import { passOn } from '../letters/toOfficial';
 import { tellSender } from '../letters/toResident';
@@ -92,13 +92,15 @@ export async function decide(
   if (!agree) return keepReader(context, before);
 
   const { handling, reason } = handover;
-  const official = found(await findOfficial(db, handover.officialId));
+  const isSameOfficial = handover.officialId === before.officialId;
+  // A change to the conversation's own official waits for this conversation, so waiting for it would deadlock.
+  const official = found(await (isSameOfficial ? findOfficial : holdOfficial)(db, handover.officialId));
   // The proposed reader can no longer be mailed, and the sender has not agreed to the team.
   if (handling === 'personal' && !addressOf(official))
     return askConsent(context, before, { reason, official });
 
   await record(context, before, 'consent_given');
   const conversation = await update(db, before, { handling, readerEmail: addressOf(official) });
-  const isForTeam = handling === 'team' && official.id === before.officialId;
+  const isForTeam = handling === 'team' && isSameOfficial;
   await (isForTeam ? moveToTeam(context, conversation) : moveTo(context, conversation, official));
 }

@@ -35,16 +35,20 @@ export const findOfficial = (db: Db, id: string): Promise<StaffOfficial | undefi
 export const lockOfficial = (db: Db, id: string): Promise<StaffOfficial | undefined> =>
   db.first(`${OFFICIALS} where id = $1 for update`, [id]);
 
+/** Waits for a change to them that is under way, so that nothing is handed to an address that they are losing. */
+export const holdOfficial = (db: Db, id: string): Promise<StaffOfficial | undefined> =>
+  db.first(`${OFFICIALS} where id = $1 for key share`, [id]);
+
 /** The official whom a form's `field` names as a colleague of `ofId`, if it names one. */
-export async function findColleague(
+export async function findOtherOfficial(
   db: Db,
   id: string | null,
   ofId: string,
   field: string,
 ): Promise<StaffOfficial | undefined> {
   if (!id) return undefined;
-  const colleague = await findOfficial(db, id);
-  if (colleague?.active && id !== ofId) return colleague;
+  const other = id === ofId ? undefined : await holdOfficial(db, id);
+  if (other?.active) return other;
   throw invalidField(field, {
     en: 'Pick another official who is in office.',
     fr: 'Choisissez un autre élu en fonction.',

@@ -8,7 +8,7 @@ import { handOver } from '../conversations/transfer';
 import { revokeParticipants } from '../letters/participants';
 import { passOn } from '../letters/toOfficial';
 import { logChanges, tellOldAddress, type Edit } from './changes';
-import { findColleague, findOfficial, lockOfficial, upsertOfficial } from './queries';
+import { findOtherOfficial, findOfficial, lockOfficial, upsertOfficial } from './queries';
 
 /** The old address loses every conversation. The new one, if any, gets those that the team reads anyway. */
 async function readdress(db: Db, official: StaffOfficial): Promise<void> {
@@ -29,7 +29,7 @@ async function handOnWaiting(
   { after: official, by }: Edit,
   successorId: string | null,
 ): Promise<void> {
-  const successor = await findColleague(
+  const successor = await findOtherOfficial(
     context.db,
     official.active ? null : successorId,
     official.id,
@@ -51,7 +51,7 @@ export async function saveOfficial(
 ): Promise<StaffOfficial> {
   const { db } = context;
   const before = await lockOfficial(db, id);
-  await findColleague(db, input.coverId, id, 'coverId');
+  await findOtherOfficial(db, input.coverId, id, 'coverId');
   await upsertOfficial(db, id, input);
   const after = found(await findOfficial(db, id));
   if (!before) return after;

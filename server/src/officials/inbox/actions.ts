@@ -7,7 +7,7 @@ import { unblockSender } from '@belfry/core/officials/staffApi';
 import type { Context } from '../../context';
 import { requireOwnUploads } from '../../files/store';
 import { route, type Answer, type Call, type Route } from '../../http/route';
-import { findColleague as findStaffMember } from '../../team/queries';
+import { findColleague } from '../../team/queries';
 import { markAsAbuse, unblock } from '../conversations/abuse';
 import { answer } from '../conversations/answer';
 import { addEntry, storeAttachment } from '../conversations/entries';
@@ -15,7 +15,7 @@ import { requireNotEnded, requireTeamHandling, requireUnchanged } from '../conve
 import { advance, lockConversation, update, type Conversation } from '../conversations/store';
 import { nameOf, record } from '../conversations/trail';
 import { close, handOver } from '../conversations/transfer';
-import { findColleague } from '../directory/queries';
+import { findOtherOfficial } from '../directory/queries';
 import { decideOn, lockHeld } from '../incoming/held';
 import { keepDraft } from './drafts';
 
@@ -43,7 +43,7 @@ async function assign(
   by: string,
 ): Promise<void> {
   const { assigneeId } = call.body;
-  const assignee = assigneeId ? await findStaffMember(call.db, assigneeId) : undefined;
+  const assignee = assigneeId ? await findColleague(call.db, assigneeId) : undefined;
   if (assigneeId && !assignee)
     throw invalidField('assigneeId', {
       en: 'Pick someone in the team.',
@@ -79,7 +79,7 @@ export const actionRoutes = [
   }),
   route(api.transferMessage, async (call) => {
     const conversation = requireNotEnded(found(await lockConversation(call.db, call.params.id)));
-    const official = await findColleague(
+    const official = await findOtherOfficial(
       call.db,
       call.body.officialId,
       conversation.officialId,

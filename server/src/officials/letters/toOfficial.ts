@@ -52,7 +52,7 @@ async function write(
   );
 }
 
-/** Mails the official the latest entry or, if the conversation is new to them or forgotten, all of it. */
+/** Mails the official the latest entry or, if the conversation is new to them, never reached them or is forgotten, all of it. */
 export async function passOn(
   context: Context,
   conversation: Conversation,
@@ -68,7 +68,7 @@ export async function passOn(
   const say = officialWording[town.language];
   const { subject, senderName, replyEmail, addressState, handling, dueOn } = conversation;
   const entries = (await selectEntries(db, conversation.id)).slice(
-    official.isNew || why === 'reminder' ? 0 : -1,
+    official.isNew || conversation.bounced || why === 'reminder' ? 0 : -1,
   );
   const sender = say.from([senderName, replyEmail].filter(Boolean).join(', '));
   const heading = `${sender} (${say.addressStates[addressState]})\n${say.about(subject)}`;

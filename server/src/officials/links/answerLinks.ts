@@ -11,7 +11,7 @@ import { selectEntries, sendAttachment, storeAttachment, withFileUrls } from '..
 import { requireNotEnded, requireUnchanged } from '../conversations/guards';
 import type { Conversation } from '../conversations/store';
 import { handOver } from '../conversations/transfer';
-import { findColleague, selectAllOfficials } from '../directory/queries';
+import { findOtherOfficial, selectAllOfficials } from '../directory/queries';
 import { decideOn, lockHeld, selectHeldIn } from '../incoming/held';
 import type { Party } from '../letters/participants';
 import { tellOfficial } from '../letters/toOfficial';
@@ -79,7 +79,7 @@ export const answerLinkRoutes = [
   }),
   route(api.handOverByLink, async (call) => {
     const { conversation } = await lockToAct(call);
-    const colleague = await findColleague(
+    const colleague = await findOtherOfficial(
       call.db,
       call.body.officialId,
       conversation.officialId,
