@@ -33,4 +33,8 @@ export const deleteSessionsOf = (db: Db, userId: string): Promise<number> =>
   db.run(`delete from sessions where user_id = $1`, [userId]);
 
 export const deleteExpiredSessions = ({ db, now }: Context): Promise<number> =>
-  db.run(`delete from sessions where created_at < $1`, [after(now, -LIFETIME.parent)]);
+  db.run(
+    `delete from sessions using users where users.id = user_id
+     and sessions.created_at < case role when 'staff' then $1 else $2 end::timestamptz`,
+    [after(now, -LIFETIME.staff), after(now, -LIFETIME.parent)],
+  );

@@ -85,6 +85,9 @@ test('a session ends by signing out here, by signing out everywhere, or with tim
   const [parent, clerk] = [await town.signedIn('parent'), await town.signedIn('staff')];
   await town.setTime(after(new Date(), 15 * DAY));
   expect([(await parent.attempt(getMe)).status, (await clerk.attempt(getMe)).status]).toEqual([200, 401]);
+  await town.runJob('forget-expired-sign-ins');
+  await town.db.run(`update users set role = 'parent'`);
+  expect([(await parent.attempt(getMe)).status, (await clerk.attempt(getMe)).status]).toEqual([200, 401]);
   await town.setTime(after(new Date(), 91 * DAY));
   expect((await parent.attempt(getMe)).status).toBe(401);
 });
