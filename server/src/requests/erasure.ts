@@ -3,6 +3,7 @@ import type { Db } from '../db/database';
 import { recurringJob } from '../jobs/job';
 import { cancelMail } from '../mail/outbox';
 import { cancelOwnRequest } from './decide';
+import { openAt } from './queries';
 
 async function anonymise(db: Db, condition: string, values: unknown[]): Promise<void> {
   const erased = await db.rows<{ id: string }>(
@@ -19,7 +20,7 @@ async function anonymise(db: Db, condition: string, values: unknown[]): Promise<
 /** Nobody would come to what is still open, so it is cancelled first, which frees a hall. */
 export async function eraseRequestsOf(context: Context, deviceId: string): Promise<void> {
   const open = await context.db.rows<{ id: string }>(
-    `select id from requests where device_id = $1 and (closes_at is null or closes_at > $2) for update`,
+    `select id from requests where device_id = $1 and ${openAt('$2')} for update`,
     [deviceId, context.now],
   );
   for (const { id } of open) await cancelOwnRequest(context, { id, deviceId });

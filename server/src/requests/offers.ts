@@ -5,6 +5,7 @@ import type { OfferInput } from '@belfry/core/requests/staffApi';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
+import { openAt } from './queries';
 
 interface Target {
   feature: string;
@@ -52,10 +53,10 @@ export const updateOffer = (db: Db, { feature, id }: Target, offer: OfferInput):
 
 export async function deleteOffer({ db, now }: Context, target: Target): Promise<number> {
   const { id } = await lockOffer(db, target);
-  const open = await db.run(
-    `select from requests where offer_id = $1 and (closes_at is null or closes_at > $2) limit 1`,
-    [id, now],
-  );
+  const open = await db.run(`select from requests where offer_id = $1 and ${openAt('$2')} limit 1`, [
+    id,
+    now,
+  ]);
   if (open) {
     throw new Refusal(409, 'has_open_requests', {
       en: 'Residents have open requests for this. Decline or cancel them first.',

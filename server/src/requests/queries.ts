@@ -8,6 +8,10 @@ import { selectPage, type Listing } from '../db/pages';
 
 export type StoredRequest = StaffRequest & { deviceId: string | null; language: Language };
 
+/** What core's `nextStatuses` still lets be cancelled, at the moment that the placeholder gives. */
+export const openAt = (now: string): string =>
+  `(status = 'pending' or (status = 'accepted' and closes_at > ${now}))`;
+
 const ACCEPTED_HIRE = `status = 'accepted' and ends_at is not null`;
 
 const hireDuring = (offer: string, start: string, end: string): string =>

@@ -195,3 +195,15 @@ test('a request is anonymised once it has been closed for the retention period, 
   expect(await stillNamedOn('2033-03-09')).toEqual(['pending']);
   expect(JSON.stringify(await read(declined))).not.toMatch(/Roy|camille|daughter/);
 });
+
+test('erasure goes through when a request was declined by a process whose clock is ahead', async ({
+  town,
+}) => {
+  const { ask, decide, read } = await hall(town);
+  const phone = town.guest();
+  const request = await ask(hire(10, 11), phone);
+  await decide(request, { status: 'declined', answer: 'Sorry.' });
+  await town.setTime('2031-03-01T08:59:00Z');
+  await phone.call(eraseMyData);
+  expect(await read(request)).toMatchObject({ status: 'declined', name: null });
+});
