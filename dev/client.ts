@@ -3,6 +3,7 @@ import {
   API_PREFIX,
   pathOf,
   type Endpoint,
+  type LooseParts,
   type RequestParts,
   type ResponseOf,
 } from '@belfry/core/api/endpoint';
@@ -32,14 +33,6 @@ export interface Client {
   ): Promise<Reply>;
 }
 
-interface Parts {
-  params?: Record<string, unknown>;
-  query?: Record<string, unknown>;
-  body?: unknown;
-  file?: File;
-  idempotencyKey?: string;
-}
-
 export function createClient(serverUrl: string, given: Record<string, string> = {}): Client {
   const headers = { 'X-Device-Id': randomUUID(), ...given };
 
@@ -56,7 +49,7 @@ export function createClient(serverUrl: string, given: Record<string, string> = 
 
   function attempt(
     endpoint: Endpoint,
-    { params, query = {}, body, file, idempotencyKey }: Parts = {},
+    { params, query = {}, body, file, idempotencyKey }: LooseParts<File> = {},
   ): Promise<Reply> {
     const search = new URLSearchParams(
       Object.entries(query).map(([name, value]): [string, string] => [name, String(value ?? '')]),
@@ -73,7 +66,7 @@ export function createClient(serverUrl: string, given: Record<string, string> = 
     });
   }
 
-  async function call(endpoint: Endpoint, parts?: Parts): Promise<unknown> {
+  async function call(endpoint: Endpoint, parts?: LooseParts<File>): Promise<unknown> {
     const { status, body } = await attempt(endpoint, parts);
     if (status !== 200)
       throw new Error(`${endpoint.method} ${endpoint.path} answered ${status}: ${JSON.stringify(body)}`);

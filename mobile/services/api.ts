@@ -2,6 +2,7 @@ import {
   API_PREFIX,
   pathOf,
   type Endpoint,
+  type LooseParts,
   type RequestParts,
   type ResponseOf,
 } from '@belfry/core/api/endpoint';
@@ -62,27 +63,19 @@ export async function exchange<Data>(config: AxiosRequestConfig): Promise<Data> 
   }
 }
 
-/** Told what share of a file has been sent, from 0 to 1. */
-type OnProgress = (share: number) => void;
-
-export type RequestInput<E extends Endpoint> = RequestParts<E, LocalFile> & {
+interface Controls {
   signal?: AbortSignal;
-  onProgress?: OnProgress;
-};
+  /** Told what share of a file has been sent, from 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+export type RequestInput<E extends Endpoint> = RequestParts<E, LocalFile> & Controls;
 
 /** The input may be left out when the endpoint requires none. */
 export type InputArgs<E extends Endpoint, Rest extends unknown[] = []> =
   object extends RequestInput<E> ? [input?: RequestInput<E>, ...Rest] : [input: RequestInput<E>, ...Rest];
 
-export interface LooseInput {
-  params?: Record<string, unknown>;
-  query?: Record<string, unknown>;
-  body?: unknown;
-  file?: LocalFile;
-  idempotencyKey?: string;
-  signal?: AbortSignal;
-  onProgress?: OnProgress;
-}
+export type LooseInput = LooseParts<LocalFile> & Controls;
 
 /** `request` without its checks on the input, for code that is generic over endpoints. */
 export async function send<E extends Endpoint>(endpoint: E, input: LooseInput = {}): Promise<ResponseOf<E>> {

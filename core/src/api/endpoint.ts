@@ -58,6 +58,15 @@ export type RequestParts<E extends Endpoint, File> = Given<E, 'params'> &
   Given<E, 'body'> &
   (E extends { upload: object } ? { file: File } : unknown) & { idempotencyKey?: string };
 
+/** The same for any endpoint, as the code that sends them all takes it. */
+export interface LooseParts<File> {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+  file?: File;
+  idempotencyKey?: string;
+}
+
 /** A part of a request once validated. */
 export type Validated<E extends Endpoint, P extends Part> =
   E extends Record<P, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
