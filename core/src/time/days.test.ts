@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { addDays, clockTimeOf, dayOf, daysBetween, instantAt, weekdayOf } from './days';
 import { formatsFor } from './formats';
 
@@ -36,4 +36,13 @@ test("a moment is written in the town's zone, and a day in none", () => {
     'mercredi 21 mai 2031',
   ]);
   expect(formatsFor('en', 'America/Martinique').day('2027-01-04')).toBe('4 January 2027');
+});
+
+test("the hour after midnight is 00, although Android's Intl counts hours from 1 to 24", () => {
+  const { DateTimeFormat } = Intl;
+  const android = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    return new DateTimeFormat(locale, { ...options, hourCycle: 'h24' });
+  });
+  onTestFinished(() => android.mockRestore());
+  expect(formatsFor('en', 'Indian/Mayotte').time('2027-01-03T21:30:00Z')).toBe('00:30');
 });

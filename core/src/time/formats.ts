@@ -1,5 +1,5 @@
 import { locales, type Language } from '../i18n/language';
-import type { Day, Instant } from './days';
+import { clockTimeOf, type Day, type Instant } from './days';
 
 const dateStyles = {
   /** 4 Jan */
@@ -46,8 +46,8 @@ export function formatsFor(language: Language, timeZone: string): Formats {
   };
   const date: Formats['date'] = (instant, style = 'long') =>
     write(instant, { ...dateStyles[style], timeZone });
-  const time: Formats['time'] = (instant) =>
-    write(instant, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone });
+  // Not through Intl, which on Android writes half past midnight as 24:30.
+  const time: Formats['time'] = (instant) => clockTimeOf(instant, timeZone);
   return {
     date,
     time,
