@@ -1,5 +1,5 @@
 import { clockTimeOf, dayOf } from '@belfry/core/time/days';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { commonStrings } from '@/constants/strings';
@@ -27,14 +27,25 @@ export function MomentInput({ mode, label, value, onChange }: MomentInputProps):
   const [picking, setPicking] = useState<Date | null>(null);
   const isDate = mode === 'date';
 
-  const open = (): void =>
-    setPicking(
-      new Date(isDate ? `${value ?? dayOf(new Date(), timeZone)}T12:00Z` : `2024-01-01T${value ?? '09:00'}Z`),
-    );
-  const finish = (picked?: Date): void => {
+  function finish(picked?: Date): void {
     setPicking(null);
     if (picked) onChange((isDate ? dayOf : clockTimeOf)(picked, 'UTC'));
-  };
+  }
+
+  function open(): void {
+    const start = new Date(
+      isDate ? `${value ?? dayOf(new Date(), timeZone)}T12:00Z` : `2024-01-01T${value ?? '09:00'}Z`,
+    );
+    if (Platform.OS === 'ios') return setPicking(start);
+    // As a component, Android's dialog would go back to its first value each time that the form renders.
+    DateTimePickerAndroid.open({
+      mode,
+      is24Hour: true,
+      timeZoneName: 'UTC',
+      value: start,
+      onChange: ({ type }, picked) => finish(type === 'set' ? picked : undefined),
+    });
+  }
 
   return (
     <>
@@ -44,16 +55,7 @@ export function MomentInput({ mode, label, value, onChange }: MomentInputProps):
         icon={isDate ? 'calendar-outline' : 'time-outline'}
         onPress={open}
       />
-      {picking && Platform.OS === 'android' && (
-        <DateTimePicker
-          mode={mode}
-          is24Hour
-          timeZoneName="UTC"
-          value={picking}
-          onChange={({ type }, picked) => finish(type === 'set' ? picked : undefined)}
-        />
-      )}
-      {picking && Platform.OS === 'ios' && (
+      {picking && (
         <Sheet title={label} onClose={() => finish()}>
           <DateTimePicker
             mode={mode}
