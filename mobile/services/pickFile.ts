@@ -8,6 +8,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import type { LocalFile } from './localFile';
+import { sizeAt } from './outbox/fileShelf';
 
 const UNKNOWN_TYPE = 'application/octet-stream';
 
@@ -18,14 +19,15 @@ const pictureOptions: ImagePickerOptions = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-function pictureIn({ assets }: ImagePickerResult): LocalFile | null {
+async function pictureIn({ assets }: ImagePickerResult): Promise<LocalFile | null> {
   const asset = assets?.[0];
   if (!asset) return null;
   return {
     uri: asset.uri,
     name: asset.fileName ?? 'photo.jpg',
     mediaType: asset.mimeType ?? 'image/jpeg',
-    size: asset.fileSize ?? 0,
+    // Android's `fileSize` is that of the original, and the copy that it hands over can be larger.
+    size: await sizeAt(asset.uri),
   };
 }
 

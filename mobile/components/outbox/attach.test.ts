@@ -4,7 +4,7 @@ import { fitFile, sourcesFor } from './attach';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
-  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'cache/new.jpg', fileSize: 9 }] })),
+  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: '1200.jpg', fileSize: 900_000 }] })),
   requestCameraPermissionsAsync: jest.fn(),
 }));
 // An upright photo that weighs a thousand bytes for each pixel of its height.
@@ -36,6 +36,15 @@ test('a photo is made smaller until it fits its limit', async () => {
   expect((await shrinkPhoto(photo, 2 * MB)).uri).toBe('1600.jpg');
 });
 
+test('a small photo is left as it is, unless the server cannot read its format', async () => {
+  const photo = { uri: 'small', name: 'hole.heic', mediaType: 'image/png', size: 1000 };
+  expect(await fitFile(photo, { photoBytes: MB })).toBe(photo);
+  expect(await fitFile({ ...photo, mediaType: 'image/heic' }, { photoBytes: MB })).toMatchObject({
+    name: 'hole.jpg',
+    mediaType: 'image/jpeg',
+  });
+});
+
 test('a PDF is refused past its limit, and where only photos are taken', async () => {
   const pdf = { uri: 'plan', name: 'plan.pdf', mediaType: 'application/pdf', size: 10 * MB };
   expect(await fitFile(pdf, { pdfBytes: 10 * MB })).toBe(pdf);
@@ -55,9 +64,9 @@ test('the camera opens only with its permission, and a refusal says what to do',
 
   requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
   expect(await camera.pick()).toEqual({
-    uri: 'cache/new.jpg',
+    uri: '1200.jpg',
     name: 'photo.jpg',
     mediaType: 'image/jpeg',
-    size: 9,
+    size: 1_200_000,
   });
 });

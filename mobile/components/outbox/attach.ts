@@ -49,8 +49,8 @@ export async function fitFile(file: LocalFile, { photoBytes, pdfBytes }: FileLim
   const accepted = isPdf(file) ? pdfBytes !== undefined : file.mediaType.startsWith('image/');
   if (!accepted) throw new ApiError('refused', t('notAccepted', { name: file.name }));
   const limit = isPdf(file) ? pdfBytes : photoBytes;
-  // Some photo pickers report no size.
-  if (!limit || (file.size <= limit && (file.size > 0 || isPdf(file)))) return file;
+  // A picture in a format that the server does not read is made a JPEG, however small it is.
+  if (!limit || (file.size <= limit && [PDF, ...PHOTOS].includes(file.mediaType))) return file;
   const shrunk = !isPdf(file) && (await (await loadShrinker()).shrinkPhoto(file, limit));
   if (!shrunk) throw new ApiError('refused', t('tooLarge', { name: file.name, size: limit / MEGABYTE }));
   return shrunk;
