@@ -1,7 +1,7 @@
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { handOverFile, handOverKept } from './handOverFile';
+import { forgetHandedOver, handOverFile, handOverKept } from './handOverFile';
 
 jest.mock('expo-file-system', () => {
   const written = new Set();
@@ -12,12 +12,26 @@ jest.mock('expo-file-system', () => {
     create: jest.fn(),
     write: () => written.add(uri),
   });
-  return { Paths: { cache: 'cache' }, File: jest.fn((...path) => fileAt(path.join('/'))) };
+  const folderAt = (uri) => ({
+    exists: true,
+    delete: () => written.forEach((file) => file.startsWith(uri) && written.delete(file)),
+  });
+  return {
+    written,
+    Paths: { cache: 'cache' },
+    File: jest.fn((...path) => fileAt(path.join('/'))),
+    Directory: jest.fn((...path) => folderAt(path.join('/'))),
+  };
 });
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-beforeEach(() => jest.clearAllMocks());
+const { written } = jest.requireMock('expo-file-system');
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  written.clear();
+});
 
 test('a PDF that was opened once opens again offline, on Android in a reader', async () => {
   await handOverKept('/files/1', 'May/June.pdf', async () => new ArrayBuffer(8));
@@ -36,5 +50,17 @@ test('a PDF that was opened once opens again offline, on Android in a reader', a
 test('a phone with no reader can still share a PDF', async () => {
   startActivityAsync.mockRejectedValueOnce(new Error('No activity found'));
   await handOverFile('Minutes.pdf', new ArrayBuffer(8));
-  expect(shareAsync).toHaveBeenCalledWith('cache/Minutes.pdf');
+  expect(shareAsync).toHaveBeenCalledWith('cache/private/Minutes.pdf');
+});
+
+test('a name keeps no sign that Android refuses in an address', async () => {
+  await handOverFile('Budget [draft] | été^2.csv', new ArrayBuffer(8));
+  expect([...written]).toEqual(['cache/private/Budget _draft_ _ été_2.csv']);
+});
+
+test('forgetting deletes the private files, and keeps the public ones for reading offline', async () => {
+  await handOverFile('children.csv', new ArrayBuffer(8));
+  await handOverKept('/files/1', 'Minutes.pdf', async () => new ArrayBuffer(8));
+  forgetHandedOver();
+  expect([...written]).toEqual(['cache/kept/_files_1/Minutes.pdf']);
 });

@@ -1,12 +1,16 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 const GRANT_READ_PERMISSION = 1;
 
+/** The cache's folder for files that are not public: exports, receipts, attachments. */
+const PRIVATE = 'private';
+
+// Android refuses an address that holds a bracket, a bar or a caret, and the library does not escape them.
 const cached = (...path: string[]): File =>
-  new File(Paths.cache, ...path.map((part) => part.replace(/[/\\#?%]/g, '_')));
+  new File(Paths.cache, ...path.map((part) => part.replace(/[/\\#?%[\]|^]/g, '_')));
 
 function write(file: File, bytes: ArrayBuffer): void {
   file.create({ overwrite: true, intermediates: true });
@@ -32,7 +36,7 @@ async function offer(file: File): Promise<void> {
 
 /** Offers a file to the phone's other apps, to open, print or keep. */
 export async function handOverFile(name: string, bytes: ArrayBuffer): Promise<void> {
-  const file = cached(name);
+  const file = cached(PRIVATE, name);
   write(file, bytes);
   await offer(file);
 }
@@ -46,4 +50,10 @@ export async function handOverKept(
   const file = cached('kept', url, name);
   if (!file.exists) write(file, await fetchBytes());
   await offer(file);
+}
+
+/** Deletes the copies that `handOverFile` made. They cannot go at once, since the other app reads them later. */
+export function forgetHandedOver(): void {
+  const folder = new Directory(Paths.cache, PRIVATE);
+  if (folder.exists) folder.delete();
 }

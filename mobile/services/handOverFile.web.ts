@@ -12,3 +12,6 @@ export const handOverKept = async (
   name: string,
   fetchBytes: () => Promise<ArrayBuffer>,
 ): Promise<void> => handOverFile(name, await fetchBytes());
+
+/** A download belongs to its user, and the page keeps no copy. */
+export function forgetHandedOver(): void {}

@@ -1,8 +1,10 @@
 import { endSession, getMe } from '@belfry/core/auth/api';
 import { MINUTE } from '@belfry/core/time/days';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useSessionStore, useUser } from '@/store/sessionStore';
 import { request } from './api';
+import { forgetHandedOver } from './handOverFile';
 
 export const forgetSession = (): void => void useSessionStore.setState({ session: null, expired: false });
 
@@ -12,9 +14,10 @@ export function signOut(): void {
   forgetSession();
 }
 
-/** Follows a change of role, and notices a session that has ended. */
+/** Follows a change of role, notices a session that has ended, and leaves none of its files to the next. */
 export function useSessionSync(): void {
   const userId = useUser()?.id;
+  useEffect(forgetHandedOver, [userId]);
   useQuery({
     queryKey: [getMe.path, userId],
     enabled: userId !== undefined,

@@ -1,6 +1,7 @@
 import { deleteMyAccount, eraseMyData } from '@belfry/core/privacy/api';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { request } from '@/services/api';
+import { forgetHandedOver } from '@/services/handOverFile';
 import { eraseUnsent } from '@/services/outbox/outboxStore';
 import { queryClient } from '@/services/queryClient';
 import { forgetSession } from '@/services/session.service';
@@ -14,6 +15,7 @@ const KEPT = ['config', 'language', 'session', 'device', 'topics'];
 async function eraseEverywhere(): Promise<void> {
   await request(eraseMyData);
   await eraseUnsent();
+  forgetHandedOver();
   void queryClient.resetQueries();
   await resetSavedStores(KEPT);
 }
