@@ -6,16 +6,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { act, renderHook } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import { useApi } from '@/hooks/useApi';
 import { storesLoaded } from '@/store/savedStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { request } from './api';
+import { download } from './download';
 import { queryClient } from './queryClient';
 import { savedQueries } from './savedQueries';
 import { provideServices } from './services';
 import { signOut } from './session.service';
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.useFakeTimers();
 provideServices({ serverUrl: 'https://town.example' });
 
@@ -76,6 +79,13 @@ describe('a call', () => {
     };
     refuse(400, reason);
     expect(await failureOf(listNews)).toMatchObject({ kind: 'refused', status: 400, ...reason });
+  });
+
+  test('for a file gives the reason of a refusal too', async () => {
+    const toast = jest.spyOn(Toast, 'show');
+    refuse(404, { code: 'not_found', message: 'Cet élément n’existe pas.' });
+    await download('/api/v1/files/1', 'Minutes.pdf');
+    expect(toast.mock.lastCall).toMatchObject([{ text1: 'Cet élément n’existe pas.' }]);
   });
 
   test.each([

@@ -1,4 +1,3 @@
-import { API_PREFIX, pathOf } from '@belfry/core/api/endpoint';
 import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import { MEGABYTE } from '@belfry/core/files/api';
 import {
@@ -14,7 +13,7 @@ import { useEffect, useState } from 'react';
 import { useApi } from '@/hooks/useApi';
 import { request } from '@/services/api';
 import { ApiError } from '@/services/apiError';
-import { download } from '@/services/download';
+import { downloadFrom } from '@/services/download';
 import type { LocalFile } from '@/services/localFile';
 import { refreshAll } from '@/services/queryClient';
 import { newUuid } from '@/services/uuid';
@@ -27,10 +26,7 @@ export interface List {
 }
 
 export const downloadList = ({ feature, kind }: List): Promise<void> =>
-  download(
-    `${API_PREFIX}${pathOf(exportList, { featureKey: feature })}?kind=${kind ?? ''}`,
-    `${kind ?? feature}.csv`,
-  );
+  downloadFrom(exportList, { params: { featureKey: feature }, query: { kind } }, `${kind ?? feature}.csv`);
 
 interface Choices {
   answers: Record<string, string>;

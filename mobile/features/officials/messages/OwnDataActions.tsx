@@ -1,4 +1,3 @@
-import { API_PREFIX, pathOf } from '@belfry/core/api/endpoint';
 import { eraseMyConversation, exportMyConversation, type MyConversation } from '@belfry/core/officials/api';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Inline } from '@/components/Layout';
 import { useApiAction } from '@/hooks/useApi';
 import { useStrings } from '@/hooks/useStrings';
-import { download } from '@/services/download';
+import { downloadFrom } from '@/services/download';
 import { confirm } from '@/store/confirmStore';
 import { forgetConversation } from './conversation.service';
 import { messageStrings } from './strings';
@@ -32,7 +31,7 @@ export function OwnDataActions({ conversation: { id, ref } }: { conversation: My
         kind="plain"
         icon="download-outline"
         label={t('export')}
-        onPress={() => download(API_PREFIX + pathOf(exportMyConversation, { id }), `${ref}.txt`)}
+        onPress={() => downloadFrom(exportMyConversation, { params: { id } }, `${ref}.txt`)}
       />
       <Button kind="plain" icon="trash-outline" label={t('erase')} busy={erasure.isPending} onPress={erase} />
     </Inline>

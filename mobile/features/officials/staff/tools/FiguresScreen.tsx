@@ -1,4 +1,3 @@
-import { API_PREFIX } from '@belfry/core/api/endpoint';
 import { exportFigures, getFigures, type OfficialFigures } from '@belfry/core/officials/staffApi';
 import { addDays } from '@belfry/core/time/days';
 import { router } from 'expo-router';
@@ -17,7 +16,7 @@ import { useApiWhole } from '@/hooks/useApi';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useTextScale } from '@/hooks/useWindow';
-import { download } from '@/services/download';
+import { downloadFrom } from '@/services/download';
 import { useAnswerDays, useToday } from '../../officials.service';
 import { toolStrings } from './strings';
 
@@ -76,7 +75,7 @@ export function FiguresScreen(): ReactNode {
   const from = days === null ? undefined : addDays(today, 1 - days);
   const figures = useApiWhole(getFigures, { query: { from } }, { keepPrevious: true });
   const exportCsv = (): Promise<void> =>
-    download(`${API_PREFIX}${exportFigures.path}?from=${from ?? ''}`, `messages-${today}.csv`);
+    downloadFrom(exportFigures, { query: { from } }, `messages-${today}.csv`);
   return (
     <Screen
       title={t('figures')}
