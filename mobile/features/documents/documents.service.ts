@@ -1,6 +1,7 @@
 import type { Page } from '@belfry/core/api/shapes';
 import { listDocuments, listDocumentYears, type TownDocument } from '@belfry/core/documents/api';
 import type { DocumentsKey } from '@belfry/core/documents/shelves';
+import { clipped } from '@belfry/core/text/clipped';
 import { matchesSearch } from '@belfry/core/text/search';
 import { daysBetween } from '@belfry/core/time/days';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
@@ -48,6 +49,6 @@ export function useDocuments(
 const LONGEST_FILE_NAME = 80;
 
 export async function openDocument({ title, fileUrl, link }: TownDocument): Promise<void> {
-  if (fileUrl) await downloadOnce(fileUrl, `${title.slice(0, LONGEST_FILE_NAME)}.pdf`);
+  if (fileUrl) await downloadOnce(fileUrl, `${clipped(title, LONGEST_FILE_NAME)}.pdf`);
   else if (link) openLink(link);
 }

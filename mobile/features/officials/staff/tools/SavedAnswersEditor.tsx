@@ -1,4 +1,5 @@
 import { savedAnswers } from '@belfry/core/officials/staffApi';
+import { excerpt } from '@belfry/core/text/clipped';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
@@ -33,10 +34,7 @@ export function SavedAnswersEditor(): ReactNode {
             </Inline>
           )
         }
-        row={({ title, body }) => ({
-          title,
-          subtitle: body.length > EXCERPT ? `${body.slice(0, EXCERPT)}…` : body,
-        })}
+        row={({ title, body }) => ({ title, subtitle: excerpt(body, EXCERPT) })}
         blank={{ title: '', body: '' }}
         fields={(form) => (
           <>
