@@ -1,7 +1,7 @@
 import { followUp } from '@belfry/core/officials/api';
 import { addOfficial, INES, lastMailTo, replyByMail, TAREK, writeTo } from '@belfry/dev/testing/messages';
 import { button, heading, shown, textbox } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { DESK, expect, test } from './support/fixtures';
 import { attachPlan, dialog, RESIDENT, SUBJECT } from './support/officials';
 
 async function choose(page, menu, item) {
@@ -24,6 +24,11 @@ test('an answer to a conversation that changed is stopped, and its draft is kept
   await choose(page, 'Saved answers', /^Thanks/);
   await expect(shown(page, 'Draft saved')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Thank you|Crossing/);
+  // A low window moves the composer into the conversation.
+  await page.setViewportSize({ ...DESK, height: 600 });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await expect(textbox(page, 'Your answer')).toHaveValue('Thank you for telling us.');
+  await page.setViewportSize(DESK);
   await page.reload();
   await expect(textbox(page, 'Your answer')).toHaveValue('Thank you for telling us.');
 

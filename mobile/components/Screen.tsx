@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useContext, type ReactNode } from 'react';
+import { useCallback, useContext, type ComponentPropsWithRef, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTown } from '@/hooks/useConfig';
@@ -14,13 +14,14 @@ export function useContentStyle(): object[] {
   return [useColumnStyle(), { paddingTop: 16, paddingBottom: 24 + bottom }];
 }
 
-export function Scroller({ children }: { children: ReactNode }): ReactNode {
+export function Scroller({ children, ...rest }: ComponentPropsWithRef<typeof ScrollView>): ReactNode {
   return (
     // A page of text alone has nothing else that a keyboard could scroll it by.
     <ScrollView
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       contentContainerStyle={useContentStyle()}
+      {...rest}
     >
       <Stack>{children}</Stack>
     </ScrollView>

@@ -1,9 +1,9 @@
 import { getConversation, type StaffConversation } from '@belfry/core/officials/inboxApi';
 import { useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { Inline, Stack } from '@/components/Layout';
 import { Pending, shownData, Skeleton, StaleNotice } from '@/components/QueryView';
-import { Screen, useContentStyle } from '@/components/Screen';
+import { Screen, Scroller } from '@/components/Screen';
 import { useSection } from '@/components/staff/section';
 import { Heading, Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
@@ -29,14 +29,12 @@ const PINNED_FROM_HEIGHT = 700;
 function FollowingScroller({ follow, children }: { follow: boolean; children: ReactNode }): ReactNode {
   const scroller = useRef<ScrollView>(null);
   return (
-    <ScrollView
+    <Scroller
       ref={scroller}
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      contentContainerStyle={useContentStyle()}
       onContentSizeChange={() => follow && scroller.current?.scrollToEnd({ animated: false })}
     >
-      <Stack>{children}</Stack>
-    </ScrollView>
+      {children}
+    </Scroller>
   );
 }
 

@@ -1,7 +1,8 @@
-import { saveDraft, type StaffConversation } from '@belfry/core/officials/inboxApi';
+import { getConversation, saveDraft, type StaffConversation } from '@belfry/core/officials/inboxApi';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { request } from '@/services/api';
+import { queryClient } from '@/services/queryClient';
 
 const PAUSE = 600;
 
@@ -14,7 +15,14 @@ export function useAutosave({ id, draft }: StaffConversation, body: string): 'sa
     scope: { id: `draft.${id}` },
     retry: 2,
     mutationFn: (text: string) => request(saveDraft, { params: { id }, body: { body: text } }),
-    onSuccess: (_, text) => setSaved(text),
+    onSuccess(_, text) {
+      setSaved(text);
+      // The composer starts from this copy again when a change to the window's height moves it.
+      queryClient.setQueriesData<StaffConversation>(
+        { queryKey: [getConversation.path, 'one', { id }] },
+        (conversation) => conversation && { ...conversation, draft: text },
+      );
+    },
   });
 
   const save = useCallback(() => {
