@@ -42,7 +42,6 @@ export function ImportExport({ only, ...list }: Props): ReactNode {
       )}
       {file && (
         <ImportSheet
-          key={file.uri}
           feature={list.feature}
           file={file}
           onChooseAnother={choose}

@@ -28,7 +28,7 @@ const isDecided = ({ questions, fields }: ImportReport): boolean =>
   questions.every(({ answer }) => answer !== null) &&
   fields.every(({ required, column }) => column > 0 || !required);
 
-export function ImportSheet({ feature, file, onChooseAnother, onClose }: Props): ReactNode {
+function ImportSteps({ feature, file, onChooseAnother, onClose }: Props): ReactNode {
   const t = useStrings(importStrings);
   const common = useStrings(commonStrings);
   const formats = useFormats();
@@ -38,7 +38,7 @@ export function ImportSheet({ feature, file, onChooseAnother, onClose }: Props):
   const retry = { label: common('retry'), onPress: actions.previewAgain };
 
   return (
-    <Sheet title={t('title')} onClose={onClose}>
+    <>
       <Row icon="document-text-outline" title={file.name} subtitle={done ? null : t('previewHint')} />
       {error && (
         <Banner
@@ -74,6 +74,16 @@ export function ImportSheet({ feature, file, onChooseAnother, onClose }: Props):
         <Button kind="plain" label={t('another')} disabled={applying} onPress={onChooseAnother} />
       )}
       {outcome && <Details report={outcome} />}
+    </>
+  );
+}
+
+/** Another file starts afresh in the same sheet, since iOS cannot swap one modal for another. */
+export function ImportSheet(props: Props): ReactNode {
+  const t = useStrings(importStrings);
+  return (
+    <Sheet title={t('title')} onClose={props.onClose}>
+      <ImportSteps key={props.file.uri} {...props} />
     </Sheet>
   );
 }
