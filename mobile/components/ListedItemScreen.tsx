@@ -21,8 +21,8 @@ interface Props<Item> {
   children(item: Item): ReactNode;
 }
 
-/** The screen of one item, read from its feature's whole list, so that it opens offline once that has been seen. */
-export function ListedItemScreen<Item extends { id: string }>({
+/** One item, read from its feature's whole list, so that it opens offline once that has been seen. */
+export function ListedItem<Item extends { id: string }>({
   feature,
   list,
   id,
@@ -30,7 +30,7 @@ export function ListedItemScreen<Item extends { id: string }>({
   children,
 }: Props<Item>): ReactNode {
   const t = useStrings(strings);
-  const { label, icon } = useFeature(feature);
+  const { icon } = useFeature(feature);
   const item = list.data?.find((candidate) => candidate.id === id);
   const toList = { label: t('seeList'), onPress: () => router.dismissTo(`/${feature}`) };
   // A link may lead to an item that is newer than the list in the cache, so only a fresh list can call it gone.
@@ -40,9 +40,13 @@ export function ListedItemScreen<Item extends { id: string }>({
     ) : (
       <EmptyState icon={icon} title={gone} action={toList} />
     );
+  return item ? <QueryView query={list}>{() => children(item)}</QueryView> : missing;
+}
+
+export function ListedItemScreen<Item extends { id: string }>(props: Props<Item>): ReactNode {
   return (
-    <Screen title={label} back={`/${feature}`}>
-      {item ? <QueryView query={list}>{() => children(item)}</QueryView> : missing}
+    <Screen title={useFeature(props.feature).label} back={`/${props.feature}`}>
+      <ListedItem {...props} />
     </Screen>
   );
 }

@@ -4,12 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
 import { Inline } from '@/components/Layout';
+import { ListedItem } from '@/components/ListedItemScreen';
 import { DirectionsButton } from '@/components/map/DirectionsButton';
 import { hasMap, PinMap } from '@/components/map/PinMap';
-import { QueryView } from '@/components/QueryView';
 import { Screen, Scroller } from '@/components/Screen';
 import { Heading } from '@/components/Text';
 import { useFeature } from '@/hooks/useConfig';
@@ -50,21 +49,17 @@ function Details({ item }: { item: Defibrillator }): ReactNode {
   );
 }
 
-/** Reads from the list, so that every defibrillator opens offline. */
 export function DefibrillatorScreen(): ReactNode {
   const t = useStrings(defibrillatorStrings);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { label, icon } = useFeature('defibrillators');
+  const { label } = useFeature('defibrillators');
   return (
     <Screen title={label} back="/defibrillators" scroll={false}>
       <Emergency />
       <Scroller>
-        <QueryView query={useDefibrillators()}>
-          {(all) => {
-            const item = all.find((candidate) => candidate.id === id);
-            return item ? <Details item={item} /> : <EmptyState icon={icon} title={t('gone')} />;
-          }}
-        </QueryView>
+        <ListedItem feature="defibrillators" list={useDefibrillators()} id={id} gone={t('gone')}>
+          {(item) => <Details item={item} />}
+        </ListedItem>
       </Scroller>
     </Screen>
   );
