@@ -15,8 +15,9 @@ import { commonStrings } from '@/constants/strings';
 import { toApiError } from '@/services/apiError';
 import { refreshAll } from '@/services/queryClient';
 import { newUuid } from '@/services/uuid';
+import type { DraftPlace } from '@/store/draftStore';
 import { currentLanguage } from '@/store/languageStore';
-import { readDraft, useDraft, writeDraft, type DraftPlace } from './useDraft';
+import { openDraft, useDraft } from './useDraft';
 import { useKeepOpen } from './useKeepOpen';
 
 export interface ApiForm<Values extends FieldValues> extends UseFormReturn<Values, unknown, unknown> {
@@ -44,9 +45,9 @@ export function useApiForm<Schema extends z.ZodType<unknown, FieldValues>>(
   options: FormOptions<Schema>,
 ): FormOf<Schema> {
   type Values = z.input<Schema>;
-  const { schema, initial, onSubmit, draft } = options;
+  const { schema, initial, onSubmit } = options;
   const form = useForm<Values, unknown, unknown>({
-    defaultValues: { ...initial, ...(draft && readDraft(draft)) },
+    defaultValues: { ...initial, ...openDraft(options.draft).values },
     resolver: (values) => {
       const result = schema.safeParse(values);
       if (result.success) return { values: result.data, errors: {} };
@@ -57,17 +58,18 @@ export function useApiForm<Schema extends z.ZodType<unknown, FieldValues>>(
       return { values: {}, errors };
     },
   });
-  const hasDraft = useDraft(form, draft);
+  const draft = useDraft(form, options.draft);
   const [refusal, setRefusal] = useState<string | null>(null);
   const attempt = useRef({ busy: false, values: '', key: '' });
 
   async function send(values: unknown): Promise<void> {
     const json = JSON.stringify(values);
-    if (json !== attempt.current.values) Object.assign(attempt.current, { values: json, key: newUuid() });
+    if (json !== attempt.current.values)
+      Object.assign(attempt.current, { values: json, key: draft.idempotencyKey() ?? newUuid() });
     try {
       await onSubmit(values as z.output<Schema>, attempt.current.key);
       attempt.current.values = '';
-      if (draft) writeDraft(draft, undefined);
+      draft.clear();
       void refreshAll();
     } catch (cause) {
       const { message, fields } = toApiError(cause);
@@ -90,12 +92,19 @@ export function useApiForm<Schema extends z.ZodType<unknown, FieldValues>>(
 
   function discardDraft(): void {
     form.reset(initial);
-    if (draft) writeDraft(draft, undefined);
+    draft.clear();
   }
 
   const { errors, isSubmitting, isDirty } = form.formState;
   useKeepOpen(isDirty);
   const invalid: string | null =
     Object.keys(errors).length > 0 ? get(errors, 'form.message', commonStrings()('correct')) : null;
-  return { ...form, submit, sending: isSubmitting, problem: refusal ?? invalid, hasDraft, discardDraft };
+  return {
+    ...form,
+    submit,
+    sending: isSubmitting,
+    problem: refusal ?? invalid,
+    hasDraft: draft.exists,
+    discardDraft,
+  };
 }

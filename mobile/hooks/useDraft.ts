@@ -1,34 +1,59 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useSavedDrafts, useUnsavedDrafts } from '@/store/draftStore';
+import { newUuid } from '@/services/uuid';
+import { draftStoreOf, readDraft, writeDraft, type DraftPlace } from '@/store/draftStore';
 
-export interface DraftPlace {
-  key: string;
-  /** Survives a restart. For residents' forms only. */
-  saved?: boolean;
+/** A form's draft carries the key to send it with, so that the server takes it once from whichever form it is sent. */
+export function openDraft(place: DraftPlace | undefined): { values: object; idempotencyKey?: string } {
+  const { idempotencyKey, ...values }: { idempotencyKey?: string } = (place && readDraft(place)) ?? {};
+  return { values, idempotencyKey };
 }
 
-const storeOf = (saved?: boolean): typeof useUnsavedDrafts => (saved ? useSavedDrafts : useUnsavedDrafts);
+interface FormDraft {
+  exists: boolean;
+  /** That of what the form holds. None until something is typed. */
+  idempotencyKey(): string | undefined;
+  clear(): void;
+}
 
-export const readDraft = ({ key, saved }: DraftPlace): object | undefined =>
-  storeOf(saved).getState().drafts[key];
-
-export const writeDraft = ({ key, saved }: DraftPlace, values: object | undefined): void =>
-  void storeOf(saved).setState(({ drafts }) => ({ drafts: { ...drafts, [key]: values } }));
-
-/** Keeps what is typed in a form, so that leaving it loses nothing. True while there is such a draft. */
+/** Keeps what is typed in a form, so that leaving it loses nothing. */
 export function useDraft<Values extends FieldValues>(
-  { subscribe }: Pick<UseFormReturn<Values>, 'subscribe'>,
+  { subscribe, reset }: Pick<UseFormReturn<Values>, 'subscribe' | 'reset'>,
   place: DraftPlace | undefined,
-): boolean {
+): FormDraft {
   const { key, saved } = place ?? {};
+  const shown = useRef(openDraft(place).idempotencyKey);
+
   useEffect(() => {
     if (key === undefined) return;
     return subscribe({
       formState: { values: true },
-      // A change without a field's name is a reset.
-      callback: ({ values, name }) => name && writeDraft({ key, saved }, structuredClone(values)),
+      callback({ values, name }) {
+        // A change without a field's name is a reset.
+        if (!name) return;
+        shown.current = newUuid();
+        writeDraft({ key, saved }, { ...structuredClone(values), idempotencyKey: shown.current });
+      },
     });
   }, [subscribe, key, saved]);
-  return storeOf(saved)(({ drafts }) => key !== undefined && drafts[key] !== undefined);
+
+  // The same form can be open twice, in the stack or in two tabs. One that lagged would write over the other's text.
+  useEffect(() => {
+    if (key === undefined) return;
+    return draftStoreOf(saved).subscribe(() => {
+      const { values, idempotencyKey } = openDraft({ key, saved });
+      if (!idempotencyKey || idempotencyKey === shown.current) return;
+      shown.current = idempotencyKey;
+      reset(values as Values, { keepDefaultValues: true });
+    });
+  }, [reset, key, saved]);
+
+  return {
+    exists: draftStoreOf(saved)(({ drafts }) => key !== undefined && drafts[key] !== undefined),
+    idempotencyKey: () => shown.current,
+    clear() {
+      shown.current = undefined;
+      if (place) writeDraft(place, undefined);
+    },
+  };
 }

@@ -39,7 +39,7 @@ export function FaultSheet({ id, title, onClose }: Props): ReactNode {
   const form = useApiForm({
     schema: reportFault.body,
     initial: { comment: '' },
-    draft: { key: `fault.${id}` },
+    draft: { key: `fault.${id}`, saved: true },
     async onSubmit(body, idempotencyKey) {
       await request(reportFault, { params: { id }, body, idempotencyKey });
       showDone(t('sent'));

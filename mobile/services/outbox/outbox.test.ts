@@ -30,9 +30,14 @@ async function startApp() {
   jest.doMock('@react-native-async-storage/async-storage', () => mockStorage);
   const app = Object.assign(
     {},
-    ...['./sendOrQueue', './flush', './outboxStore', './attachments', '../apiError', '@/hooks/useDraft'].map(
-      (path) => jest.requireActual(path),
-    ),
+    ...[
+      './sendOrQueue',
+      './flush',
+      './outboxStore',
+      './attachments',
+      '../apiError',
+      '@/store/draftStore',
+    ].map((path) => jest.requireActual(path)),
   );
   await jest.requireActual('@/store/savedStore').storesLoaded();
   const { onlineManager } = jest.requireActual('@tanstack/react-query');

@@ -1,7 +1,7 @@
 import { pathOf, type Endpoint, type InputOf, type ResponseOf } from '@belfry/core/api/endpoint';
 import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import { onlineManager } from '@tanstack/react-query';
-import { readDraft, writeDraft } from '@/hooks/useDraft';
+import { readDraft, writeDraft } from '@/store/draftStore';
 import type { Attachment } from './attachments';
 import { deliver } from './deliver';
 import { addItem, removeItem } from './outboxStore';

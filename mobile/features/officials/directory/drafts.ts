@@ -1,6 +1,6 @@
 import type { MessageInput } from '@belfry/core/officials/api';
 import { router } from 'expo-router';
-import { readDraft, writeDraft, type DraftPlace } from '@/hooks/useDraft';
+import { readDraft, writeDraft, type DraftPlace } from '@/store/draftStore';
 
 type Sender = Partial<Pick<MessageInput, 'replyEmail' | 'senderName'>>;
 

@@ -8,10 +8,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '@/hooks/useApi';
-import { writeDraft, type DraftPlace } from '@/hooks/useDraft';
 import { request } from '@/services/api';
 import { queuedItems, removeItem, type QueuedItem } from '@/services/outbox/outboxStore';
 import { queryClient, refreshAll } from '@/services/queryClient';
+import { writeDraft, type DraftPlace } from '@/store/draftStore';
 
 export const WATCH_FOR_ANSWERS = { refetchInterval: 20_000 };
 

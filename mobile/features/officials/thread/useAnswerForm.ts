@@ -2,11 +2,11 @@ import { answerInput, type AnswerInput } from '@belfry/core/officials/conversati
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiForm, type FormOf } from '@/hooks/useApiForm';
-import type { DraftPlace } from '@/hooks/useDraft';
 import { toApiError } from '@/services/apiError';
 import type { LocalFile } from '@/services/localFile';
 import { attachments, openAttachment } from '@/services/outbox/attachments';
 import { showDone } from '@/services/toast';
+import type { DraftPlace } from '@/store/draftStore';
 import { threadStrings } from './strings';
 
 const answerForm = answerInput.pick({ body: true }).extend({ files: attachments });

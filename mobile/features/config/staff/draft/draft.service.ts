@@ -10,12 +10,11 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '@/hooks/useApi';
-import { readDraft, writeDraft } from '@/hooks/useDraft';
 import { useOnline } from '@/hooks/useOnline';
 import { request } from '@/services/api';
 import { queryClient, refreshAll } from '@/services/queryClient';
 import { showDone } from '@/services/toast';
-import { useUnsavedDrafts } from '@/store/draftStore';
+import { readDraft, useUnsavedDrafts, writeDraft } from '@/store/draftStore';
 
 /** Where the draft waits, in memory, until the server has it. */
 const place = { key: 'configuration' };
