@@ -3,8 +3,8 @@ import { after, DAY } from '@belfry/core/time/days';
 import { inTransaction, type Context } from '../../context';
 import { recurringJob } from '../../jobs/job';
 import { revokeParticipants } from '../letters/participants';
+import { close } from './close';
 import { findConversation } from './store';
-import { close } from './transfer';
 
 const BATCH = 500;
 const WAIT_FOR_CONSENT = 30 * DAY;

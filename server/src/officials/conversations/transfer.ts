@@ -7,6 +7,7 @@ import { revokeParticipants } from '../letters/participants';
 import { passOn } from '../letters/toOfficial';
 import { tellSender } from '../letters/toResident';
 import { tellTeam } from '../letters/toTeam';
+import { close } from './close';
 import { addressOf, askConsent, dropHandover, findHandover } from './consent';
 import { reopening } from './reopening';
 import { advance, update, type Conversation } from './store';
@@ -58,13 +59,6 @@ export async function handOver(
   }
   await (colleague ? moveTo(context, conversation, colleague, by) : moveToTeam(context, conversation, by));
   return { outcome: 'transferred' };
-}
-
-export async function close(context: Context, conversation: Conversation, by?: string): Promise<void> {
-  if (conversation.status === 'closed') return;
-  await advance(context, conversation, { status: 'closed' });
-  await record(context, conversation, 'closed', { by });
-  if (conversation.waiting) await tellSender(context, conversation, 'closed');
 }
 
 async function keepReader(context: Context, conversation: Conversation): Promise<void> {

@@ -1,5 +1,5 @@
 import { tokensIn } from '../letters/tokens';
-import { follows, letterOf, seek, type Letter, type Line, type Place } from './places';
+import { follows, letterOf, seek, type Letter, type Line, type Place } from './quotePlace';
 import { findTypedWords } from './typedWords';
 import { wordsOf } from './words';
 

@@ -1,4 +1,4 @@
-import { follows, seek, type Letter, type Line, type Place } from './places';
+import { follows, seek, type Letter, type Line, type Place } from './quotePlace';
 import { textBetween } from './words';
 
 /** Fewer words than these could be the author's own by chance. */
