@@ -1,5 +1,6 @@
 import type { Role } from '@belfry/core/auth/api';
 import { availabilityOf, type Availability } from '@belfry/core/config/availability';
+import { settingIn } from '@belfry/core/config/featureSetting';
 import { readConfiguration, type Configuration } from './config/revisions';
 import type { Cache } from './db/cache';
 import type { Database, Db } from './db/database';
@@ -66,8 +67,4 @@ export const availabilityIn = (
   key: string,
   role: Role | null = null,
   appVersion?: string | null,
-): Availability =>
-  availabilityOf(
-    features.find((feature) => feature.key === key),
-    { now, role, appVersion },
-  );
+): Availability => availabilityOf(settingIn(features, key), { now, role, appVersion });

@@ -31,6 +31,8 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+export const onlyPage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
+
 export const page = <Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { fileUrl } from '../files/api';
 import { isTimeZone } from '../time/days';
+import { weekdays } from '../validation/calendar';
 import { day, language, latitude, line, longitude, says } from '../validation/fields';
 
 export const isColour = (text: string): boolean => /^#[\dA-F]{6}$/i.test(text);
@@ -24,7 +25,7 @@ export const town = z.object({
   /** How long personal data stays in closed messages and reports. */
   retentionMonths: z.number().int().min(1).max(120),
   /** Weekdays (Monday is 1) and dates that are not working days at the town hall. */
-  closedWeekdays: z.array(z.number().int().min(1).max(7)).max(6),
+  closedWeekdays: weekdays.max(6),
   closedDays: z.array(day).max(400),
   /** True once it has a name. */
   setUp: z.boolean(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { staffResource } from '../api/resource';
 import { optionalPosition, wholePosition } from '../geo/fields';
+import { endsBeforeItStarts } from '../validation/calendar';
 import { instant, line, says, text } from '../validation/fields';
 import { townEvent } from './api';
 
@@ -17,13 +18,7 @@ const eventInput = z
     endsAt: instant,
   })
   .check(wholePosition)
-  .refine(
-    ({ startsAt, endsAt }) => startsAt <= endsAt,
-    says(
-      { en: 'The end cannot be before the start.', fr: 'La fin ne peut pas précéder le début.' },
-      'endsAt',
-    ),
-  );
+  .refine(({ startsAt, endsAt }) => startsAt <= endsAt, says(endsBeforeItStarts, 'endsAt'));
 export type EventInput = z.infer<typeof eventInput>;
 
 export const staffEvents = staffResource({

@@ -19,7 +19,7 @@ export type StoredFile = z.infer<typeof storedFile>;
 const FILES_PATH = `${API_PREFIX}/files/`;
 
 export const fileUrlOf = (fileId: string): string => FILES_PATH + fileId;
-export const fileIdOf = (url: string): string => url.slice(FILES_PATH.length);
+const fileIdOf = (url: string): string => url.slice(FILES_PATH.length);
 
 /** A stored image at the size that lists need. */
 export const thumbnailOf = (url: string): string => `${url}?size=thumbnail`;

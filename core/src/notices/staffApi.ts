@@ -3,6 +3,7 @@ import { staffResource } from '../api/resource';
 import { attributeValues } from '../attributes/schema';
 import { fileUrl } from '../files/api';
 import { optionalPosition, wholePosition } from '../geo/fields';
+import { endsBeforeItStarts } from '../validation/calendar';
 import { day, email, line, optional, says, text, webAddress } from '../validation/fields';
 import { notice, noticeFeature } from './api';
 
@@ -22,13 +23,7 @@ export const noticeInput = z
     sendAlert: z.boolean().default(false),
   })
   .check(wholePosition)
-  .refine(
-    ({ startsOn, endsOn }) => startsOn <= endsOn,
-    says(
-      { en: 'The end cannot come before the start.', fr: 'La fin ne peut pas précéder le début.' },
-      'endsOn',
-    ),
-  );
+  .refine(({ startsOn, endsOn }) => startsOn <= endsOn, says(endsBeforeItStarts, 'endsOn'));
 export type NoticeInput = z.infer<typeof noticeInput>;
 
 const staffNotice = notice.extend({ alertedAt: z.string().nullable() });

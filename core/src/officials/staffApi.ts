@@ -99,7 +99,7 @@ export const listOfficialChanges = endpoint({
 });
 
 const savedAnswerInput = z.object({ title: line(1, 100), body: text(1, ANSWER_MAX) });
-export const savedAnswer = z.object({ id, title: z.string(), body: z.string() });
+const savedAnswer = z.object({ id, title: z.string(), body: z.string() });
 
 export const savedAnswers = staffResource({
   path: '/staff/saved-answers',

@@ -4,7 +4,7 @@ import { page, wholeListQuery } from '../api/shapes';
 import { attributeValues } from '../attributes/schema';
 import { featuresOn, manifestOf, type ManifestOn } from '../catalogue/catalogue';
 import { optionalPosition } from '../geo/fields';
-import { chooseADay, endsAfterItStarts, monthWeek, weekdays } from '../validation/calendar';
+import { chooseADay, lastDayBeforeFirst, monthWeek, weekdays } from '../validation/calendar';
 import {
   clockTime,
   day,
@@ -36,7 +36,7 @@ const span = z.object({
 
 const closure = z
   .object({ from: day, to: day, reason: optional(line(1, 120)) })
-  .refine(({ from, to }) => from <= to, says(endsAfterItStarts, 'to'));
+  .refine(({ from, to }) => from <= to, says(lastDayBeforeFirst, 'to'));
 
 export const placeFields = z.object({
   name: line(1, 200),

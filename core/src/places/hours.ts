@@ -30,7 +30,7 @@ export interface Timetable {
   closures: readonly Closure[];
 }
 
-export const closureOn = ({ closures }: Timetable, day: Day): Closure | undefined =>
+const closureOn = ({ closures }: Timetable, day: Day): Closure | undefined =>
   closures.find(({ from, to }) => from <= day && day <= to);
 
 /** The openings that start on a day. A night belongs to the day on which it starts, for closures too. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { staffResource } from '../api/resource';
 import { wholePosition } from '../geo/fields';
 import { monthWeeks } from '../time/periods';
-import { chooseADay, endsAfterItStarts, monthWeek, weekdays } from '../validation/calendar';
+import { chooseADay, lastDayBeforeFirst, monthWeek, weekdays } from '../validation/calendar';
 import { day, id, optional, says } from '../validation/fields';
 import { change, rotaDetails, rotasScope, zone, zoneFields } from './api';
 import { repeatKinds } from './recurrence';
@@ -41,7 +41,7 @@ export const rotaInput = rotaFields
   )
   .refine(
     ({ repeats, firstDay, lastDay }) => repeats === 'dates' || !firstDay || !lastDay || firstDay <= lastDay,
-    says(endsAfterItStarts, 'lastDay'),
+    says(lastDayBeforeFirst, 'lastDay'),
   );
 export type RotaInput = z.infer<typeof rotaInput>;
 

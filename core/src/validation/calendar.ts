@@ -9,7 +9,12 @@ export const monthWeek = z.literal(monthWeeks);
 
 export const chooseADay: Localized = { en: 'Choose at least one day.', fr: 'Choisissez au moins un jour.' };
 
-export const endsAfterItStarts: Localized = {
+export const lastDayBeforeFirst: Localized = {
   en: 'The last day cannot be before the first.',
   fr: 'Le dernier jour ne peut pas précéder le premier.',
+};
+
+export const endsBeforeItStarts: Localized = {
+  en: 'The end cannot be before the start.',
+  fr: 'La fin ne peut pas précéder le début.',
 };

@@ -1,4 +1,4 @@
-import { DONE } from '@belfry/core/api/shapes';
+import { DONE, onlyPage } from '@belfry/core/api/shapes';
 import { countOpen, getConfig, toFeatureConfig, type Config } from '@belfry/core/config/api';
 import { residentView } from '@belfry/core/config/residentView';
 import {
@@ -66,11 +66,8 @@ export const configModule: ServerModule = {
     }),
     route(listRevisions, selectHistory),
     route(restoreRevision, restore),
-    route(listInsights, async (call) => ({
-      items: await readInsights(call, call.language),
-      nextCursor: null,
-    })),
-    route(listTimeZones, () => ({ items: Intl.supportedValuesOf('timeZone'), nextCursor: null })),
+    route(listInsights, async (call) => onlyPage(await readInsights(call, call.language))),
+    route(listTimeZones, () => onlyPage(Intl.supportedValuesOf('timeZone'))),
     route(getWorkload, async (call) => ({
       waiting: await askModules(call, (module) => module.workload?.(call)),
     })),

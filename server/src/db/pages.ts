@@ -12,6 +12,8 @@ export interface Listing {
   descending?: boolean;
 }
 
+export const NEWEST_FIRST = { orderBy: ['created_at', 'id'], descending: true };
+
 function readCursor(cursor: string, length: number): string[] {
   try {
     return z

@@ -2,7 +2,6 @@ import { CODE_LIFETIME } from '@belfry/core/auth/api';
 import type { DeliveryFailure } from '@belfry/core/delivery/staffApi';
 import { after } from '@belfry/core/time/days';
 import type { Context } from '../context';
-import { readPushHealth } from '../push/health';
 
 /** A mail is kept only until it has left, so one that is still there after a failed try is held up. */
 export const findMailFailure = ({ db, now }: Context): Promise<DeliveryFailure | undefined> =>
@@ -18,12 +17,13 @@ export const findMailFailure = ({ db, now }: Context): Promise<DeliveryFailure |
     [after(now, -CODE_LIFETIME)],
   );
 
-export async function findPushFailure(context: Context): Promise<DeliveryFailure | undefined> {
-  const { configured, failing, waiting, lastFailedAt, lastError } = await readPushHealth(context);
-  if (!configured || !failing) return undefined;
-  const { since } = await context.db.one<{ since: string }>(
-    `select coalesce(min(created_at), $1) as since from outgoing_pushes join notifications using (id)`,
-    [lastFailedAt],
+export async function findPushFailure({ db, push }: Context): Promise<DeliveryFailure | undefined> {
+  if (!push) return undefined;
+  return db.first(
+    `select waiting, coalesce(since, last_failed_at) as since, last_error as error
+     from push_health, (
+       select count(*) as waiting, min(created_at) as since from outgoing_pushes join notifications using (id)
+     ) as queue
+     where failing`,
   );
-  return { waiting, since, error: lastError ?? '' };
 }

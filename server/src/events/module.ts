@@ -1,5 +1,5 @@
 import { found } from '@belfry/core/api/refusal';
-import type { Page } from '@belfry/core/api/shapes';
+import { onlyPage, type Page } from '@belfry/core/api/shapes';
 import { getEvent, listEvents, lookUpEvents, type TownEvent } from '@belfry/core/events/api';
 import { firstDayOf, nextMonth, startOfDay, type Month } from '@belfry/core/events/calendar';
 import { staffEvents } from '@belfry/core/events/staffApi';
@@ -31,10 +31,7 @@ export const eventsModule: ServerModule = {
   routes: [
     route(listEvents, selectListed, cached),
     route(getEvent, async ({ db, params }) => found(await findEvent(db, params.id)), cached),
-    route(lookUpEvents, async ({ db, query, now }) => ({
-      items: await selectOutlines(db, query.ids, now),
-      nextCursor: null,
-    })),
+    route(lookUpEvents, async ({ db, query, now }) => onlyPage(await selectOutlines(db, query.ids, now))),
     ...resourceRoutes(staffEvents, {
       list: ({ db, now, query }) => searchEvents(db, now, query),
       find: ({ db, params }) => findEvent(db, params.id),

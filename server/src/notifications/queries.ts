@@ -5,7 +5,7 @@ import { isListed } from '@belfry/core/config/availability';
 import type { listUpdates, Update } from '@belfry/core/notifications/api';
 import { availabilityIn, type Context } from '../context';
 import type { Db } from '../db/database';
-import { selectPage } from '../db/pages';
+import { NEWEST_FIRST, selectPage } from '../db/pages';
 import type { Call } from '../http/route';
 
 /** The features whose notifications this viewer sees; by default, a guest. */
@@ -21,8 +21,7 @@ export function selectUpdates(call: Call<typeof listUpdates>): Promise<Page<Upda
             where (device_id = $1 or (topic is not null and topic <> all($2)))
               and (feature is null or feature = any($3))`,
       values: [deviceId, query.muted.split(','), listedFeatures(call, user?.role, appVersion)],
-      orderBy: ['created_at', 'id'],
-      descending: true,
+      ...NEWEST_FIRST,
     },
     query,
   );

@@ -1,4 +1,5 @@
 import { found, notFound, Refusal } from '@belfry/core/api/refusal';
+import { onlyPage } from '@belfry/core/api/shapes';
 import {
   castVote,
   getPoll,
@@ -68,10 +69,7 @@ async function rewrite({ db, params, body }: Call<typeof staffPolls.update>): Pr
 export const pollsRoutes: Route[] = [
   route(listPolls, ({ db, now, query }) => selectOpenedPolls(db, now, query), { cachedFrom: ['polls'] }),
   route(getPoll, readBallot),
-  route(listMyVotes, async ({ db, deviceId, now }) => ({
-    items: await selectOpenVotes(db, deviceId, now),
-    nextCursor: null,
-  })),
+  route(listMyVotes, async ({ db, deviceId, now }) => onlyPage(await selectOpenVotes(db, deviceId, now))),
   route(castVote, vote, {
     limits: ({ deviceId, network, params }) => [
       [perDevice, `${params.id} ${deviceId}`],

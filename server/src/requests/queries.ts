@@ -4,7 +4,7 @@ import type { Period, TownRequest } from '@belfry/core/requests/api';
 import type { RequestsQuery, StaffRequest } from '@belfry/core/requests/staffApi';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { selectPage, type Listing } from '../db/pages';
+import { NEWEST_FIRST, selectPage, type Listing } from '../db/pages';
 
 export type StoredRequest = StaffRequest & { deviceId: string | null; language: Language };
 
@@ -43,10 +43,8 @@ export const selectTakenTimes = (
     query,
   );
 
-const latestFirst = { orderBy: ['created_at', 'id'], descending: true };
-
 export const selectRequestsOf = (db: Db, deviceId: string, query: PageQuery): Promise<Page<TownRequest>> =>
-  selectPage(db, { sql: `${SELECT} where device_id = $1`, values: [deviceId], ...latestFirst }, query);
+  selectPage(db, { sql: `${SELECT} where device_id = $1`, values: [deviceId], ...NEWEST_FIRST }, query);
 
 export function searchRequests(
   { db, now }: Context,
@@ -57,7 +55,7 @@ export function searchRequests(
     concat_ws(' ', ref, name, email, note, (select name from request_offers where id = offer_id)), $2)`;
   const values = [feature, query.q];
   const listings: Record<RequestsQuery['filter'], Listing> = {
-    all: { sql, values, ...latestFirst },
+    all: { sql, values, ...NEWEST_FIRST },
     toAnswer: { sql: `${sql} and status = 'pending'`, values, orderBy: ['created_at', 'id'] },
     upcoming: {
       sql: `${sql} and status = 'accepted' and closes_at > $3`,

@@ -1,6 +1,7 @@
 import { invalidField } from '@belfry/core/api/refusal';
 import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { RotasItemKey, RotasKey, Zone } from '@belfry/core/rotas/api';
+import { onViolation } from '../db/constraints';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -41,31 +42,29 @@ export async function ensureZones(
 export const findZone = (db: Db, { feature, id }: RotasItemKey): Promise<Zone | undefined> =>
   db.first('select id, name, streets from rota_zones where feature = $1 and id = $2', [feature, id]);
 
-async function requireFreeName(db: Db, feature: RotasKey, name: string, ownId?: string): Promise<void> {
-  const sql = 'select from rota_zones where feature = $1 and name = $2 and id is distinct from $3';
-  if (await db.run(sql, [feature, name, ownId]))
-    throw invalidField('name', { en: 'Another zone has this name.', fr: 'Un autre secteur porte ce nom.' });
-}
+const sameName = onViolation('rota_zones_feature_name_key', () =>
+  invalidField('name', { en: 'Another zone has this name.', fr: 'Un autre secteur porte ce nom.' }),
+);
 
-export async function insertZone(db: Db, feature: RotasKey, { name, streets }: ZoneFields): Promise<Zone> {
-  await requireFreeName(db, feature, name);
-  return db.one(
-    'insert into rota_zones (feature, name, streets) values ($1, $2, $3) returning id, name, streets',
-    [feature, name, streets],
-  );
-}
+export const insertZone = (db: Db, feature: RotasKey, { name, streets }: ZoneFields): Promise<Zone> =>
+  db
+    .one<Zone>(
+      'insert into rota_zones (feature, name, streets) values ($1, $2, $3) returning id, name, streets',
+      [feature, name, streets],
+    )
+    .catch(sameName);
 
-export async function updateZone(
+export const updateZone = (
   db: Db,
   { feature, id }: RotasItemKey,
   zone: ZoneFields,
-): Promise<Zone | undefined> {
-  await requireFreeName(db, feature, zone.name, id);
-  return db.first(
-    'update rota_zones set name = $3, streets = $4 where feature = $1 and id = $2 returning id, name, streets',
-    [feature, id, zone.name, zone.streets],
-  );
-}
+): Promise<Zone | undefined> =>
+  db
+    .first<Zone>(
+      'update rota_zones set name = $3, streets = $4 where feature = $1 and id = $2 returning id, name, streets',
+      [feature, id, zone.name, zone.streets],
+    )
+    .catch(sameName);
 
 export const deleteZone = (db: Db, { feature, id }: RotasItemKey): Promise<number> =>
   db.run('delete from rota_zones where feature = $1 and id = $2', [feature, id]);

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import type { BlockedSender } from '@belfry/core/officials/staffApi';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { selectPage } from '../../db/pages';
+import { NEWEST_FIRST, selectPage } from '../../db/pages';
 import { keyedHash } from '../../secrets';
 import { dropHandover } from './consent';
 import { advance, lockConversation, type Conversation } from './store';
@@ -64,8 +64,7 @@ export const selectBlockedSenders = (db: Db, query: PageQuery): Promise<Page<Blo
             from blocked_senders as blocked
             join conversations on conversations.id = conversation_id
             left join officials on officials.id = blocked.official_id`,
-      orderBy: ['created_at', 'id'],
-      descending: true,
+      ...NEWEST_FIRST,
     },
     query,
   );

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import { officialChange, type OfficialChange, type StaffOfficial } from '@belfry/core/officials/staffApi';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { selectPage } from '../../db/pages';
+import { NEWEST_FIRST, selectPage } from '../../db/pages';
 import { composeMail } from '../../mail/compose';
 import { queueMail } from '../../mail/outbox';
 import { officialWording } from '../letters/officialWording';
@@ -42,8 +42,7 @@ export const selectChanges = (db: Db, officialId: string, query: PageQuery): Pro
     {
       sql: `select * from official_changes where official_id = $1`,
       values: [officialId],
-      orderBy: ['created_at', 'id'],
-      descending: true,
+      ...NEWEST_FIRST,
     },
     query,
   );

@@ -2,7 +2,7 @@ import { found } from '@belfry/core/api/refusal';
 import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import { getMyAttachment, type MyConversation, type MyMessage } from '@belfry/core/officials/api';
 import type { Db } from '../../db/database';
-import { selectPage } from '../../db/pages';
+import { NEWEST_FIRST, selectPage } from '../../db/pages';
 import { findHandover } from '../conversations/consent';
 import { FIRST_BODY, selectEntries, withFileUrls } from '../conversations/entries';
 import { isEnded } from '../conversations/guards';
@@ -35,8 +35,7 @@ export const selectOwn = (db: Db, deviceId: string, query: PageQuery): Promise<P
               select id from conversations where device_id = $1 or other_devices @> array[$1::uuid]
             ))`,
       values: [deviceId],
-      orderBy: ['created_at', 'id'],
-      descending: true,
+      ...NEWEST_FIRST,
     },
     query,
   );
