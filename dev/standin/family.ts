@@ -12,7 +12,7 @@ import {
 } from '@belfry/core/family/api';
 import { isPayable } from '@belfry/core/family/rules';
 import { paymentWebhook } from '@belfry/core/family/webhookApi';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import { alreadyCharged, forgedWebhook, notPayable } from '@belfry/server/family/refusals';
 import type { PaymentEvent, PaymentProcessor } from '@belfry/server/payments/processor';
 import type { Content } from './content';
@@ -37,13 +37,11 @@ export function familyRoutes({ children, bookings, invoices }: Content, payments
 
   return [
     route(listChildren, ({ user, query }) => pageOf(ofParent(children, user), query)),
-    route(listBookings, ({ user, query, now, town }) => {
+    route(listBookings, (call) => {
+      const { user, query } = call;
       const shown = bookings
         .filter(({ childId }) => byId(children, childId).parentId === user.id)
-        .filter(
-          ({ date }) =>
-            !query.when || query.when === (date < dayOf(now, town.timeZone) ? 'past' : 'upcoming'),
-        );
+        .filter(({ date }) => !query.when || query.when === (date < todayIn(call) ? 'past' : 'upcoming'));
       return pageOf(shown, query);
     }),
     route(listInvoices, ({ user, query }) => pageOf(ofParent(invoices, user), query)),

@@ -1,7 +1,7 @@
 import type { Endpoint } from '@belfry/core/api/endpoint';
 import { found } from '@belfry/core/api/refusal';
 import type { Page, PageQuery } from '@belfry/core/api/shapes';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import type { Answer, Call as ServerCall } from '@belfry/server/http/route';
 
 /** What the real server gives a handler, without its database and services. */
@@ -46,6 +46,5 @@ export function listsByDevice<Item>(): (call: { deviceId: string }) => Item[] {
 /** Gives R-2027-0001, then R-2027-0002… */
 export function references(letter: string): (call: Pick<Call, 'now' | 'town'>) => string {
   let count = 0;
-  return ({ now, town }) =>
-    [letter, dayOf(now, town.timeZone).slice(0, 4), String(++count).padStart(4, '0')].join('-');
+  return (call) => [letter, todayIn(call).slice(0, 4), String(++count).padStart(4, '0')].join('-');
 }

@@ -30,7 +30,7 @@ export interface ServerModule {
   readiness?(context: Context): Promise<ByFeature<FeatureReadiness>>;
   /** How many items wait for staff: the console's badges. */
   workload?(context: Context): Promise<ByFeature<number>>;
-  /** Removes the personal data that a device left ("Erase my data"). */
+  /** Removes the personal data that a device left ("Erase my data"). All modules do so in one transaction. */
   eraseDevice?(context: Context, deviceId: string): Promise<void>;
   /** Removes or detaches an account's data just before the account is deleted. It may refuse. */
   eraseUser?(context: Context, user: User): Promise<void>;

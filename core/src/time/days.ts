@@ -25,6 +25,9 @@ const wallClock = (instant: Instant, timeZone: string): string =>
 
 export const dayOf = (instant: Instant, timeZone: string): Day => wallClock(instant, timeZone).slice(0, 10);
 
+export const todayIn = ({ now, town }: { now: Date; town: { timeZone: string } }): Day =>
+  dayOf(now, town.timeZone);
+
 export const clockTimeOf = (instant: Instant, timeZone: string): ClockTime =>
   wallClock(instant, timeZone).slice(11, 16);
 

@@ -1,6 +1,6 @@
 import { getCanteen } from '@belfry/core/canteen/api';
 import { staffMenus } from '@belfry/core/canteen/staffApi';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
@@ -19,13 +19,9 @@ const nothingAhead = { en: 'All its menus are in the past', fr: 'Tous ses menus 
 
 export const canteenModule: ServerModule = {
   routes: [
-    route(
-      getCanteen,
-      ({ db, now, town, query }) => selectCanteen(db, dayOf(now, town.timeZone), query.school),
-      {
-        cachedFrom: ['canteen_menus'],
-      },
-    ),
+    route(getCanteen, (call) => selectCanteen(call.db, todayIn(call), call.query.school), {
+      cachedFrom: ['canteen_menus'],
+    }),
     ...resourceRoutes(staffMenus, {
       list: ({ db, query }) => selectMenus(db, query),
       find: ({ db, params }) => findMenu(db, params.id),
@@ -36,8 +32,8 @@ export const canteenModule: ServerModule = {
   ],
   importers: [menusImporter],
   exporters: [menusExporter],
-  async readiness({ db, now, town }) {
-    const { all, upcoming } = await countMenus(db, dayOf(now, town.timeZone));
+  async readiness(context) {
+    const { all, upcoming } = await countMenus(context.db, todayIn(context));
     return { canteen: { contentCount: all, missing: all > 0 && upcoming === 0 ? [nothingAhead] : [] } };
   },
 };

@@ -1,19 +1,19 @@
 import { OPENS_DAYS, type Insight } from '@belfry/core/config/staffApi';
 import type { Language } from '@belfry/core/i18n/language';
-import { addDays, dayOf } from '@belfry/core/time/days';
+import { addDays, todayIn } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import type { ByFeature, ServerModule } from '../module';
 
-export const addOpen = ({ db, now, town }: Context, feature: string): Promise<number> =>
-  db.run(
+export const addOpen = (context: Context, feature: string): Promise<number> =>
+  context.db.run(
     `insert into feature_opens (day, feature, opens) values ($1, $2, 1)
      on conflict (day, feature) do update set opens = feature_opens.opens + 1`,
-    [dayOf(now, town.timeZone), feature],
+    [todayIn(context), feature],
   );
 
-const selectOpens = ({ db, now, town }: Context): Promise<{ feature: string; opens: number }[]> =>
-  db.rows(`select feature, sum(opens) as opens from feature_opens where day > $1 group by feature`, [
-    addDays(dayOf(now, town.timeZone), -OPENS_DAYS),
+const selectOpens = (context: Context): Promise<{ feature: string; opens: number }[]> =>
+  context.db.rows(`select feature, sum(opens) as opens from feature_opens where day > $1 group by feature`, [
+    addDays(todayIn(context), -OPENS_DAYS),
   ]);
 
 /** Puts one question to every module, and gathers their answers by feature. */

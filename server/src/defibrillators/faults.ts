@@ -1,5 +1,6 @@
 import { found, Refusal } from '@belfry/core/api/refusal';
 import type { DefibrillatorStatus, NewFault } from '@belfry/core/defibrillators/api';
+import { retentionStart } from '@belfry/core/privacy/retention';
 import { after, DAY } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import { mailStaff } from '../team/mailStaff';
@@ -44,11 +45,10 @@ export async function settleFaults(context: Context, id: string, status: Defibri
   );
 }
 
-export async function deleteOldFaults({ db, now, town }: Context): Promise<void> {
-  await db.run(
-    `delete from defibrillator_issues where handled and created_at < $1::timestamptz - make_interval(months => $2)`,
-    [now, town.retentionMonths],
-  );
+export async function deleteOldFaults(context: Context): Promise<void> {
+  await context.db.run(`delete from defibrillator_issues where handled and created_at < $1`, [
+    retentionStart(context),
+  ]);
 }
 
 /** The fault itself stays: the defibrillator still has to be checked. */

@@ -2,7 +2,7 @@ import { invalidField } from '@belfry/core/api/refusal';
 import { listDocuments, listDocumentYears, type DocumentInput } from '@belfry/core/documents/api';
 import { documentsKeys, shelfOf, type DocumentsKey } from '@belfry/core/documents/shelves';
 import { staffDocuments } from '@belfry/core/documents/staffApi';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import { engineReadiness } from '../config/engineReadiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
@@ -32,14 +32,10 @@ export const documentsModule: ServerModule = {
   routes: [
     route(
       listDocuments,
-      ({ db, params, now, town, query }) => selectShown(db, params.feature, dayOf(now, town.timeZone), query),
+      (call) => selectShown(call.db, call.params.feature, todayIn(call), call.query),
       cached,
     ),
-    route(
-      listDocumentYears,
-      ({ db, params, now, town }) => selectYears(db, params.feature, dayOf(now, town.timeZone)),
-      cached,
-    ),
+    route(listDocumentYears, (call) => selectYears(call.db, call.params.feature, todayIn(call)), cached),
     ...resourceRoutes(staffDocuments, {
       list: ({ db, params, query }) => selectDocuments(db, params.feature, query),
       find: ({ db, params }) => findDocument(db, params),

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import type { Invoice } from '@belfry/core/family/api';
 import { isPayable } from '@belfry/core/family/rules';
 import type { InvoiceInput, InvoicesQuery, StaffInvoice } from '@belfry/core/family/staffApi';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import { onViolation } from '../db/constraints';
 import type { Db } from '../db/database';
@@ -100,12 +100,12 @@ const valuesOf = (invoice: InvoiceInput): unknown[] => [
   invoice.amountCents,
 ];
 
-export const insertInvoice = ({ db, now, town }: Context, invoice: InvoiceInput): Promise<StaffInvoice> =>
-  db
+export const insertInvoice = (context: Context, invoice: InvoiceInput): Promise<StaffInvoice> =>
+  context.db
     .one<StaffInvoice>(
       `insert into invoices (ref, parent_email, period, description, amount_cents, created_at)
        values (coalesce($1, next_invoice_ref($7)), $2, $3, $4, $5, $6) returning ${COLUMNS}`,
-      [...valuesOf(invoice), now, dayOf(now, town.timeZone)],
+      [...valuesOf(invoice), context.now, todayIn(context)],
     )
     .catch(sameNumber);
 

@@ -9,7 +9,7 @@ import {
   payInvoice,
 } from '@belfry/core/family/api';
 import { paymentWebhook } from '@belfry/core/family/webhookApi';
-import { dayOf, HOUR } from '@belfry/core/time/days';
+import { HOUR, todayIn } from '@belfry/core/time/days';
 import type { Limit } from '../http/limits';
 import { route, type Route } from '../http/route';
 import { findAttempt } from './attempts';
@@ -25,9 +25,7 @@ const paymentsPerParent: Limit = { name: 'payments', most: 30, per: HOUR };
 
 export const parentRoutes: Route[] = [
   route(listChildren, ({ db, user, query }) => selectChildrenOf(db, user.email, query)),
-  route(listBookings, ({ db, user, now, town, query }) =>
-    selectBookingsOf(db, user.email, dayOf(now, town.timeZone), query),
-  ),
+  route(listBookings, (call) => selectBookingsOf(call.db, call.user.email, todayIn(call), call.query)),
   route(listInvoices, ({ db, user, query }) => selectInvoicesOf(db, user.email, query)),
   route(getInvoice, async ({ db, user, params, payments }) => ({
     ...(await requireOwnInvoice(db, params.id, user.email)),

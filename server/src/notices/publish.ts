@@ -5,7 +5,7 @@ import { kindOf } from '@belfry/core/notices/kinds';
 import type { NoticeKind } from '@belfry/core/notices/manifest';
 import { periodText, shownNotices } from '@belfry/core/notices/phases';
 import type { NoticeInput, StaffNotice, staffNotices } from '@belfry/core/notices/staffApi';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import { sendAlert } from '../alerts/send';
 import { availabilityIn, type Context } from '../context';
 import type { Call } from '../http/route';
@@ -14,16 +14,15 @@ import { markAlerted } from './queries';
 type Saving = Call<typeof staffNotices.create>;
 
 /** "Rue des Tanneurs · 4 Jan to 12 Feb · Road closed" */
-function summaryOf({ now, town }: Context, notice: StaffNotice, kind: NoticeKind): string {
-  const listed = listedValues(kind.attributes, notice.attributes, town.language).flatMap(
-    ({ words }) => words,
-  );
-  const period = periodText(notice, kind, dayOf(now, town.timeZone), town.language);
+function summaryOf(context: Context, notice: StaffNotice, kind: NoticeKind): string {
+  const { language } = context.town;
+  const listed = listedValues(kind.attributes, notice.attributes, language).flatMap(({ words }) => words);
+  const period = periodText(notice, kind, todayIn(context), language);
   return [notice.place, period, ...listed].filter(Boolean).join(' · ');
 }
 
 function requireShown(call: Saving, notice: StaffNotice, kind: NoticeKind): void {
-  const [shown] = shownNotices([notice], kind, dayOf(call.now, call.town.timeZone));
+  const [shown] = shownNotices([notice], kind, todayIn(call));
   if (shown && availabilityIn(call, call.params.feature) === 'on') return;
   throw invalidField('sendAlert', {
     en: 'No alert can be sent for what residents cannot see. Check the dates, and that the feature is on.',

@@ -2,7 +2,7 @@ import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { Notice } from '@belfry/core/notices/api';
 import { kindOf, type NoticeFeature } from '@belfry/core/notices/kinds';
 import type { NoticeInput, StaffNotice } from '@belfry/core/notices/staffApi';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
@@ -16,15 +16,15 @@ const COLUMNS = `*, file_url(photo_id) as photo_url`;
 const BY_END = ['ends_on', 'id'];
 
 export const selectShown = (
-  { db, now, town }: Context,
+  context: Context,
   feature: NoticeFeature,
   query: PageQuery,
 ): Promise<Page<Notice>> =>
   selectPage(
-    db,
+    context.db,
     {
       sql: `select ${COLUMNS} from notices where feature = $1 and ends_on >= $2 and ($3 or starts_on <= $2)`,
-      values: [feature, dayOf(now, town.timeZone), 'planned' in kindOf(feature).headings],
+      values: [feature, todayIn(context), 'planned' in kindOf(feature).headings],
       orderBy: BY_END,
     },
     query,
@@ -80,13 +80,13 @@ export const deleteNotice = (db: Db, { feature, id }: NoticeKey): Promise<number
   db.run(`delete from notices where feature = $1 and id = $2`, [feature, id]);
 
 export const countUnexpired = (
-  { db, now, town }: Context,
+  context: Context,
   features: readonly NoticeFeature[],
 ): Promise<{ key: NoticeFeature; contentCount: number }[]> =>
-  db.rows(
+  context.db.rows(
     `select key, (select count(*) from notices where feature = key and ends_on >= $2) as content_count
      from unnest($1::text[]) as key`,
-    [features, dayOf(now, town.timeZone)],
+    [features, todayIn(context)],
   );
 
 export const allNotices = (db: Db, feature: NoticeFeature): Promise<Notice[]> =>

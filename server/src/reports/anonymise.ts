@@ -1,3 +1,4 @@
+import { retentionStart } from '@belfry/core/privacy/retention';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { cancelMail } from '../mail/outbox';
@@ -16,12 +17,8 @@ const anonymise = (database: Db, condition: string, values: readonly unknown[]):
     await cancelMail(db, ids);
   });
 
-export const anonymiseOldReports = ({ db, now, town }: Context): Promise<void> =>
-  anonymise(
-    db,
-    `not is_open and not anonymised and updated_at < $1::timestamptz - make_interval(months => $2)`,
-    [now, town.retentionMonths],
-  );
+export const anonymiseOldReports = (context: Context): Promise<void> =>
+  anonymise(context.db, `not is_open and not anonymised and updated_at < $1`, [retentionStart(context)]);
 
 export const anonymiseReportsOf = ({ db }: Context, deviceId: string): Promise<void> =>
   anonymise(db, `device_id = $1`, [deviceId]);

@@ -1,3 +1,4 @@
+import { retentionStart } from '@belfry/core/privacy/retention';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { recurringJob } from '../jobs/job';
@@ -27,6 +28,6 @@ export async function eraseRequestsOf(context: Context, deviceId: string): Promi
   await anonymise(context.db, 'device_id = $1', [deviceId]);
 }
 
-export const anonymiseClosed = recurringJob('anonymise-closed-requests', '37 2 * * *', ({ db, now, town }) =>
-  anonymise(db, 'closes_at < $1::timestamptz - make_interval(months => $2)', [now, town.retentionMonths]),
+export const anonymiseClosed = recurringJob('anonymise-closed-requests', '37 2 * * *', (context) =>
+  anonymise(context.db, 'closes_at < $1', [retentionStart(context)]),
 );

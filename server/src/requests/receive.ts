@@ -2,7 +2,7 @@ import { invalidField } from '@belfry/core/api/refusal';
 import type { sendRequest } from '@belfry/core/requests/api';
 import { requestsManifest } from '@belfry/core/requests/features';
 import { requestProblem } from '@belfry/core/requests/rules';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import type { Answer, Call } from '../http/route';
 import { mailStaff } from '../team/mailStaff';
 import { lockOffer } from './offers';
@@ -11,7 +11,8 @@ import { isTaken } from './queries';
 type Sending = Call<typeof sendRequest>;
 type Receipt = Answer<typeof sendRequest>;
 
-function insertRequest({ db, now, town, params, body, deviceId, language }: Sending): Promise<Receipt> {
+function insertRequest(call: Sending): Promise<Receipt> {
+  const { db, now, params, body, deviceId, language } = call;
   const { kind, refPrefix } = requestsManifest(params.feature);
   const otherTimes = new Set(body.otherTimes.filter((time) => time && time !== body.startsAt));
   return db.one(
@@ -19,15 +20,7 @@ function insertRequest({ db, now, town, params, body, deviceId, language }: Send
                            starts_at, other_times, ends_at, attendees)
      values (next_reference($1, $2), $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15) returning id, ref`,
     [
-      ...[
-        refPrefix,
-        dayOf(now, town.timeZone).slice(0, 4),
-        params.feature,
-        params.id,
-        deviceId,
-        language,
-        now,
-      ],
+      ...[refPrefix, todayIn(call).slice(0, 4), params.feature, params.id, deviceId, language, now],
       ...[body.name, body.email, body.phone, body.note, body.startsAt],
       ...(kind === 'hire' ? [[], body.endsAt, body.attendees] : [[...otherTimes], null, null]),
     ],

@@ -1,4 +1,5 @@
 import { found } from '@belfry/core/api/refusal';
+import { retentionStart } from '@belfry/core/privacy/retention';
 import { after, DAY } from '@belfry/core/time/days';
 import { inTransaction, type Context } from '../../context';
 import { recurringJob } from '../../jobs/job';
@@ -48,14 +49,13 @@ const selectIds = async ({ db }: Context, condition: string, values: unknown[]):
   );
 
 /** A device that only opened a conversation by its link may be a shared one, so it merely loses sight of it. */
-export const eraseDevice = (context: Context, deviceId: string): Promise<void> =>
-  inTransaction(context, async (within) => {
-    await eraseConversations(within, await selectIds(within, `device_id = $1`, [deviceId]));
-    await within.db.run(
-      `update conversations set other_devices = array_remove(other_devices, $1) where other_devices @> array[$1::uuid]`,
-      [deviceId],
-    );
-  });
+export async function eraseDevice(context: Context, deviceId: string): Promise<void> {
+  await eraseConversations(context, await selectIds(context, `device_id = $1`, [deviceId]));
+  await context.db.run(
+    `update conversations set other_devices = array_remove(other_devices, $1) where other_devices @> array[$1::uuid]`,
+    [deviceId],
+  );
+}
 
 /** Staff cannot close a personal conversation, and one that waits for ever would never be anonymised. */
 const closeThoseWithoutReader = (context: Context): Promise<void> =>
@@ -67,16 +67,15 @@ const closeThoseWithoutReader = (context: Context): Promise<void> =>
   });
 
 export const anonymiseOldMessages = recurringJob('anonymise-old-messages', '37 2 * * *', async (context) => {
-  const values = [context.now, context.town.retentionMonths];
-  const limit = `$1::timestamptz - make_interval(months => $2)`;
+  const values = [retentionStart(context)];
   const eraseBatch = async (within: Context): Promise<boolean> => {
-    const condition = `not erased and not waiting and updated_at < ${limit} limit ${BATCH} for no key update`;
+    const condition = `not erased and not waiting and updated_at < $1 limit ${BATCH} for no key update`;
     const ids = await selectIds(within, condition, values);
     await eraseConversations(within, ids);
     return ids.length === BATCH;
   };
   await closeThoseWithoutReader(context);
   while (await inTransaction(context, eraseBatch));
-  await context.db.run(`delete from blocked_senders where created_at < ${limit}`, values);
-  await context.db.run(`delete from stopped_addresses where created_at < ${limit}`, values);
+  await context.db.run(`delete from blocked_senders where created_at < $1`, values);
+  await context.db.run(`delete from stopped_addresses where created_at < $1`, values);
 });

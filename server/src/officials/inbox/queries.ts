@@ -1,6 +1,6 @@
 import type { Page } from '@belfry/core/api/shapes';
 import { COUNT_CAP, type InboxMessage, type InboxQuery } from '@belfry/core/officials/inboxApi';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { selectPage } from '../../db/pages';
@@ -32,10 +32,10 @@ const FILTER = `
 
 type Filter = Pick<InboxQuery, 'view' | 'officialId'>;
 
-const valuesOf = ({ now, town }: Context, { view, officialId }: Filter, userId?: string): unknown[] => [
+const valuesOf = (context: Context, { view, officialId }: Filter, userId?: string): unknown[] => [
   view !== 'all',
   view === 'mine' ? userId : null,
-  view === 'late' ? dayOf(now, town.timeZone) : null,
+  view === 'late' ? todayIn(context) : null,
   officialId,
 ];
 

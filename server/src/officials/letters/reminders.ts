@@ -1,5 +1,5 @@
 import { isWorkingDay, needsReminder } from '@belfry/core/officials/dueDate';
-import { clockTimeOf, dayOf, type Day } from '@belfry/core/time/days';
+import { clockTimeOf, dayOf, todayIn, type Day } from '@belfry/core/time/days';
 import { formatsFor } from '@belfry/core/time/formats';
 import { inTransaction, type Context } from '../../context';
 import { recurringJob } from '../../jobs/job';
@@ -64,7 +64,7 @@ async function remind(context: Context, official: { id: string; email: string },
 /** Hourly, because the schedule is in UTC and the town's morning is not. */
 export const remindOfficials = recurringJob('remind-officials', '11 * * * *', async (context) => {
   const { db, now, town } = context;
-  const today = dayOf(now, town.timeZone);
+  const today = todayIn(context);
   if (!isWorkingDay(today, town) || clockTimeOf(now, town.timeZone) < NOT_BEFORE) return;
   const officials = await db.rows<{ id: string; email: string }>(
     `select id, email from officials where active and email is not null`,
