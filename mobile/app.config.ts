@@ -60,7 +60,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: BLUE }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-notifications', { icon: MARK, color: BLUE }],

@@ -3,8 +3,9 @@ import './services/zodWithoutEval';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
-import { routes } from './routes';
 import { provideServices, type Services } from './services/services';
+
+const routes = require.context('./app', true, /\.tsx$/);
 
 function App(): ReactNode {
   return <ExpoRoot context={routes} />;

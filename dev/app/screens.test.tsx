@@ -118,13 +118,13 @@ test('Report sends a report, which My reports then lists', async () => {
 
 test('Defibrillators gives the distance, and takes a fault report', async () => {
   await tap('Defibrillators');
+  await see(/11\d\sm/);
   const [map] = screen.UNSAFE_getByType(ClusteredMap).children;
   fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 240 } } });
   expect(screen.UNSAFE_getAllByType('Marker').at(-1).props.coordinate).toEqual({
     latitude: 43.61,
     longitude: 3.88,
   });
-  await see(/11\d\sm/);
   await tap(/Sports hall/);
   await see('Left of the main door');
   await tap('Report faulty');

@@ -1,1 +1,3 @@
-export { CanteenScreen as default } from '@/features/canteen/CanteenScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/canteen/CanteenScreen'), 'CanteenScreen');

@@ -1,1 +1,3 @@
-export { MyIdeasScreen as default } from '@/features/ideas/MyIdeasScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/ideas/screens'), 'MyIdeasScreen');

@@ -1,1 +1,3 @@
-export { NumbersScreen as default } from '@/features/numbers/NumbersScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/numbers/NumbersScreen'), 'NumbersScreen');

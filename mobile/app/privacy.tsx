@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/privacy/PrivacyScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/privacy/PrivacyScreen'), 'PrivacyScreen');

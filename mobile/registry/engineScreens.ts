@@ -1,11 +1,12 @@
 import type { Engine } from '@belfry/core/catalogue/manifest';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
+import { screenOnDemand } from '@/components/onDemand';
 import type { EngineScreenProps } from './extension';
 
 export const engineScreens: Record<Engine, ComponentType<EngineScreenProps>> = {
-  places: lazy(() => import('@/features/places/PlacesEngine')),
-  notices: lazy(() => import('@/features/notices/NoticesEngine')),
-  documents: lazy(() => import('@/features/documents/DocumentsEngine')),
-  rotas: lazy(() => import('@/features/rotas/RotasEngine')),
-  requests: lazy(() => import('@/features/requests/RequestsEngine')),
+  places: screenOnDemand(() => import('@/features/places/PlacesEngine'), 'PlacesEngine'),
+  notices: screenOnDemand(() => import('@/features/notices/NoticesEngine'), 'NoticesEngine'),
+  documents: screenOnDemand(() => import('@/features/documents/DocumentsEngine'), 'DocumentsEngine'),
+  rotas: screenOnDemand(() => import('@/features/rotas/RotasEngine'), 'RotasEngine'),
+  requests: screenOnDemand(() => import('@/features/requests/RequestsEngine'), 'RequestsEngine'),
 };

@@ -1,1 +1,3 @@
-export { DefibrillatorScreen as default } from '@/features/defibrillators/DefibrillatorScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/defibrillators/screens'), 'DefibrillatorScreen');

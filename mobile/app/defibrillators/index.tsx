@@ -1,1 +1,3 @@
-export { DefibrillatorsScreen as default } from '@/features/defibrillators/DefibrillatorsScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/defibrillators/screens'), 'DefibrillatorsScreen');

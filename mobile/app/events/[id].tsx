@@ -1,1 +1,3 @@
-export { EventScreen as default } from '@/features/events/EventScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/events/screens'), 'EventScreen');

@@ -1,1 +1,3 @@
-export { EventsScreen as default } from '@/features/events/EventsScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/events/screens'), 'EventsScreen');

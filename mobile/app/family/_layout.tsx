@@ -1,1 +1,3 @@
-export { FamilyTabs as default } from '@/features/family/FamilyTabs';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/family/screens'), 'FamilyTabs');

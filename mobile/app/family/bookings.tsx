@@ -1,1 +1,3 @@
-export { BookingsTab as default } from '@/features/family/BookingsTab';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/family/screens'), 'BookingsTab');

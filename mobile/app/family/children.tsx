@@ -1,1 +1,3 @@
-export { ChildrenTab as default } from '@/features/family/ChildrenTab';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/family/screens'), 'ChildrenTab');

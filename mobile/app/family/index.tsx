@@ -1,1 +1,3 @@
-export { FirstTab as default } from '@/features/family/FirstTab';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/family/screens'), 'FirstTab');

@@ -1,1 +1,3 @@
-export { InvoicesTab as default } from '@/features/family/InvoicesTab';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/family/screens'), 'InvoicesTab');

@@ -1,1 +1,3 @@
-export { IdeasScreen as default } from '@/features/ideas/IdeasScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/ideas/screens'), 'IdeasScreen');

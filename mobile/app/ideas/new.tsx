@@ -1,1 +1,3 @@
-export { ProposeScreen as default } from '@/features/ideas/ProposeScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/ideas/screens'), 'ProposeScreen');

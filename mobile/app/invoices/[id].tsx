@@ -1,1 +1,3 @@
-export { InvoiceScreen as default } from '@/features/family/InvoiceScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/family/screens'), 'InvoiceScreen');

@@ -1,1 +1,3 @@
-export { MyInvoicesScreen as default } from '@/features/family/MyInvoicesScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/family/screens'), 'MyInvoicesScreen');

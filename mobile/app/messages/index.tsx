@@ -1,1 +1,3 @@
-export { MessagesScreen as default } from '@/features/officials/screens';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/officials/screens'), 'MessagesScreen');

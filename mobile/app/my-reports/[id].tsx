@@ -1,1 +1,3 @@
-export { MyReportScreen as default } from '@/features/reports/MyReportScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/reports/screens'), 'MyReportScreen');

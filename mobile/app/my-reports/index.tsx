@@ -1,1 +1,3 @@
-export { MyReportsScreen as default } from '@/features/reports/MyReportsScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/reports/screens'), 'MyReportsScreen');

@@ -1,1 +1,3 @@
-export { MyRequestScreen as default } from '@/features/requests/MyRequestScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/requests/screens'), 'MyRequestScreen');

@@ -1,1 +1,3 @@
-export { MyRequestsScreen as default } from '@/features/requests/MyRequestsScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/requests/screens'), 'MyRequestsScreen');

@@ -1,1 +1,3 @@
-export { NewsItemScreen as default } from '@/features/news/NewsItemScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/news/screens'), 'NewsItemScreen');

@@ -1,1 +1,3 @@
-export { NewsScreen as default } from '@/features/news/NewsScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/news/screens'), 'NewsScreen');

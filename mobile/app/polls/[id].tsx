@@ -1,1 +1,3 @@
-export { PollScreen as default } from '@/features/polls/PollScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/polls/screens'), 'PollScreen');

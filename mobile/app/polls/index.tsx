@@ -1,1 +1,3 @@
-export { PollsScreen as default } from '@/features/polls/PollsScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/polls/screens'), 'PollsScreen');

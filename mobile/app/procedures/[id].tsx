@@ -1,1 +1,3 @@
-export { ProcedureScreen as default } from '@/features/procedures/ProcedureScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/procedures/screens'), 'ProcedureScreen');

@@ -1,1 +1,3 @@
-export { ProceduresScreen as default } from '@/features/procedures/ProceduresScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/procedures/screens'), 'ProceduresScreen');

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/features/reports/ReportScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/reports/screens'), 'ReportScreen');

@@ -1,1 +1,3 @@
-export { InfoPageScreen as default } from '@/features/town-info/InfoPageScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/town-info/screens'), 'InfoPageScreen');

@@ -1,1 +1,3 @@
-export { TownInfoScreen as default } from '@/features/town-info/TownInfoScreen';
+import { screenOnDemand } from '@/components/onDemand';
+
+export default screenOnDemand(() => import('@/features/town-info/screens'), 'TownInfoScreen');

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { screenOnDemand } from '@/components/onDemand';
 import { Screen } from '@/components/Screen';
 import { SignedIn } from '@/components/signIn/SignedIn';
 import { commonStrings } from '@/constants/strings';
@@ -9,7 +10,7 @@ import { defineStrings } from '@/services/i18n';
 import { useUser } from '@/store/sessionStore';
 
 // The one way into staff code, so that a browser downloads it only for staff.
-const Console = lazy(async () => ({ default: (await import('./Console')).Console }));
+const Console = screenOnDemand(() => import('./Console'), 'Console');
 
 const doorStrings = defineStrings('consoleDoor', {
   en: {

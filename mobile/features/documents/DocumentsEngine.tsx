@@ -15,7 +15,7 @@ import { DocumentRow } from './DocumentRow';
 import { useDocuments, useDocumentYears } from './documents.service';
 import { documentsStrings } from './strings';
 
-export default function DocumentsEngine(props: EngineScreenProps): ReactNode {
+export function DocumentsEngine(props: EngineScreenProps): ReactNode {
   const feature = props.feature as DocumentsKey;
   const shelf = shelfOf(feature);
   const t = useStrings(documentsStrings);

@@ -4,7 +4,7 @@ import type { EngineScreenProps } from '@/registry/extension';
 import { NoticeScreen } from './NoticeScreen';
 import { NoticesScreen } from './NoticesScreen';
 
-export default function NoticesEngine({ feature: key, id }: EngineScreenProps): ReactNode {
+export function NoticesEngine({ feature: key, id }: EngineScreenProps): ReactNode {
   const feature = noticeFeature.parse(key);
   return id ? <NoticeScreen feature={feature} id={id} /> : <NoticesScreen key={feature} feature={feature} />;
 }

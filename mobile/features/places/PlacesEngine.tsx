@@ -4,7 +4,7 @@ import type { EngineScreenProps } from '@/registry/extension';
 import { PlaceScreen } from './PlaceScreen';
 import { PlacesScreen } from './PlacesScreen';
 
-export default function PlacesEngine({ feature, id }: EngineScreenProps): ReactNode {
+export function PlacesEngine({ feature, id }: EngineScreenProps): ReactNode {
   const key = feature as PlacesKey;
   return id ? <PlaceScreen feature={key} id={id} /> : <PlacesScreen key={key} feature={key} />;
 }

@@ -4,7 +4,7 @@ import type { EngineScreenProps } from '@/registry/extension';
 import { OfferScreen } from './OfferScreen';
 import { OffersScreen } from './OffersScreen';
 
-export default function RequestsEngine({ feature, id }: EngineScreenProps): ReactNode {
+export function RequestsEngine({ feature, id }: EngineScreenProps): ReactNode {
   const key = feature as RequestsKey;
   return id ? <OfferScreen feature={key} id={id} /> : <OffersScreen feature={key} />;
 }

@@ -6,7 +6,7 @@ import { RoundsScreen } from './RoundsScreen';
 
 const screens = { rounds: RoundsScreen, duty: DutyScreen };
 
-export default function RotasEngine({ feature }: EngineScreenProps): ReactNode {
+export function RotasEngine({ feature }: EngineScreenProps): ReactNode {
   const key = feature as RotasKey;
   const FeatureScreen = screens[rotasManifestOf(key).shape];
   return <FeatureScreen feature={key} />;

@@ -1,0 +1,2 @@
+export { DefibrillatorScreen } from './DefibrillatorScreen';
+export { DefibrillatorsScreen } from './DefibrillatorsScreen';

@@ -1,0 +1,3 @@
+export { IdeasScreen } from './IdeasScreen';
+export { MyIdeasScreen } from './MyIdeasScreen';
+export { ProposeScreen } from './ProposeScreen';

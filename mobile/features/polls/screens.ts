@@ -1,0 +1,2 @@
+export { PollScreen } from './PollScreen';
+export { PollsScreen } from './PollsScreen';

@@ -1,0 +1,2 @@
+export { ProcedureScreen } from './ProcedureScreen';
+export { ProceduresScreen } from './ProceduresScreen';

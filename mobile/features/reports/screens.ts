@@ -1,0 +1,3 @@
+export { MyReportScreen } from './MyReportScreen';
+export { MyReportsScreen } from './MyReportsScreen';
+export { ReportScreen } from './ReportScreen';

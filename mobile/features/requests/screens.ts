@@ -1,0 +1,2 @@
+export { MyRequestScreen } from './MyRequestScreen';
+export { MyRequestsScreen } from './MyRequestsScreen';

@@ -1,0 +1,2 @@
+export { InfoPageScreen } from './InfoPageScreen';
+export { TownInfoScreen } from './TownInfoScreen';
