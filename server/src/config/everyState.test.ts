@@ -34,6 +34,12 @@ test('every feature has a route of its own that obeys its state', () => {
   expect(featureKeys.filter((key) => !endpointsOf(key).some(obeys))).toEqual([]);
 });
 
+test("every engine's route serves some feature, and no public route is exempt as one's own items", () => {
+  const endpoints = routes.map((route) => route.endpoint).filter(({ feature }) => feature !== null);
+  expect(endpoints.filter((endpoint) => !featureKeys.some((key) => serves(endpoint, key)))).toEqual([]);
+  expect(endpoints.filter(({ access, ownItems }) => access === 'public' && ownItems)).toEqual([]);
+});
+
 test('every route of every feature obeys every state, for guests, parents and staff', async ({ town }) => {
   const clients = { guest: town.guest(), parent: await town.signedIn('parent'), staff: town.staff };
   for (const round of STATES.keys()) {

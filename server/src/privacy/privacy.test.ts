@@ -4,19 +4,10 @@ import { deleteMyAccount, eraseMyData } from '@belfry/core/privacy/api';
 import { listMyReports, sendReport } from '@belfry/core/reports/api';
 import { openDemo } from '@belfry/dev/demo/demo';
 import { fillTown } from '@belfry/dev/demo/fillTown';
+import { tablesHolding } from '@belfry/dev/testing/tables';
 import { test } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
 import { deviceIdOf } from '../http/caller';
-
-/** Every table is searched, so that a new feature that forgets to erase is caught. */
-async function tablesHolding(db, text) {
-  const tables = await db.rows(`select tablename from pg_tables where schemaname = 'public' order by 1`);
-  const selects = tables.map(
-    ({ tablename }) =>
-      `select '${tablename}' as name from "${tablename}" kept where strpos(kept::text, $1) > 0`,
-  );
-  return (await db.rows(`${selects.join(' union ')} order by 1`, [text])).map(({ name }) => name);
-}
 
 test('in a town full of content, a device’s data and any account but the last clerk’s can be erased', async ({
   town,

@@ -21,22 +21,9 @@ import {
   TAREK,
   writeTo,
 } from '@belfry/dev/testing/messages';
+import { tablesHolding } from '@belfry/dev/testing/tables';
 import { test } from '@belfry/dev/testing/vitest';
 import { expect, vi } from 'vitest';
-
-/** The tables, the job queue's included, in which some row matches. */
-async function tablesHolding({ db }, pattern) {
-  const tables = await db.rows(
-    `select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'graphile_worker')`,
-  );
-  const searches = tables.map(
-    ({ name }) => `select '${name}' as name from ${name} as found where found::text ~* $1`,
-  );
-  return db.transaction(async (within) => {
-    await within.run(`set local bytea_output = escape`);
-    return (await within.rows(searches.join(' union '), [pattern])).map(({ name }) => name);
-  });
-}
 
 test('erasing leaves nothing of the sender in the database, stored and queued mail included', async ({
   town,
@@ -60,13 +47,13 @@ test('erasing leaves nothing of the sender in the database, stored and queued ma
     await town.staff.call(action, { ...sent, body: { body: 'About Mme Fontaine' }, idempotencyKey: 'once' });
   await town.jobsDone();
   const personalData = 'crossing|camille|fontaine';
-  expect(await tablesHolding(town, personalData)).toEqual(
-    expect.arrayContaining(['public.outgoing_mail', 'public.incoming_mail', 'public.files']),
+  expect(await tablesHolding(town.db, personalData)).toEqual(
+    expect.arrayContaining(['outgoing_mail', 'incoming_mail', 'files']),
   );
 
   await resident.call(eraseMyConversation, sent);
   expect(await replyByMail(town, mail, 'Dear Mme Fontaine, again')).toBe('refused');
-  expect(await tablesHolding(town, personalData)).toEqual([]);
+  expect(await tablesHolding(town.db, personalData)).toEqual([]);
   expect((await resident.attempt(getMyConversation, sent)).status).toBe(404);
   expect((await town.guest().call(getAnswerLink, { params: linkIn(mail, 'answer') })).state).toBe('revoked');
   expect((await town.staff.call(getFigures)).items).toMatchObject([{ received: 1, answeredPercent: 100 }]);
@@ -83,7 +70,7 @@ test('"Erase my data" erases what this device sent, and only forgets what it ope
   expect((await laptop.call(listMyMessages)).items).toEqual([]);
   expect((await sent.asResident()).subject).toBe(MESSAGE.subject);
   await sent.resident.call(eraseMyData);
-  expect(await tablesHolding(town, 'crossing|camille')).toEqual([]);
+  expect(await tablesHolding(town.db, 'crossing|camille')).toEqual([]);
 });
 
 test("after the town's retention time, finished conversations are anonymised and waiting ones are not", async ({
