@@ -8,6 +8,7 @@ import { showDone } from '@/services/toast';
 import { confirm } from '@/store/confirmStore';
 import { writeDraft } from '@/store/draftStore';
 import { Button } from '../Button';
+import { DiscardButton } from '../form/DiscardButton';
 import { SubmitButton } from '../form/SubmitButton';
 import { Inline } from '../Layout';
 import {
@@ -64,11 +65,6 @@ export function ContentForm<R extends Resource>({
       removal.mutate(target);
   }
 
-  async function discard(): Promise<void> {
-    if (await confirm({ title: t('discardTitle'), action: common('discard'), destructive: true }))
-      form.discardDraft();
-  }
-
   return (
     <>
       {fields(form, item)}
@@ -83,7 +79,7 @@ export function ContentForm<R extends Resource>({
             onPress={() => remove(row(item).title)}
           />
         )}
-        {form.hasDraft && <Button kind="plain" label={t('discardChanges')} onPress={discard} />}
+        <DiscardButton form={form} what="changes" />
       </Inline>
     </>
   );

@@ -2,6 +2,7 @@ import { IDEA_MAX_LENGTH, proposeIdea } from '@belfry/core/ideas/api';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
+import { DiscardButton } from '@/components/form/DiscardButton';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
@@ -49,6 +50,7 @@ export function ProposeScreen(): ReactNode {
       <TextField form={form} name="title" label={t('headline')} />
       <TextField form={form} name="body" kind="text" label={t('body')} countTo={IDEA_MAX_LENGTH} />
       <SubmitButton form={form} icon="send" label={t('send')} />
+      <DiscardButton form={form} />
     </Screen>
   );
 }

@@ -11,18 +11,16 @@ import { categoryLabels } from '@belfry/core/reports/labels';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceFields';
+import { DiscardButton } from '@/components/form/DiscardButton';
 import { PositionField } from '@/components/form/PositionField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { AttachmentsField } from '@/components/outbox/AttachmentsField';
-import { commonStrings } from '@/constants/strings';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useStrings } from '@/hooks/useStrings';
 import { attachments } from '@/services/outbox/attachments';
 import { sendOrQueue } from '@/services/outbox/sendOrQueue';
-import { confirm } from '@/store/confirmStore';
 import { useLanguage } from '@/store/languageStore';
 import { reportFormStrings } from './formStrings';
 
@@ -44,7 +42,6 @@ const send = (
 /** `onSent` is given null when the report has to wait in the queue. */
 export function ReportForm({ onSent }: { onSent(receipt: Receipt | null): void }): ReactNode {
   const t = useStrings(reportFormStrings);
-  const common = useStrings(commonStrings);
   const language = useLanguage();
   const form = useApiForm({
     schema,
@@ -57,11 +54,6 @@ export function ReportForm({ onSent }: { onSent(receipt: Receipt | null): void }
     value,
     label: categoryLabels[value][language],
   }));
-
-  async function discard(): Promise<void> {
-    if (await confirm({ title: t('discardTitle'), action: common('discard'), destructive: true }))
-      form.discardDraft();
-  }
 
   return (
     <>
@@ -85,7 +77,7 @@ export function ReportForm({ onSent }: { onSent(receipt: Receipt | null): void }
       <PositionField form={form} label={t('location')} optional compact />
       <TextField form={form} name="contactEmail" kind="email" label={t('contactEmail')} optional />
       <SubmitButton form={form} icon="send" label={t('send')} />
-      {form.hasDraft && <Button kind="plain" label={t('discardDraft')} onPress={discard} />}
+      <DiscardButton form={form} />
     </>
   );
 }

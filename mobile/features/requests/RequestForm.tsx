@@ -7,6 +7,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/form/DateFields';
+import { DiscardButton } from '@/components/form/DiscardButton';
 import { NumberField } from '@/components/form/NumberField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
@@ -112,6 +113,7 @@ export function RequestForm({ feature, offerId }: { feature: RequestsKey; offerI
       <TextField form={form} name="email" kind="email" label={t('email')} />
       <TextField form={form} name="phone" kind="phone" label={t('phone')} optional />
       <SubmitButton form={form} icon="send" label={t('send')} />
+      <DiscardButton form={form} />
     </>
   );
 }

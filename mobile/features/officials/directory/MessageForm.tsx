@@ -4,16 +4,14 @@ import { messageInput, sendMessage, uploadAttachment, type Official } from '@bel
 import { ATTACHMENT_MAX_BYTES, BODY_MAX, MOST_ATTACHMENTS } from '@belfry/core/officials/conversation';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { DiscardButton } from '@/components/form/DiscardButton';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { commonStrings } from '@/constants/strings';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useStrings } from '@/hooks/useStrings';
 import { attachments } from '@/services/outbox/attachments';
 import { sendOrQueue } from '@/services/outbox/sendOrQueue';
 import { refreshAll } from '@/services/queryClient';
-import { confirm } from '@/store/confirmStore';
 import { MessageFiles } from '../thread/MessageFiles';
 import { draftFor, rememberedSender, rememberSender } from './drafts';
 import { directoryStrings } from './strings';
@@ -29,7 +27,6 @@ interface Props {
 
 export function MessageForm({ official: { id, handling }, onDone }: Props): ReactNode {
   const t = useStrings(directoryStrings);
-  const common = useStrings(commonStrings);
   const draft = draftFor(id);
   const form = useApiForm({
     schema: messageForm,
@@ -65,11 +62,6 @@ export function MessageForm({ official: { id, handling }, onDone }: Props): Reac
   // The draft remembers the handling under which it was begun.
   const noLongerPersonal = form.hasDraft && form.getValues('handling') === 'personal' && handling === 'team';
 
-  async function discard(): Promise<void> {
-    if (await confirm({ title: t('discardDraftTitle'), action: common('discard'), destructive: true }))
-      form.discardDraft();
-  }
-
   return (
     <>
       <TextField form={form} name="subject" label={t('subject')} />
@@ -90,7 +82,7 @@ export function MessageForm({ official: { id, handling }, onDone }: Props): Reac
       />
       {noLongerPersonal && <Banner tone="warning" icon="eye-outline" text={t('nowTeam')} />}
       <SubmitButton form={form} icon="send" label={t('send')} />
-      {form.hasDraft && <Button kind="plain" label={t('discardDraft')} onPress={discard} />}
+      <DiscardButton form={form} />
     </>
   );
 }
