@@ -113,7 +113,7 @@ export function useApiWhole<E extends Endpoint>(
   });
 }
 
-interface ActionOptions<Result> {
+export interface ActionOptions<Result> {
   /** Shown as a toast. */
   done?: string;
   onSuccess?(result: Result): void;

@@ -1,6 +1,6 @@
 import { cancelPayment, payInvoice } from '@belfry/core/family/api';
 import type { PaymentSession } from '@belfry/core/payments/session';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useApiAction } from '@/hooks/useApi';
 import type { PaymentSheetProps } from '@/services/paymentSheet';
 import { refreshAll } from '@/services/queryClient';
@@ -20,14 +20,6 @@ export function usePayment(invoiceId: string): Payment {
   const [submittedId, setSubmittedId] = useState<string>();
   const opening = useApiAction(payInvoice, { onSuccess: setSession });
   const cancelling = useApiAction(cancelPayment);
-  // The server would refuse a second tap; this spares the parent that refusal.
-  const tapped = useRef(false);
-
-  function start(): void {
-    if (tapped.current) return;
-    tapped.current = true;
-    opening.mutate({ params: { id: invoiceId } }, { onSettled: () => (tapped.current = false) });
-  }
 
   function cancel(id: string): void {
     setSession(null);
@@ -41,7 +33,7 @@ export function usePayment(invoiceId: string): Payment {
   }
 
   return {
-    start,
+    start: () => opening.mutate({ params: { id: invoiceId } }),
     cancel,
     submittedId,
     busy: opening.isPending || cancelling.isPending,

@@ -11,12 +11,12 @@ import { NEW_ITEM } from '@/components/staff/editorProps';
 import { useSection } from '@/components/staff/section';
 import { TwoPanes } from '@/components/staff/TwoPanes';
 import { Text } from '@/components/Text';
-import { useApiAction, useApiPages } from '@/hooks/useApi';
+import { useApiPages } from '@/hooks/useApi';
 import { useFormats } from '@/hooks/useConfig';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
 import { useIsWide } from '@/hooks/useWindow';
-import { confirm } from '@/store/confirmStore';
 import { alertStrings } from '../strings';
 import { topicIcons } from '../topics';
 import { AlertComposer } from './AlertComposer';
@@ -27,13 +27,17 @@ function SentAlert({ alert }: { alert: Alert }): ReactNode {
   const named = useStrings(alertStrings);
   const formats = useFormats();
   const status = alertStatus(alert, useNow());
-  const withdrawal = useApiAction(withdrawAlert, { done: t('withdrawn') });
-
-  async function withdraw(): Promise<void> {
-    const title = t('confirmWithdraw', { title: alert.title });
-    if (await confirm({ title, body: t('withdrawBody'), action: t('withdraw'), destructive: true }))
-      withdrawal.mutate({ params: { id: alert.id } });
-  }
+  const withdraw = useConfirmedAction(
+    withdrawAlert,
+    { params: { id: alert.id } },
+    {
+      title: t('confirmWithdraw', { title: alert.title }),
+      body: t('withdrawBody'),
+      action: t('withdraw'),
+      destructive: true,
+    },
+    { done: t('withdrawn') },
+  );
 
   return (
     <Row
@@ -48,9 +52,7 @@ function SentAlert({ alert }: { alert: Alert }): ReactNode {
           tone={status === 'current' ? 'good' : 'neutral'}
           label={t(status, { when: formats.dateTime(alert.endsAt) })}
         />
-        {status === 'current' && (
-          <Button kind="danger" label={t('withdraw')} busy={withdrawal.isPending} onPress={withdraw} />
-        )}
+        {status === 'current' && <Button kind="danger" label={t('withdraw')} {...withdraw} />}
       </Inline>
     </Row>
   );

@@ -6,6 +6,7 @@ import { Inline } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Heading } from '@/components/Text';
 import { useApiAction } from '@/hooks/useApi';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useStrings } from '@/hooks/useStrings';
 import { showDone } from '@/services/toast';
 import { confirm } from '@/store/confirmStore';
@@ -20,7 +21,11 @@ export function NotForYou({ token, conversation: { handling, withTeam, colleague
   const thread = useStrings(threadStrings);
   const [choosing, setChoosing] = useState(false);
   const params = { token };
-  const blocking = useApiAction(blockByLink);
+  const block = useConfirmedAction(
+    blockByLink,
+    { params },
+    { title: t('blockTitle'), body: t('blockBody'), action: t('blockAction'), destructive: true },
+  );
   const handover = useApiAction(handOverByLink, { onSuccess: ({ outcome }) => showDone(thread(outcome)) });
   const handTo = (officialId: string | null): void =>
     handover.mutate({ params, body: { officialId } }, { onSettled: () => setChoosing(false) });
@@ -28,11 +33,6 @@ export function NotForYou({ token, conversation: { handling, withTeam, colleague
   async function handToTeam(): Promise<void> {
     if (await confirm({ title: t('teamTitle'), body: t(`team_${handling}`), action: t('handOver') }))
       handTo(null);
-  }
-
-  async function block(): Promise<void> {
-    const question = { title: t('blockTitle'), body: t('blockBody'), action: t('blockAction') };
-    if (await confirm({ ...question, destructive: true })) blocking.mutate({ params });
   }
 
   return (
@@ -45,7 +45,7 @@ export function NotForYou({ token, conversation: { handling, withTeam, colleague
         {colleagues.length > 0 && (
           <Button kind="secondary" label={t('toColleague')} onPress={() => setChoosing(true)} />
         )}
-        <Button kind="danger" label={t('block')} busy={blocking.isPending} onPress={block} />
+        <Button kind="danger" label={t('block')} {...block} />
       </Inline>
       {choosing && (
         <Sheet title={t('toColleague')} onClose={() => setChoosing(false)}>

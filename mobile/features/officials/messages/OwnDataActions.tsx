@@ -3,27 +3,27 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Inline } from '@/components/Layout';
-import { useApiAction } from '@/hooks/useApi';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useStrings } from '@/hooks/useStrings';
 import { downloadFrom } from '@/services/download';
-import { confirm } from '@/store/confirmStore';
 import { forgetConversation } from './conversation.service';
 import { messageStrings } from './strings';
 
 export function OwnDataActions({ conversation: { id, ref } }: { conversation: MyConversation }): ReactNode {
   const t = useStrings(messageStrings);
-  const erasure = useApiAction(eraseMyConversation, {
+  const question = {
+    title: t('eraseTitle'),
+    body: t('eraseBody'),
+    action: t('eraseAction'),
+    destructive: true,
+  };
+  const erase = useConfirmedAction(eraseMyConversation, { params: { id } }, question, {
     done: t('erased'),
     onSuccess() {
       router.dismissTo('/messages');
       forgetConversation(id);
     },
   });
-
-  async function erase(): Promise<void> {
-    const question = { title: t('eraseTitle'), body: t('eraseBody'), action: t('eraseAction') };
-    if (await confirm({ ...question, destructive: true })) erasure.mutate({ params: { id } });
-  }
 
   return (
     <Inline wrap spread>
@@ -33,7 +33,7 @@ export function OwnDataActions({ conversation: { id, ref } }: { conversation: My
         label={t('export')}
         onPress={() => downloadFrom(exportMyConversation, { params: { id } }, `${ref}.txt`)}
       />
-      <Button kind="plain" icon="trash-outline" label={t('erase')} busy={erasure.isPending} onPress={erase} />
+      <Button kind="plain" icon="trash-outline" label={t('erase')} {...erase} />
     </Inline>
   );
 }

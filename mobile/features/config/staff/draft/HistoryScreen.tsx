@@ -5,9 +5,9 @@ import { Pill } from '@/components/Pill';
 import { QueryList } from '@/components/QueryList';
 import { Screen } from '@/components/Screen';
 import { useSection } from '@/components/staff/section';
-import { useApiAction, useApiPages } from '@/hooks/useApi';
+import { useApiPages } from '@/hooks/useApi';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useStrings } from '@/hooks/useStrings';
-import { confirm } from '@/store/confirmStore';
 import { RevisionCard } from './RevisionCard';
 import { draftStrings } from './strings';
 import { useLines } from './useLines';
@@ -16,16 +16,16 @@ function Restore({ entry, latest }: { entry: HistoryEntry; latest: number }): Re
   const t = useStrings(draftStrings);
   const { revision, restoring } = entry;
   const body = useLines()(restoring).join('\n');
-  const restoration = useApiAction(restoreRevision, { done: t('restored') });
-
-  async function restore(): Promise<void> {
-    if (await confirm({ title: t('restoreTitle', { revision }), body, action: t('restore') }))
-      restoration.mutate({ body: { revision: latest, restore: revision } });
-  }
+  const restore = useConfirmedAction(
+    restoreRevision,
+    { body: { revision: latest, restore: revision } },
+    { title: t('restoreTitle', { revision }), body, action: t('restore') },
+    { done: t('restored') },
+  );
 
   if (revision === latest) return <Pill tone="good" label={t('current')} />;
   if (restoring.length === 0) return <Pill label={t('nothingToRestore')} />;
-  return <Button kind="secondary" label={t('restore')} busy={restoration.isPending} onPress={restore} />;
+  return <Button kind="secondary" label={t('restore')} {...restore} />;
 }
 
 export function HistoryScreen(): ReactNode {
