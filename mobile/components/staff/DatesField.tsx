@@ -10,7 +10,7 @@ import { MomentInput } from '../form/MomentInput';
 import { Inline } from '../Layout';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
-import { useTownClock } from '@/hooks/useTownClock';
+import { useToday } from '@/hooks/useToday';
 import { staffKitStrings } from './strings';
 
 const FIRST_SHOWN = 12;
@@ -19,7 +19,7 @@ const FIRST_SHOWN = 12;
 export function DatesField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
   const t = useStrings(staffKitStrings);
   const formats = useFormats();
-  const { today } = useTownClock();
+  const today = useToday();
   const { field, frame } = useField(props);
   const [picked, setPicked] = useState<Day | null>(null);
   const [showsAll, setShowsAll] = useState(false);

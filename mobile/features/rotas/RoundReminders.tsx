@@ -5,7 +5,7 @@ import { eveOf, namesIn, roundsFrom } from '@belfry/core/rotas/rounds';
 import { useMemo, type ReactNode } from 'react';
 import { useFeature, useTown } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
-import { useTownClock } from '@/hooks/useTownClock';
+import { useToday } from '@/hooks/useToday';
 import { useReminders } from '@/services/notifications/reminders';
 import { extensionStrings } from './extensionStrings';
 import { useMyRounds } from './rotas.service';
@@ -14,7 +14,7 @@ import { useRoundsChoices } from './roundsStore';
 function RemindersOf({ feature }: { feature: RotasKey }): ReactNode {
   const t = useStrings(extensionStrings);
   const { timeZone } = useTown();
-  const { today } = useTownClock();
+  const today = useToday();
   const { label, availability } = useFeature(feature);
   const { remind, muted } = useRoundsChoices(feature);
   const { rotas, mustChoose, eveningHour } = useMyRounds(feature, remind && isUsable(availability));

@@ -5,6 +5,7 @@ import { TextField } from '@/components/form/TextField';
 import { ContentEditor } from '@/components/staff/ContentEditor';
 import { useStrings } from '@/hooks/useStrings';
 import { familyStrings } from '../strings';
+import { ParentEmailField } from './ParentEmailField';
 import { familyStaffStrings } from './strings';
 
 export function ChildrenEditor({ toolbar }: { toolbar: ReactNode }): ReactNode {
@@ -30,13 +31,7 @@ export function ChildrenEditor({ toolbar }: { toolbar: ReactNode }): ReactNode {
       fields={(form) => (
         <>
           <TextField form={form} name="firstName" label={t('firstName')} />
-          <TextField
-            form={form}
-            name="parentEmail"
-            kind="email"
-            label={t('parentEmail')}
-            hint={t('parentEmailHint')}
-          />
+          <ParentEmailField form={form} name="parentEmail" />
           <TextField form={form} name="school" label={t('school')} optional />
         </>
       )}

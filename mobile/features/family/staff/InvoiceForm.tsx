@@ -5,6 +5,7 @@ import { TextField } from '@/components/form/TextField';
 import { ContentForm } from '@/components/staff/ContentForm';
 import type { EditorProps } from '@/components/staff/editorProps';
 import { useStrings } from '@/hooks/useStrings';
+import { ParentEmailField } from './ParentEmailField';
 import { familyStaffStrings } from './strings';
 
 export function InvoiceForm({ invoice }: { invoice?: StaffInvoice }): ReactNode {
@@ -16,13 +17,7 @@ export function InvoiceForm({ invoice }: { invoice?: StaffInvoice }): ReactNode 
     blank: { parentEmail: '', period: '', description: '', ref: '' },
     fields: (form) => (
       <>
-        <TextField
-          form={form}
-          name="parentEmail"
-          kind="email"
-          label={t('parentEmail')}
-          hint={t('parentEmailHint')}
-        />
+        <ParentEmailField form={form} name="parentEmail" />
         <NumberField form={form} name="amountCents" kind="cents" label={t('amount')} />
         <TextField form={form} name="period" label={t('period')} hint={t('periodHint')} />
         <TextField form={form} name="description" label={t('description')} optional />

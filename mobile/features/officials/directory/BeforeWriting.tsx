@@ -9,7 +9,8 @@ import { Row } from '@/components/Row';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useAnswerDays, useToday } from '../officials.service';
+import { useToday } from '@/hooks/useToday';
+import { useAnswerDays } from '../officials.service';
 import { readdress } from './drafts';
 import { directoryStrings } from './strings';
 

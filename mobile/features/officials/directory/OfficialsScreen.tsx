@@ -19,8 +19,9 @@ import { Select } from '@/components/Select';
 import { commonStrings } from '@/constants/strings';
 import { useFeature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import { MyMessagesRow } from '../MyMessagesRow';
-import { useOfficials, useToday } from '../officials.service';
+import { useOfficials } from '../officials.service';
 import { StreetProblemRow } from './StreetProblemRow';
 import { directoryStrings } from './strings';
 

@@ -5,7 +5,7 @@ import { Pill } from '@/components/Pill';
 import type { Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
-import { useToday } from '../officials.service';
+import { useToday } from '@/hooks/useToday';
 import { summaryStrings } from '../strings';
 import { threadStrings } from './strings';
 

@@ -12,7 +12,7 @@ import { useMonthWeekOptions, WeekdaysField } from '@/components/form/WeekFields
 import type { FormOf } from '@/hooks/useApiForm';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
-import { useTownClock } from '@/hooks/useTownClock';
+import { useToday } from '@/hooks/useToday';
 import { DatesField } from '@/components/staff/DatesField';
 import { rotasStaffStrings } from './strings';
 
@@ -24,7 +24,7 @@ const DAYS_PREVIEWED = 4;
 function Preview({ form }: { form: RotaForm }): ReactNode {
   const t = useStrings(rotasStaffStrings);
   const formats = useFormats();
-  const { today } = useTownClock();
+  const today = useToday();
   const rule = recurrenceFields.safeParse(useWatch({ control: form.control })).data;
   if (!rule || (rule.repeats === 'cycle' && !rule.firstDay)) return null;
   const days = calendarOf(rule, [], today, addDays(today, 366)).days.slice(0, DAYS_PREVIEWED);

@@ -15,9 +15,10 @@ import { Text } from '@/components/Text';
 import { useApiWhole } from '@/hooks/useApi';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import { useTextScale } from '@/hooks/useWindow';
 import { downloadFrom } from '@/services/download';
-import { useAnswerDays, useToday } from '../../officials.service';
+import { useAnswerDays } from '../../officials.service';
 import { toolStrings } from './strings';
 
 const PERIODS = [
