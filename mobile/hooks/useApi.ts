@@ -15,7 +15,7 @@ import { useCallback, useRef } from 'react';
 import { send, type InputArgs, type LooseInput, type RequestInput } from '@/services/api';
 import { refreshAll, type CacheScope } from '@/services/queryClient';
 import { showDone, showFailure } from '@/services/toast';
-import { currentAvailability } from './useConfig';
+import { currentAvailability } from '@/store/configStore';
 
 interface ReadOptions {
   enabled?: boolean;

@@ -5,9 +5,8 @@ import { formatsFor, type Formats } from '@belfry/core/time/formats';
 import { createContext, useContext, useMemo } from 'react';
 import { iconNamed, type IconName } from '@/components/Icon';
 import { APP_VERSION } from '@/constants/app';
-import { useConfigStore } from '@/store/configStore';
 import { useLanguage } from '@/store/languageStore';
-import { useSessionStore, useUser } from '@/store/sessionStore';
+import { useUser } from '@/store/sessionStore';
 
 interface Provided {
   config: Config;
@@ -72,10 +71,3 @@ export const useFeature = (key: string): Feature =>
     availability: 'off',
     setting: undefined,
   };
-
-/** For code outside components: the queue, reminders, push. */
-export const currentAvailability = (key: string, now = new Date()): Availability =>
-  availabilityOf(
-    useConfigStore.getState().config?.features.find((feature) => feature.key === key),
-    { now, role: useSessionStore.getState().session?.user.role ?? null, appVersion: APP_VERSION },
-  );

@@ -1,9 +1,9 @@
 import { mergeLayout, NO_LAYOUT, type HomeLayout } from '@belfry/core/home/layout';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useConfigStore } from '@/store/configStore';
+import { currentAvailability, useConfigStore } from '@/store/configStore';
 import { savedStore } from '@/store/savedStore';
-import { currentAvailability, useFeatures } from './useConfig';
+import { useFeatures } from './useConfig';
 
 const useLayoutStore = savedStore<HomeLayout>('homeLayout', NO_LAYOUT);
 

@@ -1,3 +1,4 @@
+import { isPhoneLink, writtenLink } from '@belfry/core/config/links';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { commonStrings } from '@/constants/strings';
@@ -11,3 +12,6 @@ export function openLink(url: string): void {
 
 export const call = (phone: string): void =>
   openLink(`tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`);
+
+/** Opens one of the town's links: a site or a phone number. */
+export const followLink = (url: string): void => (isPhoneLink(url) ? call(writtenLink(url)) : openLink(url));

@@ -1,11 +1,14 @@
 import { isFeatureKey } from '@belfry/core/catalogue/catalogue';
 import type { Config } from '@belfry/core/config/api';
+import { availabilityOf, type Availability } from '@belfry/core/config/availability';
 import { settingIn } from '@belfry/core/config/featureSetting';
 import { residentView } from '@belfry/core/config/residentView';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { APP_VERSION } from '@/constants/app';
 import { currentLanguage } from './languageStore';
 import { savedStore } from './savedStore';
+import { useSessionStore } from './sessionStore';
 
 interface ConfigState {
   config: Config | null;
@@ -32,3 +35,10 @@ export function keepConfig(latest: Config): void {
   useConfigStore.setState({ config });
   useSavedConfig.setState({ config: residentView(config, new Date(), currentLanguage()) });
 }
+
+/** For code outside components: the queue, reminders, push. */
+export const currentAvailability = (key: string, now = new Date()): Availability =>
+  availabilityOf(
+    useConfigStore.getState().config?.features.find((feature) => feature.key === key),
+    { now, role: useSessionStore.getState().session?.user.role ?? null, appVersion: APP_VERSION },
+  );

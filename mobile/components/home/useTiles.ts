@@ -6,7 +6,8 @@ import { useMemo } from 'react';
 import type { Tone } from '@/constants/theme';
 import { useFeatures, type Feature } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
-import { followLink, noteOpened } from '@/services/opens.service';
+import { followLink } from '@/services/links';
+import { noteOpened } from '@/services/opens.service';
 import { tabStrings } from '../BottomBar';
 import { homeStrings } from './strings';
 

@@ -1,7 +1,6 @@
 import { excerpt } from '@belfry/core/text/clipped';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { currentAvailability } from '@/hooks/useConfig';
-import { useConfigStore } from '@/store/configStore';
+import { currentAvailability, useConfigStore } from '@/store/configStore';
 import { refreshAll } from '../queryClient';
 import { showDone, showProblem } from '../toast';
 import { deliver } from './deliver';

@@ -8,7 +8,7 @@ const mockToast = jest.fn();
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('../api', () => ({ send: mockSend }));
 jest.mock('../toast', () => ({ showDone: mockToast, showProblem: mockToast }));
-jest.mock('@/hooks/useConfig', () => ({ currentAvailability: () => 'on' }));
+jest.mock('@/store/configStore', () => ({ currentAvailability: () => 'on' }));
 jest.mock('expo-file-system', () => {
   class File {
     constructor(...parts) {

@@ -26,7 +26,7 @@ export interface QueuedItem {
   putOff?: { times: number; until: number };
 }
 
-export const useOutboxStore = savedStore<{ items: QueuedItem[] }>('outbox', { items: [] });
+const useOutboxStore = savedStore<{ items: QueuedItem[] }>('outbox', { items: [] });
 
 export const queuedItems = (): QueuedItem[] => useOutboxStore.getState().items;
 

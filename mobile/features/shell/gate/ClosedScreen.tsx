@@ -10,7 +10,7 @@ import { commonStrings } from '@/constants/strings';
 import { useFormats, type Feature } from '@/hooks/useConfig';
 import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
-import { followLink } from '@/services/opens.service';
+import { followLink } from '@/services/links';
 import { gateStrings } from './strings';
 
 const tones = { off: 'neutral', paused: 'warning', outdated: 'action' } as const;

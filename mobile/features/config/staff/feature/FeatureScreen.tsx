@@ -12,8 +12,9 @@ import { useStrings } from '@/hooks/useStrings';
 import { useLanguage } from '@/store/languageStore';
 import { useStatus } from '../catalogue/useStatus';
 import { useEditor } from '../draft/editor';
-import { DataUse, Readiness } from './About';
+import { DataUse } from './DataUse';
 import { FeatureForm } from './FeatureForm';
+import { Readiness } from './Readiness';
 import { featureStrings } from './strings';
 
 export function FeatureScreen({ featureKey: key }: { featureKey: string }): ReactNode {

@@ -4,13 +4,11 @@ import { languageNames, languages } from '@belfry/core/i18n/language';
 import type { ReactNode } from 'react';
 import { ChoiceField } from '@/components/form/ChoiceFields';
 import { Field, useField } from '@/components/form/Field';
-import { NumberField } from '@/components/form/NumberField';
 import { PositionField } from '@/components/form/PositionField';
 import { Select } from '@/components/Select';
 import { useApi } from '@/hooks/useApi';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { useStrings } from '@/hooks/useStrings';
-import { Panel } from '../Panel';
 import { townStrings } from './strings';
 
 export interface TownFormProps {
@@ -43,14 +41,5 @@ export function HallFields({ form }: TownFormProps): ReactNode {
       />
       <PositionField form={form} label={t('position')} hint={t('positionHint')} />
     </>
-  );
-}
-
-export function RetentionPanel({ form }: TownFormProps): ReactNode {
-  const t = useStrings(townStrings);
-  return (
-    <Panel title={t('personalData')}>
-      <NumberField form={form} name="retentionMonths" label={t('retention')} hint={t('retentionHint')} />
-    </Panel>
   );
 }

@@ -19,7 +19,8 @@ import { refreshAll } from '@/services/queryClient';
 import { showDone } from '@/services/toast';
 import { useLanguage } from '@/store/languageStore';
 import { Panel } from '../Panel';
-import { HallFields, RetentionPanel } from './HallFields';
+import { HallFields } from './HallFields';
+import { RetentionPanel } from './RetentionPanel';
 import { townStrings } from './strings';
 
 const schema: z.ZodType<TownChanges, TownChanges> = townChanges.extend({ lat: latitude, lng: longitude });

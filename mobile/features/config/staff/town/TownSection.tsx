@@ -11,7 +11,8 @@ import { Workbench } from '../draft/Workbench';
 import { Panel } from '../Panel';
 import { ClosedDaysFields } from './ClosedDaysFields';
 import { ColourFields } from './ColourFields';
-import { HallFields, RetentionPanel } from './HallFields';
+import { HallFields } from './HallFields';
+import { RetentionPanel } from './RetentionPanel';
 import { townStrings } from './strings';
 
 function TownForm(): ReactNode {
