@@ -56,7 +56,7 @@ export function DrawnMap({ camera, markers, onMove, onPress }: MapSurfaceProps):
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <Streets camera={shown} />
+      <Streets camera={shown} width={width} height={height} />
       <View
         role="application"
         aria-label="Drawn map: the arrow keys move it"

@@ -1,7 +1,8 @@
-import { offsetOf, type Camera } from '@belfry/core/geo/camera';
-import { useId, type ReactNode } from 'react';
+import { offsetOf, type Camera, type Size } from '@belfry/core/geo/camera';
+import { Image } from 'expo-image';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, G, Path, Pattern, Rect } from 'react-native-svg';
+import type { Palette } from '@/constants/theme';
 import { useColours } from '@/hooks/useTheme';
 
 const TILE = 480;
@@ -12,40 +13,46 @@ const LANES =
 const AVENUES =
   'M240 -10V20C240 140 262 190 250 280S240 420 240 490M-10 262H20C140 262 180 180 300 186S420 262 490 262';
 
+/** One square of the plan. Its edges meet those of its neighbours. */
+function tileIn({ goodTint, action, border, surface }: Palette): string {
+  const line = (path: string, colour: string, width: number, opacity = 1): string =>
+    `<path d="${path}" stroke="${colour}" stroke-width="${width}" stroke-opacity="${opacity}"/>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE}" height="${TILE}" viewBox="0 0 ${TILE} ${TILE}" fill="none">
+    <path d="${PARKS}" fill="${goodTint}"/>${line(RIVER, action, 26, 0.2)}
+    ${line(LANES, border, 9)}${line(AVENUES, border, 17)}
+    ${line(LANES, surface, 7)}${line(AVENUES, surface, 14)}</svg>`;
+  return `data:image/svg+xml;base64,${btoa(svg)}`;
+}
+
+/** Where tiles start along one side of the map, so as to cover it when one of them starts at `origin`. */
+function startsAlong(length: number, origin: number, side: number): number[] {
+  const first = Math.round(origin - side * Math.ceil(origin / side));
+  return Array.from({ length: Math.ceil((length - first) / side) }, (_, index) => first + index * side);
+}
+
 /** An invented street plan that repeats for ever, and moves and grows with the camera. */
-export function Streets({ camera }: { camera: Camera }): ReactNode {
-  const colours = useColours();
-  const id = `streets${useId().replace(/\W/g, '')}`;
+export function Streets({ camera, width, height }: Size & { camera: Camera }): ReactNode {
+  const uri = tileIn(useColours());
   // The plan starts again at every third zoom, so that it is never a blur nor one vast block.
-  const scale = 1.3 ** (camera.zoom % 3) * 0.6;
-  const side = TILE * scale;
+  const side = Math.round(TILE * 1.3 ** (camera.zoom % 3) * 0.6);
   const origin = offsetOf({ lat: 0, lng: 0 }, camera);
   return (
     <View aria-hidden style={styles.ground}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <Pattern
-            id={id}
-            patternUnits="userSpaceOnUse"
-            x={origin.x % side}
-            y={origin.y % side}
-            width={side}
-            height={side}
-          >
-            <G transform={`scale(${scale})`} fill="none">
-              <Path d={PARKS} fill={colours.goodTint} />
-              <Path d={RIVER} stroke={colours.action} strokeOpacity={0.2} strokeWidth={26} />
-              <Path d={LANES} stroke={colours.border} strokeWidth={9} />
-              <Path d={AVENUES} stroke={colours.border} strokeWidth={17} />
-              <Path d={LANES} stroke={colours.surface} strokeWidth={7} />
-              <Path d={AVENUES} stroke={colours.surface} strokeWidth={14} />
-            </G>
-          </Pattern>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${id})`} />
-      </Svg>
+      {startsAlong(height, origin.y, side).map((top, row) =>
+        startsAlong(width, origin.x, side).map((left, column) => (
+          <Image
+            key={`${row}.${column}`}
+            source={{ uri }}
+            alt=""
+            accessibilityLabel=""
+            style={{ position: 'absolute', top, left, width: side, height: side }}
+          />
+        )),
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ ground: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  ground: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});
