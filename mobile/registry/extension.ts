@@ -13,8 +13,8 @@ export interface Summary {
 export interface Extension {
   /** Always mounted, whatever the feature's state. */
   Background?: ComponentType;
-  /** Each hook gives its feature's card, or null. It must fetch nothing unless `enabled`. */
-  summaries?: Partial<Record<FeatureKey, (enabled: boolean) => Summary | null>>;
+  /** Each hook gives its feature's card, or null. It runs only while that feature works and Home has room. */
+  summaries?: Partial<Record<FeatureKey, () => Summary | null>>;
   /** At the top of Home. */
   HomeBanner?: ComponentType;
   /** In Settings: choices, or the way to one's own items, which outlast their feature. */

@@ -14,7 +14,7 @@ const MOST_CARDS = 2;
 
 interface Source {
   key: string;
-  useSummary(enabled: boolean): Summary | null;
+  useSummary(): Summary | null;
 }
 
 const sources: readonly Source[] = extensions
@@ -46,7 +46,7 @@ const cardsFrom = ([source, ...rest]: readonly Source[], room: number): ReactNod
 
 function CardAndRest(props: { source: Source; rest: readonly Source[]; room: number }): ReactNode {
   const { useSummary } = props.source;
-  const summary = useSummary(true);
+  const summary = useSummary();
   return (
     <>
       {summary && <SummaryCard {...summary} />}

@@ -29,9 +29,9 @@ export function CanteenScreen(): ReactNode {
   const t = useStrings(canteenStrings);
   const { label, icon } = useFeature('canteen');
   const today = useToday();
-  const canteen = useCanteen({ school: useLocalSearchParams<{ school?: string }>().school });
+  const canteen = useCanteen(useLocalSearchParams<{ school?: string }>().school);
   // The picker stays while another school's menus load, or cannot.
-  const common = useCanteen({ school: '' });
+  const common = useCanteen('');
   const view = canteen.data ?? common.data;
   const hasSchools = view !== undefined && view.schools.length > 0;
   const menus = canteen.data?.menus.filter(({ day }) => day >= today) ?? [];

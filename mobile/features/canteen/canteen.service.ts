@@ -8,13 +8,7 @@ const useSchoolStore = savedStore('canteen', { school: '' });
 export const rememberSchool = (school: string): void => useSchoolStore.setState({ school });
 
 /** The menus of `school`, or else of the one that was last chosen on this device. */
-export function useCanteen({
-  school,
-  enabled,
-}: {
-  school?: string;
-  enabled?: boolean;
-}): UseQueryResult<CanteenView> {
+export function useCanteen(school?: string): UseQueryResult<CanteenView> {
   const remembered = useSchoolStore((state) => state.school);
-  return useApi(getCanteen, { query: { school: school ?? remembered } }, { enabled });
+  return useApi(getCanteen, { query: { school: school ?? remembered } });
 }

@@ -4,10 +4,10 @@ import type { Extension, Summary } from '@/registry/extension';
 import { useCanteen } from './canteen.service';
 import { canteenStrings } from './strings';
 
-function useTodaysMenu(enabled: boolean): Summary | null {
+function useTodaysMenu(): Summary | null {
   const t = useStrings(canteenStrings);
   const today = useToday();
-  const dishes = useCanteen({ enabled }).data?.menus.find(({ day }) => day === today)?.dishes ?? [];
+  const dishes = useCanteen().data?.menus.find(({ day }) => day === today)?.dishes ?? [];
   const main = dishes.find(({ course }) => course === 'main') ?? dishes[0];
   if (!main) return null;
   return {

@@ -8,10 +8,8 @@ import { useNow } from '@/hooks/useNow';
 
 export const useOfficials = (): UseQueryResult<Official[]> => useApiWhole(listOfficials);
 
-export const useMyMessages = (options?: {
-  enabled?: boolean;
-  refetchInterval?: number;
-}): UseInfiniteQueryResult<MyMessage[]> => useApiPages(listMyMessages, {}, options);
+export const useMyMessages = (options?: { refetchInterval: number }): UseInfiniteQueryResult<MyMessage[]> =>
+  useApiPages(listMyMessages, {}, options);
 
 /** The answer time that the town promises, in working days. */
 export const useAnswerDays = (): number => optionsOf(useConfig().features, 'officials').answerDays;

@@ -8,12 +8,11 @@ import { extensionStrings } from './extensionStrings';
 import { useMyRounds } from './rotas.service';
 
 export const nextRoundSummary = (feature: RotasKey) =>
-  function useNextRoundSummary(enabled: boolean): Summary | null {
+  function useNextRoundSummary(): Summary | null {
     const t = useStrings(extensionStrings);
     const clock = useTownClock();
     const card = { label: rotasManifestOf(feature).texts.next[useLanguage()], href: `/${feature}` };
-    const { rotas = [], mustChoose, eveningHour } = useMyRounds(feature, enabled);
-    if (!enabled) return null;
+    const { rotas = [], mustChoose, eveningHour } = useMyRounds(feature);
     if (mustChoose) return { ...card, value: t('chooseZone') };
     const round = nextRound(rotas, clock.now, eveningHour);
     return round ? { ...card, value: clock.dayName(round.day), detail: namesIn(round) } : null;
