@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { useFeature, useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { services } from '@/services/services';
-import { invoiceStrings } from './invoiceStrings';
+import { invoiceStrings } from './strings';
 import type { Payment } from './usePayment';
 
 interface Props {

@@ -5,12 +5,12 @@ import { Screen } from '@/components/Screen';
 import { SignedIn } from '@/components/signIn/SignedIn';
 import { useStrings } from '@/hooks/useStrings';
 import { services } from '@/services/services';
-import { useInvoice } from './family.service';
+import { useInvoice } from '../family.service';
+import { familyStrings } from '../strings';
 import { InvoiceCard } from './InvoiceCard';
-import { invoiceStrings } from './invoiceStrings';
 import { PayActions } from './PayActions';
 import { ReceiptActions } from './ReceiptActions';
-import { familyStrings } from './strings';
+import { invoiceStrings } from './strings';
 import { usePayment } from './usePayment';
 
 function OpenInvoice({ id }: { id: string }): ReactNode {

@@ -6,7 +6,7 @@ import { IconSquare } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Heading, Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useConfig';
-import { InvoicePill } from './InvoicePill';
+import { InvoicePill } from '../InvoicePill';
 import { useInvoiceLines } from './useInvoiceLines';
 
 /** The amount, then what can be done about it (`children`), then the particulars. */

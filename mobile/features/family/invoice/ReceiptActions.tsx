@@ -5,9 +5,9 @@ import { commonStrings } from '@/constants/strings';
 import { useFormats, useTown } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { showProblem } from '@/services/toast';
-import { invoiceStrings } from './invoiceStrings';
 import { printer } from './printer';
 import { receiptPage } from './receiptPage';
+import { invoiceStrings } from './strings';
 import { useInvoiceLines } from './useInvoiceLines';
 
 const failed = (): void => showProblem(commonStrings()('cannotOpen'));

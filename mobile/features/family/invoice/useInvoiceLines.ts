@@ -2,8 +2,8 @@ import type { Invoice } from '@belfry/core/family/api';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useUser } from '@/store/sessionStore';
-import { invoiceStrings } from './invoiceStrings';
 import type { Line } from './receiptPage';
+import { invoiceStrings } from './strings';
 
 /** An invoice's particulars, the same on screen and on paper. */
 export function useInvoiceLines({ ref, createdAt, paidAt, paymentMethod, paymentRef }: Invoice): Line[] {
