@@ -10,7 +10,7 @@ export default defineConfig({
   forbidOnly: true,
   workers: Math.min(availableParallelism(), 3),
   timeout: 180_000,
-  expect: { timeout: 20_000 },
+  expect: { timeout: 20_000, toPass: { timeout: 20_000 } },
   reporter: 'list',
   use: {
     // A test's page closes before V8's optimising compilers have paid for themselves.

@@ -1,9 +1,7 @@
 import { getAlertReach } from '@belfry/core/alerts/staffApi';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, shown, tab, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { expectNotified, notification, tapNotification } from './support/notifications';
-
-const tab = (page, name) => page.getByRole('tab', { name });
 
 test('10. Alert by topic', async ({ open, town }) => {
   const [subscribed, unsubscribed, staff] = await Promise.all([
@@ -23,7 +21,7 @@ test('10. Alert by topic', async ({ open, town }) => {
   await textbox(staff, 'Title').fill('Strong winds from 4 pm');
   await textbox(staff, 'Message').fill('Parks close early this evening.');
   await button(staff, 'Send alert').click();
-  await expect(staff.getByRole('dialog')).toContainText('pushed to 2 devices');
+  await expect(dialog(staff)).toContainText('pushed to 2 devices');
   expect(town.push.sent).toEqual([]);
   await button(staff, 'Send now').click();
 
@@ -40,7 +38,7 @@ test('10. Alert by topic', async ({ open, town }) => {
   await expect(notification(unsubscribed)).toHaveCount(0);
 
   await button(staff, 'Withdraw').click();
-  await button(staff.getByRole('dialog'), 'Withdraw').click();
+  await button(dialog(staff), 'Withdraw').click();
   await expect(shown(staff, 'Withdrawn')).toBeVisible();
   await button(unsubscribed, /Strong winds/).click();
   await expect(shown(unsubscribed, 'The town hall has withdrawn this alert.')).toBeVisible();

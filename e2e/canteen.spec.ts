@@ -1,5 +1,5 @@
 import { staffMenus } from '@belfry/core/canteen/staffApi';
-import { button, shown, textbox } from './support/controls';
+import { button, save, shown, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const MONDAY_MORNING = '2031-03-03T08:00:00Z';
@@ -20,12 +20,9 @@ test("canteen: the chosen school is remembered, and Home shows today's menu", as
   await button(staff, 'Allergens: Main course').click();
   await staff.getByRole('checkbox', { name: 'Fish' }).click();
   await button(staff, 'Done').click();
-  await button(staff, 'Save').click();
-  await expect(button(staff, /Hake with lemon/)).toBeVisible();
+  await save(staff, /Hake with lemon/);
 
-  const resident = await open('about:blank');
-  await resident.clock.setSystemTime(MONDAY_MORNING);
-  await resident.goto('/canteen?school=École des Tilleuls');
+  const resident = await open('/canteen?school=École des Tilleuls', { now: MONDAY_MORNING });
   await expect(shown(resident, 'Leek pie')).toBeVisible();
   await resident.getByRole('radio', { name: 'Jean Moulin' }).click();
   await expect(shown(resident, 'Today')).toBeVisible();

@@ -1,5 +1,6 @@
 import { testLogins } from '@belfry/dev/logins';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, shown, textbox } from './support/controls';
+import { storedBy } from './support/device';
 import { expect, PHONE, test } from './support/fixtures';
 import { signInByMail } from './support/signIn';
 
@@ -30,7 +31,7 @@ test('staff sign in on a phone, add a colleague and remove them', async ({ open,
 
   await button(page, /Noor/).click();
   await button(page, 'Delete').click();
-  await button(page.getByRole('dialog'), 'Delete').click();
+  await button(dialog(page), 'Delete').click();
   await expect(button(page, /clerk@town/)).toBeVisible();
   await expect(button(page, /Noor/)).toHaveCount(0);
 });
@@ -45,7 +46,7 @@ test('at a desk, what staff typed survives opening another item and never reache
   await expect(page).toHaveURL(/\/staff\/team\/[\da-f-]{36}$/);
   await button(page, 'Add').click();
   await expect(textbox(page, 'Name')).toHaveValue('Half typed');
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Half typed|\/staff\//);
+  expect(await storedBy(page)).not.toMatch(/Half typed|\/staff\//);
 });
 
 test('a session that has ended returns to Sign-in, then to the same place', async ({ open, town }) => {

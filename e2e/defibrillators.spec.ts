@@ -1,6 +1,7 @@
 import { listDefibrillators } from '@belfry/core/defibrillators/api';
 import { staffDefibrillators } from '@belfry/core/defibrillators/staffApi';
 import { button, shown, textbox } from './support/controls';
+import { cutOffApi, storedBy } from './support/device';
 import { expect, test } from './support/fixtures';
 
 const sites = [
@@ -37,8 +38,8 @@ test('4. Nearest defibrillators', async ({ open, town }) => {
   await expect(button(map(page), 'Station, Working')).toBeVisible();
 
   // After a restart, with the server out of reach and a GPS that never answers.
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Library');
-  await page.route('**/api/**', (route) => route.abort());
+  await expect.poll(() => storedBy(page)).toContain('Library');
+  await cutOffApi(page);
   await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => undefined));
   await page.clock.setSystemTime(Date.now() + 3.5 * 3_600_000);
   await page.reload();

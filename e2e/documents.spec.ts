@@ -1,6 +1,7 @@
 import { staffDocuments } from '@belfry/core/documents/staffApi';
 import { writePdf } from '@belfry/dev/demo/pdf';
-import { button, heading, textbox } from './support/controls';
+import { button, heading, save, textbox } from './support/controls';
+import { chooseFile, download } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const link = 'https://town.example/document';
@@ -13,19 +14,14 @@ async function openForm({ town, open }, feature, earlier) {
 
 async function saveAs(page, title) {
   await textbox(page, 'Title').fill(title);
-  await button(page, 'Save').click();
-  await expect(button(page, new RegExp(title))).toBeVisible();
+  await save(page, new RegExp(title));
 }
 
 test('council: papers are listed by meeting and by year, and a PDF opens', async ({ town, open }) => {
   const staff = await openForm({ town, open }, 'council', { title: 'Old grants', day: '2023-06-01' });
   await staff.getByRole('radio', { name: 'Minutes' }).click();
   await staff.getByLabel('Date of the meeting').fill('2024-03-21');
-  const [chooser] = await Promise.all([
-    staff.waitForEvent('filechooser'),
-    button(staff, 'Choose a PDF').click(),
-  ]);
-  await chooser.setFiles({
+  await chooseFile(staff, 'Choose a PDF', {
     name: 'a.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.from(await writePdf('Minutes').text()),
@@ -40,11 +36,8 @@ test('council: papers are listed by meeting and by year, and a PDF opens', async
   ]);
   await resident.getByRole('radio', { name: '2024' }).click();
   await expect(button(resident, /Old grants/)).toBeHidden();
-  const [download] = await Promise.all([
-    resident.waitForEvent('download'),
-    button(resident, /Budget debate Minutes · PDF/).click(),
-  ]);
-  expect(download.suggestedFilename()).toBe('Budget debate.pdf');
+  const pdf = await download(resident, /Budget debate Minutes · PDF/);
+  expect(pdf.suggestedFilename()).toBe('Budget debate.pdf');
 });
 
 test('publications: the latest comes first, and what was seen of any year can be searched offline', async ({

@@ -1,7 +1,5 @@
-import { button, heading } from './support/controls';
+import { button, heading, tab } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const tab = (page, name) => page.getByRole('tab', { name });
 
 test('a new town is empty, and each of a resident’s lists says so', async ({ open }) => {
   const page = await open('/', { as: 'parent' });

@@ -1,12 +1,12 @@
 import { invoiceResource } from '@belfry/core/family/staffApi';
 import { testLogins } from '@belfry/dev/logins';
 import { testCards } from '@belfry/dev/payments/testCards';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, save, shown, tab, textbox } from './support/controls';
+import { storedBy } from './support/device';
 import { expect, test } from './support/fixtures';
 import { signInByMail } from './support/signIn';
 
 const PAY = 'Pay €12.50';
-const tab = (page, name) => page.getByRole('tab', { name });
 
 const bill = (town) =>
   town.staff.call(invoiceResource.create, {
@@ -15,8 +15,8 @@ const bill = (town) =>
 
 async function giveCard(page, number) {
   await textbox(page, 'Card number').fill(number);
-  await button(page.getByRole('dialog'), PAY).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(dialog(page), PAY).click();
+  await expect(dialog(page)).toBeHidden();
 }
 
 test('8. Successful payment', async ({ open, town }) => {
@@ -24,8 +24,7 @@ test('8. Successful payment', async ({ open, town }) => {
   await textbox(desk, 'Parent’s e-mail address').fill(testLogins.parent);
   await textbox(desk, 'Amount').fill('12,50');
   await textbox(desk, 'Period').fill('May 2026');
-  await button(desk, 'Save').click();
-  await expect(button(desk, /€12\.50.*Unpaid/)).toBeVisible();
+  await save(desk, /€12\.50.*Unpaid/);
 
   const page = await open('/family/invoices', { as: 'parent' });
   await button(page, /€12\.50.*Unpaid/).click();
@@ -45,7 +44,7 @@ test('8. Successful payment', async ({ open, town }) => {
 test('9. Declined payment', async ({ open, town }) => {
   const page = await open(`/invoices/${(await bill(town)).id}`, { as: 'parent' });
   await button(page, PAY).click();
-  await button(page.getByRole('dialog'), 'Close').click();
+  await button(dialog(page), 'Close').click();
   await expect
     .poll(() => town.db.rows('select state from payment_attempts'))
     .toEqual([{ state: 'cancelled' }]);
@@ -57,7 +56,7 @@ test('9. Declined payment', async ({ open, town }) => {
   await expect(shown(page, 'The card has insufficient funds.')).toBeVisible();
 
   await button(page, PAY).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(dialog(page)).toBeVisible();
   await town.setFeature('family', 'off');
   await giveCard(page, testCards.succeeding);
   await page.goto('/settings');
@@ -73,14 +72,12 @@ test('the family space asks to sign in, keeps its tab when the session ends, and
   const desk = await open('/staff/family/children/new', { as: 'staff' });
   await textbox(desk, 'First name').fill('Léa');
   await textbox(desk, 'Parent’s e-mail address').fill(testLogins.parent);
-  await button(desk, 'Save').click();
-  await expect(button(desk, /Léa/)).toBeVisible();
+  await save(desk, /Léa/);
   await tab(desk, 'Bookings').click();
   await button(desk, 'Add').click();
   await desk.getByRole('radio', { name: 'Léa' }).click();
   await desk.getByLabel('Date', { exact: true }).fill('2090-03-06');
-  await button(desk, 'Save').click();
-  await expect(button(desk, /Léa.*Canteen/)).toBeVisible();
+  await save(desk, /Léa.*Canteen/);
   await tab(desk, 'Invoices').click();
   await button(desk, /€12\.50/).click();
   await button(desk, 'Record a counter payment').click();
@@ -100,7 +97,7 @@ test('the family space asks to sign in, keeps its tab when the session ends, and
   await expect(heading(page, 'Monday 6 March')).toBeVisible();
   await expect(page).toHaveURL('/family/bookings');
 
-  const onDisk = () => page.evaluate(() => JSON.stringify(localStorage));
+  const onDisk = () => storedBy(page);
   await expect.poll(onDisk).toContain('Léa');
   await tab(page, 'Children').click();
   await button(page, 'Sign out').click();

@@ -36,7 +36,7 @@ async function expectStates(page, role, features) {
     await returnToForeground(page);
     const names = (await tilesOf(page)).map((name) => name.replace(', New', ''));
     expect(names.sort()).toEqual([...tiles, 'Settings'].sort());
-  }).toPass({ timeout: 20_000 });
+  }).toPass();
 
   const links = features.map(({ key, name }) => ({
     path: `/${key}`,

@@ -2,20 +2,18 @@ import { featuresIn } from '@belfry/core/catalogue/catalogue';
 import { getConfig } from '@belfry/core/config/api';
 import { getDraft } from '@belfry/core/config/staffApi';
 import { sendReport } from '@belfry/core/reports/api';
-import { drawPicture } from '@belfry/dev/demo/pictures';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, group, heading, radio, shown, textbox, toggle } from './support/controls';
+import { storedBy } from './support/device';
+import { choosePicture } from './support/files';
 import { expect, test } from './support/fixtures';
 import { publish, tilesOf } from './support/home';
 
-const card = (page, name) => page.getByRole('group', { name, exact: true });
-const toggle = (page, name) => page.getByRole('switch', { name, exact: true });
-const radio = (page, name) => page.getByRole('radio', { name });
 const enabledIn = async (town) =>
   (await town.guest().call(getConfig)).features.filter(({ enabled }) => enabled).map(({ key }) => key);
 
 async function review(page) {
   await button(page, 'Review and publish').click();
-  return page.getByRole('dialog');
+  return dialog(page);
 }
 
 async function publishFrom(sheet) {
@@ -82,7 +80,7 @@ test.describe('a new town', () => {
       await button(page, 'Settings of Officials').click();
       await textbox(page, 'Answer time').fill('5');
       await button(page, 'Discard').click();
-      await button(page.getByRole('dialog'), 'Discard').click();
+      await button(dialog(page), 'Discard').click();
       await expect(textbox(page, 'Answer time')).toHaveValue('10');
       await expect(button(page, 'Review and publish')).toBeHidden();
     });
@@ -107,7 +105,7 @@ test('a draft shows in the preview, survives a reload, is published as one revis
   await toggle(page, 'Report').click();
   await page.getByRole('searchbox').fill('bin days');
   await toggle(page, 'Waste').click();
-  await expect(card(page, 'Waste')).toContainText('On after publishing');
+  await expect(group(page, 'Waste')).toContainText('On after publishing');
   await button(page, 'Settings of Waste').click();
   await textbox(page, 'Name in English').fill('Bins');
   await expect.poll(async () => (await tilesOf(page)).slice(-2)).toEqual(['Settings', 'Bins, New']);
@@ -125,22 +123,13 @@ test('a draft shows in the preview, survives a reload, is published as one revis
   await button(page, 'Move Events up').click();
 
   await button(page, 'Town').click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a picture').click(),
-  ]);
-  const crest = await drawPicture(1);
-  await chooser.setFiles({
-    name: crest.name,
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from(await crest.arrayBuffer()),
-  });
+  await choosePicture(page);
   await expect(page.getByRole('img', { name: 'Crest' })).toBeVisible();
   await textbox(page, 'Colour code').fill('#ffe066');
   await expect(shown(page, 'This colour is too pale to read')).toBeVisible();
   await expect.poll(async () => (await town.staff.call(getDraft)).draft.town?.colour).toBe('#FFE066');
   expect(await town.guest().call(getConfig)).toEqual(before);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Bins|pool\.example/);
+  expect(await storedBy(page)).not.toMatch(/Bins|pool\.example/);
 
   await page.reload();
   const tiles = ['Events', 'News', 'Town info', 'Defibrillators', 'Family', 'Officials', 'Polls'];
@@ -156,11 +145,11 @@ test('a draft shows in the preview, survives a reload, is published as one revis
 
   await button(page, 'Features').click();
   await button(page, 'History').click();
-  await expect(card(page, `Revision ${before.revision + 1}`)).toContainText(
+  await expect(group(page, `Revision ${before.revision + 1}`)).toContainText(
     /clerk@town.*Current.*Town: new crest, colour #FFE066/,
   );
-  await button(card(page, `Revision ${before.revision}`), 'Restore').click();
-  await button(page.getByRole('dialog'), 'Restore').click();
+  await button(group(page, `Revision ${before.revision}`), 'Restore').click();
+  await button(dialog(page), 'Restore').click();
   await expect(shown(page, `Restored revision ${before.revision}`)).toBeVisible();
   expect(await town.guest().call(getConfig)).toEqual({ ...before, revision: before.revision + 2 });
 });

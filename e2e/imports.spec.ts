@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { button, shown } from './support/controls';
+import { chooseFile, download } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const FILE = `Annuaire de la mairie;;
@@ -13,8 +14,7 @@ Police municipale;202;à venir
 test('a clerk corrects the columns, previews, imports and exports', async ({ town, open }) => {
   await town.setFeature('numbers', 'on');
   const page = await open('/staff/numbers', { as: 'staff' });
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Import').click()]);
-  await chooser.setFiles({ name: 'annuaire.csv', mimeType: 'text/csv', buffer: Buffer.from(FILE) });
+  await chooseFile(page, 'Import', { name: 'annuaire.csv', mimeType: 'text/csv', buffer: Buffer.from(FILE) });
 
   async function choose(field, column) {
     await button(page, new RegExp(`^${field}: `)).click();
@@ -34,6 +34,6 @@ test('a clerk corrects the columns, previews, imports and exports', async ({ tow
   await button(page, 'Done').click();
   await expect(button(page, /État civil 01 99 00 10 20/)).toBeVisible();
 
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export').click()]);
-  expect(await readFile(await download.path(), 'utf8')).toContain('Accueil,01 99 00 10 00,,,no');
+  const exported = await download(page, 'Export');
+  expect(await readFile(await exported.path(), 'utf8')).toContain('Accueil,01 99 00 10 00,,,no');
 });

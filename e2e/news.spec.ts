@@ -1,6 +1,7 @@
 import { staffNews } from '@belfry/core/news/staffApi';
-import { drawPicture } from '@belfry/dev/demo/pictures';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, heading, save, shown, textbox } from './support/controls';
+import { API, cutOffApi } from './support/device';
+import { choosePicture } from './support/files';
 import { expect, test } from './support/fixtures';
 
 test('staff publish news; a resident shares it, and reads it again offline after a restart', async ({
@@ -16,14 +17,10 @@ test('staff publish news; a resident shares it, and reads it again offline after
 
   await textbox(staff, 'Title').fill('The path is open');
   await textbox(staff, 'Text').fill('Walk from the <b>mill</b> to Les Prés.');
-  const choosing = staff.waitForEvent('filechooser');
-  await button(staff, 'Choose a picture').click();
-  const buffer = Buffer.from(await (await drawPicture(1)).arrayBuffer());
-  await (await choosing).setFiles({ name: 'path.jpg', mimeType: 'image/jpeg', buffer });
+  await choosePicture(staff);
   await expect(button(staff, 'Replace')).toBeVisible();
   await expect(button(staff, 'Save')).not.toHaveAttribute('aria-busy', 'true');
-  await button(staff, 'Save').click();
-  await expect(button(staff, /The path is open/)).toBeVisible();
+  await save(staff, /The path is open/);
 
   await button(page, 'Back').click();
   await button(page, /^News/).click();
@@ -36,7 +33,7 @@ test('staff publish news; a resident shares it, and reads it again offline after
   await staff.goto(link.slice(0, -4));
   await expect(heading(staff, 'This could not be found')).toBeVisible();
 
-  await page.route('**/api/**', (route) => route.abort());
+  await cutOffApi(page);
   await page.goto(link);
   await expect(shown(page, 'You are offline')).toBeVisible();
   await expect(heading(page, 'The path is open')).toBeVisible();
@@ -70,7 +67,7 @@ test('a server error or 15 seconds of silence shows Retry, and never takes away 
       send.call(this, body);
     };
   });
-  await page.route('**/api/**', () => undefined);
+  await page.route(API, () => undefined);
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await button(page, /^Polls/).click();

@@ -1,6 +1,6 @@
 import { addDays, dayOf } from '@belfry/core/time/days';
-import { drawPicture } from '@belfry/dev/demo/pictures';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, heading, save, shown, textbox } from './support/controls';
+import { choosePicture } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const inDays = (count) => addDays(dayOf(new Date(), 'Europe/Paris'), count);
@@ -10,11 +10,6 @@ async function openEditor({ open, town }, feature, whenEmpty) {
   const staff = await open(`/staff/${feature}/new`, { as: 'staff' });
   await expect(heading(staff, whenEmpty)).toBeVisible();
   return staff;
-}
-
-async function save(staff, title) {
-  await button(staff, 'Save').click();
-  await expect(button(staff, title)).toBeVisible();
 }
 
 test('roadworks: planned works reach residents by an alert, on the map and in the list', async ({
@@ -68,15 +63,7 @@ test('lost and found: an item shows its photo and where to collect it, then that
   const staff = await openEditor({ open, town }, 'lost-found', 'Nothing has been handed in');
   await textbox(staff, 'What was found').fill('Framed picture');
   await textbox(staff, 'Where to collect').fill('Front desk');
-  const [chooser] = await Promise.all([
-    staff.waitForEvent('filechooser'),
-    button(staff, 'Choose a picture').click(),
-  ]);
-  await chooser.setFiles({
-    name: 'found.jpg',
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from(await (await drawPicture(1)).arrayBuffer()),
-  });
+  await choosePicture(staff);
   await expect(button(staff, 'Remove')).toBeVisible();
   await save(staff, /Framed picture/);
 

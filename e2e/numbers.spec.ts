@@ -1,4 +1,4 @@
-import { button, heading, textbox } from './support/controls';
+import { button, heading, save, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('numbers: emergencies come first, and one tap calls', async ({ town, open }) => {
@@ -12,8 +12,7 @@ test('numbers: emergencies come first, and one tap calls', async ({ town, open }
     await textbox(staff, 'Name').fill(name);
     await textbox(staff, 'Phone number').fill(phone);
     if (name === 'Police') await staff.getByRole('switch', { name: 'Emergency number' }).click();
-    await button(staff, 'Save').click();
-    await expect(button(staff, new RegExp(name))).toBeVisible();
+    await save(staff, new RegExp(name));
   }
 
   const resident = await open('/numbers');

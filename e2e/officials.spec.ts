@@ -4,13 +4,13 @@ import { addOfficial, INES, lastMailTo, linkIn, replyByMail, TAREK } from '@belf
 import { listen } from '@belfry/server/server';
 import { getRequestListener } from '@hono/node-server';
 import sharp from 'sharp';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, save, shown, textbox } from './support/controls';
+import { API, cutOffApi, storedBy } from './support/device';
+import { chooseFile } from './support/files';
 import { expect, test as base } from './support/fixtures';
 import {
   attachPlan,
   BODY,
-  chooseFile,
-  dialog,
   fillMessage,
   RESIDENT,
   sendAnswer,
@@ -36,8 +36,7 @@ test('11. Message to an official', async ({ open, town }) => {
   await textbox(staff, /^Name/).fill(INES.name);
   await textbox(staff, 'Role').fill(INES.role);
   await textbox(staff, 'Search keywords').fill('canteen, crèche');
-  await button(staff, 'Save').click();
-  await expect(button(staff, /Inès Carvalho.*No address/)).toBeVisible();
+  await save(staff, /Inès Carvalho.*No address/);
 
   const resident = await open('/officials');
   await resident.getByRole('searchbox').fill('CRECHE');
@@ -66,7 +65,7 @@ test('11. Message to an official', async ({ open, town }) => {
   await button(resident, 'Erase my data').click();
   await button(dialog(resident), 'Erase').click();
   await expect(heading(resident, 'No messages yet')).toBeVisible();
-  await expect.poll(() => resident.evaluate(() => JSON.stringify(localStorage))).not.toContain(SUBJECT);
+  await expect.poll(() => storedBy(resident)).not.toContain(SUBJECT);
 });
 
 test('a message goes to the official’s mailbox, comes back by mail reply and is followed up', async ({
@@ -153,7 +152,7 @@ test('a draft and its photo survive a restart, wait offline and are sent exactly
   await chooseFile(page, 'Add a photo or PDF', { name: 'crossing.png', mimeType: 'image/png', buffer });
   await expect(button(page, 'Remove crossing.png')).toBeVisible();
 
-  await page.route('**/api/**', (route) => route.abort());
+  await cutOffApi(page);
   await page.reload();
   await expect(textbox(page, 'Message')).toHaveValue(BODY);
   await button(page, 'Send message').click();
@@ -164,7 +163,7 @@ test('a draft and its photo survive a restart, wait offline and are sent exactly
   const loseTheAnswer = (route) => route.fetch().then(() => route.abort());
   await page.route('**/officials/*/messages', loseTheAnswer, { times: 1 });
   const lost = page.waitForEvent('requestfailed', (request) => /officials\/.+\/messages/.test(request.url()));
-  await page.unroute('**/api/**');
+  await page.unroute(API);
   const reconnect = () =>
     page
       .context()

@@ -1,8 +1,9 @@
 import { followUp } from '@belfry/core/officials/api';
 import { addOfficial, INES, lastMailTo, replyByMail, TAREK, writeTo } from '@belfry/dev/testing/messages';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, save, shown, textbox } from './support/controls';
+import { storedBy } from './support/device';
 import { DESK, expect, test } from './support/fixtures';
-import { attachPlan, dialog, RESIDENT, SUBJECT } from './support/officials';
+import { attachPlan, RESIDENT, SUBJECT } from './support/officials';
 
 async function choose(page, menu, item) {
   await button(page, menu).click();
@@ -17,13 +18,12 @@ test('an answer to a conversation that changed is stopped, and its draft is kept
   const page = await open('/staff/messages/saved/new', { as: 'staff' });
   await textbox(page, 'Title').fill('Thanks');
   await textbox(page, 'Text').fill('Thank you for telling us.');
-  await button(page, 'Save').click();
-  await expect(button(page, /^Thanks/)).toBeVisible();
+  await save(page, /^Thanks/);
   await button(page, 'Back to the inbox').click();
   await button(page, new RegExp(SUBJECT)).click();
   await choose(page, 'Saved answers', /^Thanks/);
   await expect(shown(page, 'Draft saved')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Thank you|Crossing/);
+  expect(await storedBy(page)).not.toMatch(/Thank you|Crossing/);
   // A low window moves the composer into the conversation.
   await page.setViewportSize({ ...DESK, height: 600 });
   await page.evaluate(() => new Promise(requestAnimationFrame));

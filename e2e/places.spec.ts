@@ -1,6 +1,7 @@
 import { manifestOf } from '@belfry/core/catalogue/catalogue';
 import { staffPlaces } from '@belfry/core/places/staffApi';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, checkbox, heading, radio, shown, textbox, toggle } from './support/controls';
+import { API, cutOffApi } from './support/device';
 import { expect, test } from './support/fixtures';
 import { returnToForeground } from './support/home';
 
@@ -11,9 +12,6 @@ const AT_THE_TOWN_HALL = {
   permissions: ['geolocation'],
 };
 
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
-const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const toggle = (page, name) => page.getByRole('switch', { name });
 const row = (page, name) => button(page, new RegExp(`^${name}`));
 
 async function addHours(page, number, days, opens, closes) {
@@ -56,11 +54,11 @@ const stories = {
     },
     async visit(page) {
       await expectOnly(page, 'Step-free', 'Town pool');
-      await page.route('**/api/**', (route) => route.abort());
+      await cutOffApi(page);
       await row(page, 'Town pool').click();
       await expect(shown(page, 'Closed from 7 January 2030 to 9 January 2030 · Draining')).toBeVisible();
       await expect(shown(page, 'Closed · opens Friday at 09:00')).toBeVisible();
-      await page.unrouteAll();
+      await page.unroute(API);
     },
   },
   shops: {

@@ -1,7 +1,5 @@
-import { button, heading, shown, textbox } from './support/controls';
+import { button, checkbox, heading, save, shown, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const checkbox = (page, name) => page.getByRole('checkbox', { name });
 
 test('7. Poll choice limit', async ({ open, town }) => {
   await town.setFeature('polls', 'on');
@@ -16,8 +14,7 @@ test('7. Poll choice limit', async ({ open, town }) => {
   await button(staff, 'Save').click();
   await expect(shown(staff, 'This is more than the number of answers.')).toBeVisible();
   await textbox(staff, 'How many answers').fill('2');
-  await button(staff, 'Save').click();
-  await expect(button(staff, /What should the park have/)).toBeVisible();
+  await save(staff, /What should the park have/);
 
   await button(page, 'Back').click();
   await button(page, /^Polls/).click();

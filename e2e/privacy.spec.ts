@@ -1,4 +1,5 @@
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, shown, tab, textbox } from './support/controls';
+import { storedBy } from './support/device';
 import { expect, test } from './support/fixtures';
 
 const DRAFT = 'The lamp outside my house at number 14';
@@ -10,10 +11,10 @@ test('the privacy page lists what is on, erases this device’s data and deletes
   await town.setFeature('officials', 'off');
   const page = await open('/reports', { as: 'parent' });
   const text = textbox(page, 'Description');
-  const storage = () => page.evaluate(() => JSON.stringify(localStorage));
+  const storage = () => storedBy(page);
   const confirmed = async (action) => {
     await button(page, action).click();
-    await button(page.getByRole('dialog'), action).click();
+    await button(dialog(page), action).click();
   };
   await page.getByRole('radio', { name: 'Road' }).click();
   await text.fill('A pothole in front of my gate.');
@@ -26,7 +27,7 @@ test('the privacy page lists what is on, erases this device’s data and deletes
   await expect.poll(storage).toContain('pothole');
 
   await button(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await tab(page, 'Settings').click();
   await button(page, /^Privacy/).click();
   await expect(heading(page, 'What is collected, and why')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Report' })).toBeVisible();

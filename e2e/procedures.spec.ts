@@ -1,4 +1,5 @@
-import { button, heading, shown, textbox } from './support/controls';
+import { button, heading, save, shown, textbox } from './support/controls';
+import { cutOffApi } from './support/device';
 import { expect, test } from './support/fixtures';
 
 test('procedures: one is found by life situation, and its checklist remembers after a restart offline', async ({
@@ -12,8 +13,7 @@ test('procedures: one is found by life situation, and its checklist remembers af
   await desk.getByRole('radio', { name: 'Identity papers' }).click();
   await textbox(desk, 'To do and bring').fill('- A photo\n- Proof of address');
   await desk.getByRole('switch', { name: 'By appointment' }).click();
-  await button(desk, 'Save').click();
-  await expect(button(desk, /Renew a passport/)).toBeVisible();
+  await save(desk, /Renew a passport/);
 
   const page = await open('/procedures');
   await expect(heading(page, 'Identity papers')).toBeVisible();
@@ -22,7 +22,7 @@ test('procedures: one is found by life situation, and its checklist remembers af
   await expect(shown(page, '1 of 2')).toBeVisible();
   await expect(button(page, 'Ask for an appointment')).toHaveCount(0);
 
-  await page.route('**/api/**', (route) => route.abort());
+  await cutOffApi(page);
   await page.reload();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Proof of address');
 });

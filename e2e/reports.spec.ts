@@ -1,6 +1,7 @@
 import { listReports } from '@belfry/core/reports/staffApi';
 import sharp from 'sharp';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, shown, textbox } from './support/controls';
+import { API, cutOffApi } from './support/device';
 import { expect, test } from './support/fixtures';
 import { expectNotified } from './support/notifications';
 
@@ -42,12 +43,12 @@ test('2. Report while offline', async ({ open, town }) => {
   await expect(shown(page, 'Waiting to send')).toBeVisible();
 
   // It outlives a restart, during which the app loads but the server stays out of reach.
-  await page.route('**/api/**', (route) => route.abort());
+  await cutOffApi(page);
   await page.context().setOffline(false);
   await page.goto('/my-reports');
   await expect(shown(page, 'Waiting to send')).toBeVisible();
   await page.context().setOffline(true);
-  await page.unrouteAll();
+  await page.unroute(API);
 
   await page.context().setOffline(false);
   await button(page, /R-\d{4}-0001 Received/).click();
@@ -77,7 +78,7 @@ test('3. Report status change', async ({ open, town }) => {
   await expect(button(staff, 'Mark as resolved')).toBeVisible();
   await textbox(staff, 'Reply note').fill('Filled this morning.');
   await button(staff, 'Mark as resolved').click();
-  await button(staff.getByRole('dialog'), 'Mark as resolved').click();
+  await button(dialog(staff), 'Mark as resolved').click();
 
   await expectNotified(page, 'Your report has been resolved.');
   await expect(button(page, /pothole.*Resolved/)).toBeVisible();

@@ -1,5 +1,6 @@
 import { addDays, dayOf } from '@belfry/core/time/days';
-import { button, shown, textbox } from './support/controls';
+import { button, save, shown, tab, textbox } from './support/controls';
+import { API, cutOffApi } from './support/device';
 import { expect, test } from './support/fixtures';
 
 const EMAIL = 'camille@home.example';
@@ -7,8 +8,7 @@ const nextMonth = addDays(dayOf(new Date(), 'Europe/Paris'), 30);
 
 async function addOffer(desk, fields) {
   for (const [label, value] of Object.entries(fields)) await textbox(desk, label).fill(value);
-  await button(desk, 'Save').click();
-  await expect(button(desk, fields.Name)).toBeVisible();
+  await save(desk, fields.Name);
 }
 
 async function pick(page, label, time) {
@@ -24,7 +24,7 @@ async function send(page) {
 
 async function openAtDesk(page, desk) {
   await expect(shown(page, 'Your request has been sent')).toBeVisible();
-  await desk.getByRole('tab', { name: 'Requests' }).click();
+  await tab(desk, 'Requests').click();
   await button(desk, /Camille Roy/).click();
 }
 
@@ -54,11 +54,11 @@ test('appointments: staff fix one of the times that a resident offers, who can c
   await button(page, /My requests/).click();
   const accepted = button(page, /Passport.*15:00.*Accepted/);
   await expect(accepted).toBeVisible();
-  await page.route('**/api/**', (route) => route.abort());
+  await cutOffApi(page);
   await accepted.click();
   await expect(shown(page, 'A recent photo')).toBeVisible();
   await expect(shown(page, /^Accepted$/)).toBeVisible();
-  await page.unrouteAll();
+  await page.unroute(API);
   await button(page, 'Cancel this request').click();
   await button(page, 'Yes, give it up').click();
   await expect(shown(page, /^Cancelled$/)).toBeVisible();

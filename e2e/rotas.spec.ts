@@ -1,26 +1,10 @@
 import { staffRotas, staffZones } from '@belfry/core/rotas/staffApi';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, checkbox, group, heading, radio, save, shown, tab, textbox } from './support/controls';
+import { cutOffApi, expectAt } from './support/device';
 import { expect, test } from './support/fixtures';
 import { notification } from './support/notifications';
 
 const FAR_AWAY = { timezoneId: 'Pacific/Auckland' };
-const choose = (page, role, name) => page.getByRole(role, { name, exact: true }).click();
-const card = (page, name) => page.getByRole('group', { name });
-
-/** Moves an open page's clock, and again if the page had not yet set the timer by which it keeps time. */
-async function expectAt(time, element, text) {
-  const { clock } = element.page();
-  await expect(async () => {
-    await clock.setSystemTime(time);
-    await clock.fastForward('01:00');
-    await expect(element).toContainText(text, { timeout: 500 });
-  }).toPass({ timeout: 10_000 });
-}
-
-async function save(desk, row) {
-  await button(desk, 'Save').click();
-  await expect(button(desk, row)).toBeVisible();
-}
 
 test('waste: a resident picks their zone once, sees the next dates and, even offline, is reminded the evening before', async ({
   open,
@@ -40,15 +24,15 @@ test('waste: a resident picks their zone once, sees the next dates and, even off
   await textbox(desk, 'Name').fill('Old Town');
   await textbox(desk, 'Streets').fill('Rue Haute\nRue des Écoles');
   await save(desk, /^Old Town/);
-  await choose(desk, 'tab', 'Collections');
+  await tab(desk, 'Collections').click();
   await button(desk, 'Add').click();
   await textbox(desk, 'Bin').fill('Yellow bin');
-  await choose(desk, 'radio', 'Old Town');
-  await choose(desk, 'radio', 'Every 2 weeks or more');
-  await choose(desk, 'checkbox', 'Tue');
+  await radio(desk, 'Old Town').click();
+  await radio(desk, 'Every 2 weeks or more').click();
+  await checkbox(desk, 'Tue').click();
   await desk.getByLabel('First day').fill('2029-12-25');
   await save(desk, /^Yellow bin/);
-  await choose(desk, 'tab', 'Moved days');
+  await tab(desk, 'Moved days').click();
   await button(desk, 'Add').click();
   await desk.getByLabel('Usual day').fill('2030-01-22');
   await desk.getByLabel('Moved to').fill('2030-01-23');
@@ -59,17 +43,17 @@ test('waste: a resident picks their zone once, sees the next dates and, even off
   await phone.getByLabel('Your street or your zone').fill('ecoles');
   await expect(button(phone, /^Riverside/)).toHaveCount(0);
   await button(phone, /^Old Town/).click();
-  await expect(card(phone, 'Yellow bin')).toContainText(
+  await expect(group(phone, 'Yellow bin')).toContainText(
     /Tue 8 Jan.*Wed 23 Jan.*Tue 5 Feb.*22 January is moved/,
   );
-  await expect(card(phone, 'Green bin')).toHaveCount(0);
+  await expect(group(phone, 'Green bin')).toHaveCount(0);
   await phone.getByRole('switch', { name: 'Remind me the evening before' }).click();
 
   await button(phone, 'Back').click();
   await expect(button(phone, /Next collection/)).toContainText(/Tomorrow.*Yellow bin/);
-  await phone.route('**/api/**', (route) => route.abort());
+  await cutOffApi(phone);
   await button(phone, /Next collection/).click();
-  await expect(card(phone, 'Yellow bin')).toContainText('Tue 8 Jan');
+  await expect(group(phone, 'Yellow bin')).toContainText('Tue 8 Jan');
   await expectAt('2030-01-07T19:00+01:00', notification(phone), 'Tomorrow: Yellow bin');
 });
 
@@ -94,15 +78,15 @@ test("duty-pharmacy: after midnight it is still last evening's pharmacy, and the
   const desk = await open('/staff/duty-pharmacy/rotas/new', { as: 'staff' });
   await textbox(desk, 'Pharmacy').fill('Pharmacie du Beffroi');
   await textbox(desk, 'Phone').fill('01 99 00 31 10');
-  await choose(desk, 'radio', 'On given dates');
+  await radio(desk, 'On given dates').click();
   await desk.getByLabel('Date to add').fill('2030-01-12');
   await button(desk, 'Add this date').click();
   await save(desk, /^Pharmacie du Beffroi/);
 
   const phone = await open('/duty-pharmacy', { now: sundayAtThree, ...FAR_AWAY });
-  await expect(card(phone, 'On duty now')).toContainText(/Pharmacie du Beffroi.*Until today at 08:00/);
+  await expect(group(phone, 'On duty now')).toContainText(/Pharmacie du Beffroi.*Until today at 08:00/);
   await expect(button(phone, 'Call')).toBeVisible();
   await expect(heading(phone, 'Today')).toBeVisible();
   await expect(shown(phone, 'From 08:00 to 20:00')).toBeVisible();
-  await expectAt('2030-01-13T08:00+01:00', card(phone, 'On duty now'), /de la Gare.*Until today at 20:00/);
+  await expectAt('2030-01-13T08:00+01:00', group(phone, 'On duty now'), /de la Gare.*Until today at 20:00/);
 });

@@ -1,5 +1,5 @@
 import { listInfoPages } from '@belfry/core/town-info/api';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, heading, save, shown, textbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('staff write and order the town’s pages; a resident reads them and can call', async ({ open, town }) => {
@@ -14,8 +14,7 @@ test('staff write and order the town’s pages; a resident reads them and can ca
     await textbox(staff, 'Title').fill(title);
     await textbox(staff, 'Text').fill(`All about: ${title}`);
     await textbox(staff, 'Phone number').fill(phone);
-    await button(staff, 'Save').click();
-    await expect(button(staff, new RegExp(title))).toBeVisible();
+    await save(staff, new RegExp(title));
   }
   await button(staff, 'Change the order').click();
   await button(staff, 'Move Opening hours up').click();

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { BrowserContext, LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -39,19 +39,17 @@ export const launchOptions = (...flags: string[]): LaunchOptions => ({
   args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`, ...flags],
 });
 
-/** What a browser holds once it has this session, or none; and this device id, or none yet. */
-export function storageOf(
-  origin: string,
-  session?: object,
-  deviceId?: string,
-): BrowserContextOptions['storageState'] {
+/**
+ * Has the app first start with this session, this device id or both, and keep what it then does to them. Playwright's
+ * `storageState` would open a second page to do it.
+ */
+export async function startWith(context: BrowserContext, session?: object, deviceId?: string): Promise<void> {
+  const saved = (state: object): string => JSON.stringify({ state, version: 1 });
   const stores = {
-    ...(session && { session: { session } }),
-    ...(deviceId && { device: { secret: deviceId } }),
+    ...(session && { 'belfry.session': saved({ session }) }),
+    ...(deviceId && { 'belfry.device': saved({ secret: deviceId }) }),
   };
-  const localStorage = Object.entries(stores).map(([name, state]) => ({
-    name: `belfry.${name}`,
-    value: JSON.stringify({ state, version: 1 }),
-  }));
-  return { cookies: [], origins: [{ origin, localStorage }] };
+  await context.addInitScript(
+    `if (location.protocol === 'http:' && localStorage.length === 0) Object.assign(localStorage, ${JSON.stringify(stores)})`,
+  );
 }

@@ -48,10 +48,14 @@ export interface TestTown extends DevServer {
   mailsTo(address: string): Promise<CaughtMail[]>;
 }
 
-export const newDatabase = (): Promise<string> => {
-  const template = process.env.BELFRY_TEST_TEMPLATE;
-  return ensureDatabase(`${template}_${randomBytes(4).toString('hex')}`, template);
-};
+/** Named after the run's template, so that the run drops it at its end. */
+const newDatabaseName = (): string => `${process.env.BELFRY_TEST_TEMPLATE}_${randomBytes(4).toString('hex')}`;
+
+export const newDatabase = (): Promise<string> =>
+  ensureDatabase(newDatabaseName(), process.env.BELFRY_TEST_TEMPLATE);
+
+/** With no tables yet. */
+export const emptyDatabase = (): Promise<string> => ensureDatabase(newDatabaseName());
 
 export async function jobsDoneIn(db: Database): Promise<void> {
   const busy = `select from graphile_worker.jobs where locked_at is not null or (attempts = 0 and run_at <= now()) limit 1`;

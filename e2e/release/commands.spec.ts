@@ -2,13 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { devSettings } from '@belfry/dev/server';
 import { freePort } from '@belfry/dev/testing/serverProcess';
-import { jobsDoneIn } from '@belfry/dev/testing/town';
+import { emptyDatabase, jobsDoneIn } from '@belfry/dev/testing/town';
 import { openDatabase } from '@belfry/server/db/database';
 import { createLogger } from '@belfry/server/log';
 import { fromRoot } from '../../scripts/expo';
 import { walkFirstJourney } from '../support/firstJourney';
 import { expect, test as base } from '../support/fixtures';
-import { emptyDatabase } from './deployment';
 
 const urlOf = (port) => `http://127.0.0.1:${port}`;
 const answers = (port) =>

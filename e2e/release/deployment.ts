@@ -1,14 +1,12 @@
 import { execFile } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { testLogins } from '@belfry/dev/logins';
 import { startMailbox } from '@belfry/dev/mailbox/mailbox';
-import { ensureDatabase } from '@belfry/dev/postgres';
 import { startServerProcess } from '@belfry/dev/testing/serverProcess';
-import { jobsDoneIn } from '@belfry/dev/testing/town';
+import { emptyDatabase, jobsDoneIn } from '@belfry/dev/testing/town';
 import { openDatabase } from '@belfry/server/db/database';
 import { createLogger } from '@belfry/server/log';
 import { fromRoot } from '../../scripts/expo';
@@ -24,9 +22,6 @@ const SHIPPED = [
   'server/package.json',
   'server/dist',
 ];
-
-export const emptyDatabase = () =>
-  ensureDatabase(`${process.env.BELFRY_TEST_TEMPLATE}_${randomBytes(4).toString('hex')}`);
 
 export const test = base.extend({
   /** The build, outside the checkout, with the server's production dependencies and nothing else. */

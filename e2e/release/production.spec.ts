@@ -3,11 +3,11 @@ import { createClient } from '@belfry/dev/client';
 import { openDemo } from '@belfry/dev/demo/demo';
 import { fillTown } from '@belfry/dev/demo/fillTown';
 import { itemsAt, readOperations } from '@belfry/dev/testing/openapi';
-import { startTown } from '@belfry/dev/testing/town';
+import { emptyDatabase, startTown } from '@belfry/dev/testing/town';
 import { button, heading, shown, textbox } from '../support/controls';
 import { walkFirstJourney } from '../support/firstJourney';
 import { expect } from '../support/fixtures';
-import { emptyDatabase, run, test } from './deployment';
+import { run, test } from './deployment';
 
 test('the build, with only its production dependencies, runs the main job', async ({ open, town }) => {
   await walkFirstJourney(open, town);

@@ -1,7 +1,9 @@
+import { group } from './controls';
+
 /** Drags one row of a DragList by its handle, to where another row is. */
 export async function dragRow(page, name, onto) {
-  const boxOf = (row) => page.getByRole('group', { name: row, exact: true }).boundingBox();
-  await page.getByRole('group', { name, exact: true }).hover({ position: { x: 22, y: 28 } });
+  const boxOf = (row) => group(page, row).boundingBox();
+  await group(page, name).hover({ position: { x: 22, y: 28 } });
   const [from, to] = [await boxOf(name), await boxOf(onto)];
   await page.mouse.down();
   // The first move only starts the drag.

@@ -1,8 +1,9 @@
 import { testLogins } from '@belfry/dev/logins';
 import { lastMailTo } from '@belfry/dev/testing/messages';
-import { button, heading, shown, textbox } from './controls';
+import { button, dialog, heading, shown, textbox } from './controls';
+import { chooseFile } from './files';
 import { DESK, expect } from './fixtures';
-import { chooseFile, dialog, RESIDENT, sendAnswer, SUBJECT, writeMessage } from './officials';
+import { RESIDENT, sendAnswer, SUBJECT, writeMessage } from './officials';
 import { signInByMail } from './signIn';
 
 const REGISTER = `Code de la commune;Libellé de la commune;Nom de l'élu;Prénom de l'élu;Libellé de la fonction

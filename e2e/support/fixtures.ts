@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { signInDirectly } from '@belfry/dev/logins';
-import { storageOf } from '@belfry/dev/testing/chromium';
+import { startWith } from '@belfry/dev/testing/chromium';
 import { startTown } from '@belfry/dev/testing/town';
 import { createWebApp } from '@belfry/server/web/webApp';
 import { test as base, expect } from '@playwright/test';
@@ -38,10 +38,10 @@ export const test = base.extend({
         viewport: as === 'staff' ? DESK : PHONE,
         locale: 'en-GB',
         serviceWorkers: 'block',
-        storageState: storageOf(town.url, session, device?.headers['X-Device-Id']),
         ...options,
       });
       contexts.push(context);
+      await startWith(context, session, device?.headers['X-Device-Id']);
       const page = await context.newPage();
       page.once('pageerror', (error) => {
         uncaught.push(error.message);

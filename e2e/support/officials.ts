@@ -1,16 +1,11 @@
 import { MESSAGE } from '@belfry/dev/testing/messages';
 import { expect } from '@playwright/test';
 import { button, heading, textbox } from './controls';
+import { chooseFile } from './files';
 
 export const { subject: SUBJECT, body: BODY, replyEmail: RESIDENT } = MESSAGE;
 
-export const dialog = (page) => page.getByRole('dialog').last();
-
-export async function chooseFile(page, buttonName, file) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (await choosing).setFiles(file);
-}
+export { dialog } from './controls';
 
 export async function fillMessage(page) {
   await textbox(page, 'Subject').fill(SUBJECT);
