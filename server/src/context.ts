@@ -33,11 +33,15 @@ export interface Context extends Omit<Runtime, 'db' | 'clock'>, Configuration {
   now: Date;
 }
 
+const CONFIGURATION = ['configuration', ['config_revisions']] as const;
+
+/** The town's configuration, if this process has it without asking. */
+export const configurationAtHand = ({ db }: Runtime): Configuration | undefined =>
+  db.cache.ready(...CONFIGURATION);
+
 export async function openContext(runtime: Runtime): Promise<Context> {
   const { db, mailer, push, payments, settings, log, modules } = runtime;
-  const { revision, town, features } = await db.cache.get('configuration', ['config_revisions'], () =>
-    readConfiguration(db),
-  );
+  const { revision, town, features } = await db.cache.get(...CONFIGURATION, () => readConfiguration(db));
   const now = runtime.clock();
   return {
     db,

@@ -12,6 +12,8 @@ export interface Cache {
     load: () => Promise<Value>,
     edition?: number,
   ): Promise<Value>;
+  /** What `get` would give, if that is already at hand. */
+  ready<Value>(key: string, tables: readonly string[], edition?: number): Value | undefined;
   changed(table: string): void;
   /** Vouches that every change is being heard, until this `performance.now()`. Past it, nothing is cached. */
   trustUntil(time: number): void;
@@ -21,6 +23,7 @@ export interface Cache {
 interface Entry {
   version: string;
   value: Promise<unknown>;
+  loaded?: unknown;
 }
 
 const MOST_BYTES = 24 * 1024 * 1024;
@@ -33,19 +36,28 @@ export function createCache(): Cache {
   const entries = new LRUCache<string, Entry>({ maxSize: MOST_BYTES });
   const changeCounts = new Map<string, number>();
   let trustedUntil = 0;
+  const isTrusted = (): boolean => performance.now() < trustedUntil;
+  // Counts only grow, so their sum moves whenever one does.
+  const versionOf = (tables: readonly string[], edition: number): string =>
+    `${edition}:${tables.reduce((sum, table) => sum + (changeCounts.get(table) ?? 0), 0)}`;
   return {
     get<Value>(key: string, tables: readonly string[], load: () => Promise<Value>, edition = 0) {
-      if (performance.now() >= trustedUntil) return load();
-      const version = `${edition}:${tables.map((table) => changeCounts.get(table)).join()}`;
+      if (!isTrusted()) return load();
+      const version = versionOf(tables, edition);
       const known = entries.get(key);
       if (known?.version === version) return known.value as Promise<Value>;
       const entry = { version, value: load() };
       entries.set(key, entry, { size: USUAL_BYTES });
       entry.value.then(
-        (value) => entries.peek(key) === entry && entries.set(key, { ...entry }, { size: bytesOf(value) }),
+        (loaded) =>
+          entries.peek(key) === entry && entries.set(key, { loaded, ...entry }, { size: bytesOf(loaded) }),
         () => entries.peek(key) === entry && entries.delete(key),
       );
       return entry.value;
+    },
+    ready<Value>(key: string, tables: readonly string[], edition = 0) {
+      const known = isTrusted() ? entries.get(key) : undefined;
+      return known?.version === versionOf(tables, edition) ? (known.loaded as Value) : undefined;
     },
     changed: (table) => void changeCounts.set(table, (changeCounts.get(table) ?? 0) + 1),
     trustUntil: (time) => void (trustedUntil = time),

@@ -13,6 +13,9 @@ export function deviceIdOf(secret: string | undefined): string | null {
 export const bearerTokenOf = (authorization: string | null | undefined): string | undefined =>
   authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
+export const appVersionOf = (http: HonoContext): string | null =>
+  http.req.header('x-app-version')?.slice(0, 20) ?? null;
+
 /** The caller's network. Only as many X-Forwarded-For entries are believed as there are proxies of our own. */
 export function networkOf(http: HonoContext, trustedHops: number): string {
   const forwarded =

@@ -57,7 +57,8 @@ test('a public read has an ETag, and is fresh as soon as a change is answered', 
   const guest = town.guest();
   for (let round = 0; round < 20; round += 1) {
     await town.staff.call(updateTown, { body: { name: `Town ${round}` } });
-    expect((await guest.call(getConfig)).town.name).toBe(`Town ${round}`);
+    for (const asker of [guest, town.guest()])
+      expect((await asker.call(getConfig)).town.name).toBe(`Town ${round}`);
   }
   const etag = (await guest.attempt(getConfig)).headers.get('etag');
   expect((await town.guest({ 'If-None-Match': etag }).attempt(getConfig)).status).toBe(304);

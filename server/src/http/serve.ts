@@ -3,9 +3,9 @@ import { requireAccess, requireAvailable } from '@belfry/core/api/guards';
 import { MINUTE } from '@belfry/core/time/days';
 import type { Handler, Context as HonoContext } from 'hono';
 import { findSessionUser } from '../auth/sessions';
-import { availabilityIn, inTransaction, openContext, type Runtime } from '../context';
+import { availabilityIn, configurationAtHand, inTransaction, openContext, type Runtime } from '../context';
 import { prepareSharedAnswer, privateAnswer, sendSharedAnswer, type SharedAnswer } from './answers';
-import { bearerTokenOf, deviceIdOf, networkOf } from './caller';
+import { appVersionOf, bearerTokenOf, deviceIdOf, networkOf } from './caller';
 import { languageOf, refuse, toRefusal } from './errors';
 import { findResult, requestHashOf, saveResult } from './idempotency';
 import { readInput } from './input';
@@ -24,7 +24,7 @@ async function identify(runtime: Runtime, http: HonoContext): Promise<Caller> {
     user: token ? await findSessionUser(context, token) : null,
     deviceId: deviceIdOf(http.req.header('x-device-id')),
     language: languageOf(http) ?? context.town.language,
-    appVersion: http.req.header('x-app-version')?.slice(0, 20) ?? null,
+    appVersion: appVersionOf(http),
     network: () => networkOf(http, runtime.settings.TRUSTED_PROXY_HOPS),
     request: http.req.raw,
   });
@@ -44,6 +44,29 @@ async function resultOf({ endpoint, handler }: Route, call: Call<Endpoint>): Pro
   return endpoint.response === 'download' ? result : endpoint.response.parse(result);
 }
 
+/** With the time, this is all that a shared answer and a guest's right to it depend on. */
+const sharedKeyOf = (http: HonoContext, revision: number): string =>
+  `${revision} ${languageOf(http)} ${http.req.url} ${appVersionOf(http)}`;
+
+const secondOf = (now: Date): number => Math.floor(now.getTime() / 1000);
+
+/** A guest who asks what another was answered within the same second gets that answer, with no waiting. */
+function answerAtOnce(
+  { endpoint, cachedFrom }: Route,
+  runtime: Runtime,
+  http: HonoContext,
+): Response | undefined {
+  if (!cachedFrom || endpoint.access !== 'public' || http.req.header('authorization')) return undefined;
+  const revision = configurationAtHand(runtime)?.revision;
+  if (revision === undefined) return undefined;
+  const shared = runtime.db.cache.ready<SharedAnswer>(
+    sharedKeyOf(http, revision),
+    cachedFrom,
+    secondOf(runtime.clock()),
+  );
+  return shared && sendSharedAnswer(shared, http.req);
+}
+
 async function perform(
   route: Route,
   caller: Caller,
@@ -58,11 +81,10 @@ async function perform(
 
   // Staff also get what is in preview, which must reach neither the shared cache nor their browser's.
   if (cachedFrom && caller.user?.role !== 'staff') {
-    const key = `${caller.revision} ${caller.language} ${http.req.url}`;
+    const key = sharedKeyOf(http, caller.revision);
     const prepare = async (): Promise<SharedAnswer> =>
       prepareSharedAnswer(await resultOf(route, await readCall()));
-    const second = Math.floor(caller.now.getTime() / 1000);
-    return sendSharedAnswer(await caller.cache.get(key, cachedFrom, prepare, second), http.req);
+    return sendSharedAnswer(await caller.cache.get(key, cachedFrom, prepare, secondOf(caller.now)), http.req);
   }
 
   const call = await readCall();
@@ -113,7 +135,7 @@ export function serveRoute(route: Route, runtime: Runtime, limiter: Limiter): Ha
   // The pattern is logged and never the URL, which can hold a token or a search.
   const name = `${route.endpoint.method.toUpperCase()} ${route.endpoint.path}`;
   const level = route.endpoint.method === 'get' ? 'debug' : 'info';
-  return async (http) => {
+  const answerInFull = async (http: HonoContext): Promise<Response> => {
     const startedAt = performance.now();
     const response = await answer(route, runtime, http, limiter).catch((err: unknown) => {
       const refusal = toRefusal(err);
@@ -127,4 +149,5 @@ export function serveRoute(route: Route, runtime: Runtime, limiter: Limiter): Ha
     );
     return response;
   };
+  return (http) => answerAtOnce(route, runtime, http) ?? answerInFull(http);
 }
