@@ -1,6 +1,7 @@
 import type { Role, User } from '@belfry/core/auth/api';
 import { after, DAY } from '@belfry/core/time/days';
 import type { Context } from '../context';
+import type { BatchQuery } from '../db/batches';
 import type { Db } from '../db/database';
 import { hash, newToken } from '../secrets';
 
@@ -16,13 +17,17 @@ export async function openSession({ db, now }: Context, userId: string): Promise
   return token;
 }
 
+const FIND_SESSION: BatchQuery = {
+  name: 'find-session',
+  sql: `select turn, known.* from json_array_elements_text(batch) with ordinality as asked(token, turn), lateral (
+          select users.id, email, display_name, role, users.created_at, sessions.created_at as signed_in_at
+          from sessions join users on users.id = user_id where token_hash = token limit 1
+        ) as known`,
+};
+
 /** Read on every request, so that a role taken away is gone at once. */
 export async function findSessionUser({ db, now }: Context, token: string): Promise<User | null> {
-  const user = await db.first<User & { signedInAt: string }>(
-    `select users.id, email, display_name, role, users.created_at, sessions.created_at as signed_in_at
-     from sessions join users on users.id = user_id where token_hash = $1`,
-    [hash(token)],
-  );
+  const user = await db.batched<User & { signedInAt: string }>(FIND_SESSION, hash(token));
   return user && now < after(user.signedInAt, LIFETIME[user.role]) ? user : null;
 }
 

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from '../log';
+import { createBatcher, type Batcher } from './batches';
 import { createCache, type Cache } from './cache';
 import { listenForChanges, watchChanges } from './changes';
 
@@ -17,12 +18,16 @@ export interface Db {
   one<Row>(sql: string, values?: Values): Promise<Row>;
   /** How many rows the statement touched. */
   run(sql: string, values?: Values): Promise<number>;
+  /** The row, if any, of a query that may travel and commit together with other callers'. */
+  batched: Batcher['run'];
   /** Inside a transaction, this joins it. */
   transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
 }
 
 export interface Database extends Db {
   pool: pg.Pool;
+  /** Whether callers have to wait for their turn. */
+  isCrowded(): boolean;
   cache: Cache;
   close(): Promise<void>;
 }
@@ -36,19 +41,25 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 const camelCase = (name: string): string =>
   name.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase());
 
-function queriesOn(client: pg.Pool | pg.PoolClient, transaction: Db['transaction']): Db {
-  const query = (text: string, values: Values = []): Promise<pg.QueryArrayResult<unknown[]>> =>
-    client.query({ text, values: [...values], rowMode: 'array' });
-  const rows = async <Row>(sql: string, values?: Values): Promise<Row[]> => {
-    const result = await query(sql, values);
-    const keys = result.fields.map((field) => camelCase(field.name));
-    return result.rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
-  };
+type Client = pg.Pool | pg.PoolClient;
+
+async function select<Row>(client: Client, { name, text, values }: pg.QueryConfig): Promise<Row[]> {
+  const result = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+  const keys = result.fields.map((field) => camelCase(field.name));
+  return result.rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
+}
+
+const batcherOn = (client: Client): Batcher => createBatcher((statement) => select(client, statement));
+
+function queriesOn(client: Client, transaction: Db['transaction'], batcher = batcherOn(client)): Db {
+  const rows = <Row>(text: string, values: Values = []): Promise<Row[]> =>
+    select(client, { text, values: [...values] });
   return {
     rows,
     transaction,
+    batched: batcher.run,
     first: async <Row>(sql: string, values?: Values) => (await rows<Row>(sql, values))[0],
-    run: async (sql, values) => (await query(sql, values)).rowCount ?? 0,
+    run: async (sql, values = []) => (await client.query(sql, [...values])).rowCount ?? 0,
     async one<Row>(sql: string, values?: Values) {
       const [row] = await rows<Row>(sql, values);
       if (!row) throw new Error('The statement returned no row.');
@@ -94,9 +105,11 @@ export function openDatabase(connectionString: string, log: Logger): Database {
   });
   surviveLostConnections(pool, log);
   const stopWatching = watchChanges(connectionString, cache, log);
+  const batcher = batcherOn(pool);
   return {
-    ...queriesOn(pool, (work) => transact(pool, work)),
+    ...queriesOn(pool, (work) => transact(pool, work), batcher),
     pool,
+    isCrowded: () => pool.waitingCount > 0 || batcher.isBusy(),
     cache,
     async close() {
       await Promise.all([stopWatching(), pool.end()]);

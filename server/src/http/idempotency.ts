@@ -1,6 +1,7 @@
 import type { Endpoint } from '@belfry/core/api/endpoint';
 import { after, DAY } from '@belfry/core/time/days';
 import type { HonoRequest } from 'hono';
+import type { BatchQuery } from '../db/batches';
 import type { Db } from '../db/database';
 import { hash } from '../secrets';
 import type { Call } from './route';
@@ -16,8 +17,14 @@ export function requestHashOf(
   return key && sender ? hash(JSON.stringify([sender, request.path, request.query(), key])) : undefined;
 }
 
+const FIND_RESULT: BatchQuery = {
+  name: 'find-result',
+  sql: `select turn, result from json_array_elements_text(batch) with ordinality as asked(request, turn),
+          lateral (select result from idempotent_results where request_hash = request limit 1) as known`,
+};
+
 export const findResult = (db: Db, requestHash: string): Promise<{ result: unknown } | undefined> =>
-  db.first(`select result from idempotent_results where request_hash = $1`, [requestHash]);
+  db.batched(FIND_RESULT, requestHash);
 
 /** Fails on the primary key when a twin request got there first, which rolls this one back. */
 export const saveResult = (call: Call<Endpoint>, { access }: Endpoint, result: unknown): Promise<number> =>

@@ -2,6 +2,7 @@ import { Refusal } from '@belfry/core/api/refusal';
 import { HOUR, MINUTE } from '@belfry/core/time/days';
 import { LRUCache } from 'lru-cache';
 import type { Runtime } from '../context';
+import type { BatchQuery } from '../db/batches';
 import { keyedHash } from '../secrets';
 
 /** At most `most` requests `per` so many milliseconds, counted across all processes. */
@@ -26,6 +27,13 @@ export type Counted = readonly [Limit, string];
 
 export type Limiter = (limits: readonly Counted[]) => Promise<void>;
 
+const COUNT_REQUEST: BatchQuery = {
+  name: 'count-request',
+  sql: `select ordinality as turn, key, expire
+        from rows from (json_to_recordset(batch) as (keys text[], mosts integer[], periods bigint[], at bigint))
+          with ordinality, count_request(keys, mosts, periods, at)`,
+};
+
 export function createLimiter({ db, settings }: Pick<Runtime, 'db' | 'settings'>): Limiter {
   // Once someone is over a limit, their flood no longer reaches the database.
   const blockedUntil = new LRUCache<string, number>({ max: 10_000 });
@@ -35,10 +43,12 @@ export function createLimiter({ db, settings }: Pick<Runtime, 'db' | 'settings'>
     const keys = limits.map(([{ name }, whom]) => `${name}:${keyedHash(settings, whom)}`);
     const wait = Math.max(...keys.map((key) => blockedUntil.get(key) ?? 0)) - now;
     if (wait > 0) throw new TooManyRequests(wait);
-    const usedUp = await db.first<{ key: string; expire: number }>(
-      `select * from count_request($1, $2, $3, $4)`,
-      [keys, limits.map(([{ most }]) => most), limits.map(([{ per }]) => per), now],
-    );
+    const usedUp = await db.batched<{ key: string; expire: number }>(COUNT_REQUEST, {
+      keys,
+      mosts: limits.map(([{ most }]) => most),
+      periods: limits.map(([{ per }]) => per),
+      at: now,
+    });
     if (!usedUp) return;
     blockedUntil.set(usedUp.key, usedUp.expire);
     throw new TooManyRequests(usedUp.expire - now);

@@ -3,13 +3,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
 import pg from 'pg';
 import { openContext, type Runtime } from '../context';
-import { surviveLostConnections } from '../db/database';
+import { surviveLostConnections, type Database } from '../db/database';
 import { startRecovery } from './recovery';
 import { workerLogger } from './workerLogger';
 
 /** In a rush, people who are waiting for an answer go first. A job is held back for a second at most. */
-async function giveWay(pool: pg.Pool): Promise<void> {
-  for (let pauses = 0; pool.waitingCount > 0 && pauses < 4; pauses += 1) await sleep(250);
+async function giveWay(db: Database): Promise<void> {
+  for (let pauses = 0; db.isCrowded() && pauses < 4; pauses += 1) await sleep(250);
 }
 
 /** Runs every module's jobs in this process, and returns how to stop once those under way are done. */
@@ -20,7 +20,7 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
     jobs.map((job) => [
       job.name,
       async (payload: unknown) => {
-        await giveWay(db.pool);
+        await giveWay(db);
         await job.run(await openContext(runtime), payload as never);
       },
     ]),

@@ -2,6 +2,7 @@ import type { ResponseOf } from '@belfry/core/api/endpoint';
 import { Refusal } from '@belfry/core/api/refusal';
 import type { sendMessage } from '@belfry/core/officials/api';
 import { dayOf } from '@belfry/core/time/days';
+import type { BatchQuery } from '../../db/batches';
 import { requireOwnUploads } from '../../files/store';
 import type { Call } from '../../http/route';
 import { MOST_ATTEMPTS } from '../../jobs/job';
@@ -26,30 +27,36 @@ const refusals = {
     }),
 };
 
+const SEND_MESSAGES: BatchQuery = {
+  name: 'send-messages',
+  sql: `select * from send_messages(batch, '${dispatchNewMessages.name}', ${MOST_ATTEMPTS})`,
+};
+
+interface Outcome {
+  refusal: keyof typeof refusals | null;
+  receipt: Receipt;
+}
+
 export async function takeMessage(call: Call<typeof sendMessage>): Promise<Receipt> {
   const { db, body, deviceId, now, town } = call;
   await requireOwnUploads(db, body.attachmentIds, deviceId, 'attachmentIds');
-  const { refusal, receipt } = await db.one<{ refusal: keyof typeof refusals | null; receipt: Receipt }>(
-    `select * from send_message($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)`,
-    [
-      call.params.id,
-      body.handling,
-      deviceId,
-      body.replyEmail,
-      keyedHash(call.settings, body.replyEmail),
-      body.senderName,
-      call.language,
-      body.subject,
-      body.body,
-      body.attachmentIds,
-      now,
-      dayOf(now, town.timeZone).slice(0, 4),
-      dueDateFromNow(call),
-      dispatchNewMessages.name,
-      MOST_ATTEMPTS,
-      call.requestHash,
-    ],
-  );
-  if (refusal) throw refusals[refusal]();
-  return receipt;
+  const outcome = await db.batched<Outcome>(SEND_MESSAGES, {
+    addressee: call.params.id,
+    shown: body.handling,
+    device: deviceId,
+    sender_email: body.replyEmail,
+    sender_hash: keyedHash(call.settings, body.replyEmail),
+    sender: body.senderName,
+    language: call.language,
+    subject: body.subject,
+    body: body.body,
+    file_ids: body.attachmentIds,
+    sent_at: now,
+    year: dayOf(now, town.timeZone).slice(0, 4),
+    due: dueDateFromNow(call),
+    request: call.requestHash,
+  });
+  if (!outcome) throw new Error('The message was neither taken nor refused.');
+  if (outcome.refusal) throw refusals[outcome.refusal]();
+  return outcome.receipt;
 }
