@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistOptions, type StateStorage } from 'zustand/middleware';
 
 export type SavedStore<State> = UseBoundStore<StoreApi<State>> & {
   /** Resolves once storage has been read. A change made before then would overwrite what is stored. */
@@ -15,11 +15,16 @@ const resets = new Map<string, () => unknown>();
 /** The app waits for this at start. A store that loads with a later screen waits for its own `loaded`. */
 export const storesLoaded = (): Promise<unknown> => Promise.all(loading);
 
-/** State that is written to the device at each change. A new shape needs a new `version` and a migration. */
+/** A new shape needs the next `version` and a `migrate`, without which zustand drops what was stored. */
+interface Options<State> extends Pick<PersistOptions<State>, 'version' | 'migrate'> {
+  storage?: StateStorage;
+}
+
+/** State that is written to the device at each change. */
 export function savedStore<State extends object>(
   name: string,
   initial: State,
-  storage: StateStorage = AsyncStorage,
+  { storage = AsyncStorage, version = 1, migrate }: Options<State> = {},
 ): SavedStore<State> {
   let markLoaded = (): void => undefined;
   const loaded = new Promise<void>((resolve) => (markLoaded = resolve));
@@ -27,7 +32,8 @@ export function savedStore<State extends object>(
   const store = create<State>()(
     persist(() => initial, {
       name: PREFIX + name,
-      version: 1,
+      version,
+      migrate,
       storage: createJSONStorage(() => storage),
       onRehydrateStorage: () => markLoaded,
     }),

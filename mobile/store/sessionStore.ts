@@ -11,7 +11,7 @@ interface SessionState {
 export const useSessionStore = savedStore<SessionState>(
   'session',
   { session: null, expired: false },
-  secretStorage,
+  { storage: secretStorage },
 );
 
 export const useUser = (): User | null => useSessionStore((state) => state.session?.user ?? null);
