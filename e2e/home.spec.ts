@@ -59,7 +59,9 @@ test('a resident’s order and hidden tiles outlast new names, a new order and a
   await expect.poll(() => tilesOf(page)).toEqual(['Polls', 'Events', 'Officials', 'News', 'Settings']);
 
   await button(page, 'Arrange').click();
-  await button(page, 'Move News up').click();
+  await button(page, 'Move News up').press('Enter');
+  await expect(page.locator('[aria-live]', { hasText: 'News' })).toHaveText('News is now in position 3 of 5');
+  await expect(button(page, 'Move News up')).toBeFocused();
   await page.getByRole('switch', { name: 'Show Events' }).click();
   await button(page, 'Back').click();
   const changes = [

@@ -1,9 +1,12 @@
 import { selectionAsync } from 'expo-haptics';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
+import { commonStrings } from '@/constants/strings';
+import { useStrings } from '@/hooks/useStrings';
+import { Announcement } from '../Announcement';
 import type { DragItem, DragListProps } from '../DragList';
 import { useContentStyle } from '../Screen';
 import { Text } from '../Text';
@@ -22,6 +25,8 @@ function tick(): void {
 }
 
 export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactNode {
+  const t = useStrings(commonStrings);
+  const [lastMove, setLastMove] = useState<string>();
   // The list clears these two only when the order changes. Left over, they make the next row jump or stick.
   const motion = useRef<Record<'activeIndexAnim' | 'touchTranslate', SharedValue<number>>>(undefined);
   const putBack = (): void => motion.current?.activeIndexAnim.set(-1);
@@ -35,6 +40,7 @@ export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactN
     const keys = items.map((item) => item.key);
     keys.splice(to, 0, ...keys.splice(from, 1));
     onReorder(keys);
+    setLastMove(t('moved', { name: items[from]?.title ?? '', position: to + 1, total: items.length }));
   }
 
   return (
@@ -75,6 +81,7 @@ export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactN
         style={inBrowser && styles.unpositioned}
         contentContainerStyle={useContentStyle()}
       />
+      <Announcement text={lastMove} />
     </GestureHandlerRootView>
   );
 }
