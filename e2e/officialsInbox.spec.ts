@@ -19,7 +19,7 @@ test('an answer to a conversation that changed is stopped, and its draft is kept
   await textbox(page, 'Title').fill('Thanks');
   await textbox(page, 'Text').fill('Thank you for telling us.');
   await save(page, /^Thanks/);
-  await button(page, 'Back to the inbox').click();
+  await button(page, 'Back').click();
   await button(page, new RegExp(SUBJECT)).click();
   await choose(page, 'Saved answers', /^Thanks/);
   await expect(shown(page, 'Draft saved')).toBeVisible();

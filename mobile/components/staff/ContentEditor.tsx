@@ -38,7 +38,8 @@ function ItemList<R extends Resource>({
   return (
     <Screen
       title={section.title}
-      back="/staff"
+      back={editor.back ?? '/staff'}
+      backInPane={editor.back !== undefined}
       scroll={false}
       actions={<Button icon="add" label={common('add')} onPress={() => section.open(...at, NEW_ITEM)} />}
     >

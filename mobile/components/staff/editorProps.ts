@@ -19,6 +19,8 @@ export interface EditorProps<R extends Resource> {
   scope?: Record<string, string>;
   /** Where the editor sits below /staff/<section>, when a section has several. */
   at?: readonly string[];
+  /** The console page that this one is opened from, which Back then leads to at a desk too. */
+  back?: string;
   texts: {
     /** The title of the form for a new item. */
     add: string;

@@ -1,7 +1,7 @@
 import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import type { Localized } from '@belfry/core/i18n/language';
 import { router } from 'expo-router';
-import { createContext, useContext, type ComponentType } from 'react';
+import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 import type { Tone } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useWindow';
 import type { IconName } from '../Icon';
@@ -17,7 +17,12 @@ export interface StaffSection {
   icon?: IconName;
   /** Of the count of waiting work that a `handle` entry shows. */
   badgeTone?: Tone;
+  /** Its list and its items. */
   Screen: ComponentType;
+  /** Any other page, at /staff/<key>/<the page's key>. */
+  pages?: readonly { key: string; Screen: ComponentType }[];
+  /** Stays mounted around `Screen` and the pages. */
+  Frame?: ComponentType<{ children: ReactNode }>;
 }
 
 export interface OpenSection extends Pick<StaffSection, 'key' | 'feature'> {

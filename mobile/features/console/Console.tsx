@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ScreenKind } from '@/components/ScreenHeader';
 import { DeliveryWarning } from '@/components/staff/DeliveryWarning';
@@ -38,13 +38,17 @@ function Sections(): ReactNode {
     ) : (
       <MenuScreen menu={menu} />
     );
+  const { Frame = Fragment, pages } = entry;
+  const { Screen } = pages?.find((page) => page.key === path[0]) ?? entry;
   return (
     <View style={styles.console}>
       {wide && <Sidebar menu={menu} openKey={entry.key} />}
       <View style={styles.section}>
         <ScreenKind value={wide ? 'pane' : 'page'}>
           <SectionContext value={{ ...entry, path }}>
-            <entry.Screen key={entry.key} />
+            <Frame key={entry.key}>
+              <Screen />
+            </Frame>
           </SectionContext>
         </ScreenKind>
       </View>

@@ -3,19 +3,18 @@ import { useSection } from '@/components/staff/section';
 import { useTown } from '@/hooks/useConfig';
 import { useIsWide } from '@/hooks/useWindow';
 import { CatalogueScreen } from './catalogue/CatalogueScreen';
-import { OrderScreen } from './catalogue/OrderScreen';
-import { HistoryScreen } from './draft/HistoryScreen';
 import { Workbench } from './draft/Workbench';
 import { FeatureScreen } from './feature/FeatureScreen';
 import { SetUpScreen } from './town/SetUpScreen';
 
-function screenAt(place: string): ReactNode {
-  if (place === 'order') return <OrderScreen />;
-  if (place === 'history') return <HistoryScreen />;
-  return <FeatureScreen key={place} featureKey={place} />;
+/** The feature that the address names, if any. */
+export function OpenFeature(): ReactNode {
+  const [key] = useSection().path;
+  return key ? <FeatureScreen key={key} featureKey={key} /> : null;
 }
 
-export function FeaturesSection(): ReactNode {
+/** The draft and its catalogue, which `children` replaces when the address goes further. */
+export function FeaturesSection({ children }: { children: ReactNode }): ReactNode {
   const [place] = useSection().path;
   // At a desk no stack of screens keeps the catalogue's search and scroll, so it stays mounted.
   const keepsCatalogue = useIsWide() || !place;
@@ -27,7 +26,7 @@ export function FeaturesSection(): ReactNode {
           <CatalogueScreen />
         </Activity>
       )}
-      {place ? screenAt(place) : null}
+      {children}
     </Workbench>
   );
 }

@@ -1,5 +1,7 @@
 import type { StaffSection } from '@/components/staff/section';
-import { FeaturesSection } from './FeaturesSection';
+import { OrderScreen } from './catalogue/OrderScreen';
+import { HistoryScreen } from './draft/HistoryScreen';
+import { FeaturesSection, OpenFeature } from './FeaturesSection';
 import { TownSection } from './town/TownSection';
 
 export const configSections: StaffSection[] = [
@@ -8,7 +10,12 @@ export const configSections: StaffSection[] = [
     group: 'setUp',
     title: { en: 'Features', fr: 'Services' },
     icon: 'grid-outline',
-    Screen: FeaturesSection,
+    Frame: FeaturesSection,
+    Screen: OpenFeature,
+    pages: [
+      { key: 'order', Screen: OrderScreen },
+      { key: 'history', Screen: HistoryScreen },
+    ],
   },
   {
     key: 'town',

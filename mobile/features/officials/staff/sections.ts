@@ -1,6 +1,8 @@
 import type { StaffSection } from '@/components/staff/section';
+import { CouncilOrderScreen } from './editor/CouncilOrderScreen';
 import { OfficialsEditor } from './editor/OfficialsEditor';
 import { MessagesSection } from './MessagesSection';
+import { tools } from './tools/tools';
 
 export const officialsSections: StaffSection[] = [
   {
@@ -10,6 +12,13 @@ export const officialsSections: StaffSection[] = [
     title: { en: 'Messages', fr: 'Messages' },
     icon: 'chatbubbles-outline',
     Screen: MessagesSection,
+    pages: tools,
   },
-  { key: 'officials', group: 'setUp', feature: 'officials', Screen: OfficialsEditor },
+  {
+    key: 'officials',
+    group: 'setUp',
+    feature: 'officials',
+    Screen: OfficialsEditor,
+    pages: [{ key: 'order', Screen: CouncilOrderScreen }],
+  },
 ];

@@ -1,12 +1,9 @@
 import { orderInfoPages, staffInfoPages } from '@belfry/core/town-info/staffApi';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
 import { DragList } from '@/components/DragList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { useSection } from '@/components/staff/section';
-import { commonStrings } from '@/constants/strings';
 import { useApiWhole } from '@/hooks/useApi';
 import { useStrings } from '@/hooks/useStrings';
 import { request } from '@/services/api';
@@ -16,8 +13,6 @@ import { townInfoStaffStrings } from './strings';
 
 export function PageOrder(): ReactNode {
   const t = useStrings(townInfoStaffStrings);
-  const common = useStrings(commonStrings);
-  const section = useSection();
   const pages = useApiWhole(staffInfoPages.list);
   const [order, setOrder] = useState<string[]>([]);
   const saving = useMutation({
@@ -37,12 +32,7 @@ export function PageOrder(): ReactNode {
   }
 
   return (
-    <Screen
-      title={t('order')}
-      back="/staff/town-info"
-      scroll={false}
-      actions={<Button label={common('done')} onPress={() => section.close()} />}
-    >
+    <Screen title={t('order')} back="/staff/town-info" backInPane scroll={false}>
       <QueryView query={pages}>
         {(saved) => (
           <DragList

@@ -8,16 +8,12 @@ import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { useSection } from '@/components/staff/section';
 import { useStrings } from '@/hooks/useStrings';
 import { townInfoStrings } from '../strings';
-import { PageOrder } from './PageOrder';
 import { townInfoStaffStrings } from './strings';
-
-const ORDER = 'order';
 
 export function TownInfoEditor(): ReactNode {
   const t = useStrings(townInfoStaffStrings);
   const resident = useStrings(townInfoStrings);
   const section = useSection();
-  if (section.path[0] === ORDER) return <PageOrder />;
   return (
     <ContentEditor
       resource={staffInfoPages}
@@ -26,9 +22,9 @@ export function TownInfoEditor(): ReactNode {
         <Inline wrap>
           <Button
             kind="secondary"
-            icon="swap-vertical"
+            icon="swap-vertical-outline"
             label={t('order')}
-            onPress={() => section.open(ORDER)}
+            onPress={() => section.open('order')}
           />
           <ImportExport feature="town-info" only="export" />
         </Inline>

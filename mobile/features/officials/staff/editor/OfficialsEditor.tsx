@@ -12,11 +12,8 @@ import { useStrings } from '@/hooks/useStrings';
 import { useToday } from '../../officials.service';
 import { toolStrings } from '../tools/strings';
 import { ChangeLog } from './ChangeLog';
-import { CouncilOrderScreen } from './CouncilOrderScreen';
 import { AbsenceFields, MessageFields, ProfileFields, TermFields } from './OfficialFields';
 import { editorStrings } from './strings';
-
-const ORDER = 'order';
 
 const blank: OfficialInput = {
   name: '',
@@ -42,7 +39,6 @@ export function OfficialsEditor(): ReactNode {
   const tool = useStrings(toolStrings);
   const today = useToday();
   const section = useSection();
-  if (section.path[0] === ORDER) return <CouncilOrderScreen />;
 
   function flagOf(official: StaffOfficial): ReactNode {
     if (!official.active) return <Pill label={tool('left')} />;
@@ -66,7 +62,7 @@ export function OfficialsEditor(): ReactNode {
             kind="secondary"
             icon="swap-vertical-outline"
             label={t('order')}
-            onPress={() => section.open(ORDER)}
+            onPress={() => section.open('order')}
           />
         </Inline>
       }
