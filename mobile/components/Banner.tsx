@@ -5,7 +5,7 @@ import type { Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColours } from '@/hooks/useTheme';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { LineIcon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -37,7 +37,7 @@ export function Banner({ text, tone = 'action', icon = icons[tone], action }: Pr
   return (
     <Stack gap={8} role={tone === 'bad' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor }]}>
       <Inline gap={12}>
-        <Icon name={icon} colour={tone} />
+        <LineIcon beside="small" name={icon} colour={tone} />
         <Text variant="small" grow>
           {text}
         </Text>

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { radius, TOUCH_TARGET } from '@/constants/layout';
 import type { ColourName } from '@/constants/theme';
 import { themedStyles, useColours } from '@/hooks/useTheme';
+import { useTextScale } from '@/hooks/useWindow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -47,7 +48,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} colour={colour} />
       )}
-      <Text variant="button" colour={colour} centred style={styles.label}>
+      <Text variant="button" colour={colour} centred={!icon || kind !== 'plain'} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -71,9 +72,11 @@ export function IconButton({
   ...rest
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  // It has no text to enlarge, so the icon grows, as far as the button holds it.
+  const size = (filled ? 20 : 24) * Math.min(useTextScale(), 4 / 3);
   return (
     <Touchable aria-label={label} style={[styles.round, filled && styles.primary, style]} {...rest}>
-      <Icon name={icon} size={filled ? 20 : 24} colour={filled ? 'onAction' : colour} />
+      <Icon name={icon} size={size} colour={filled ? 'onAction' : colour} />
     </Touchable>
   );
 }

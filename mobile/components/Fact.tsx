@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Icon, type IconName } from './Icon';
+import { LineIcon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
@@ -8,7 +8,7 @@ export function Fact({ icon, text }: { icon: IconName; text: string | null | und
   if (!text) return null;
   return (
     <Inline gap={12}>
-      <Icon name={icon} size={18} />
+      <LineIcon beside="small" name={icon} size={18} />
       <Text variant="small" grow selectable>
         {text}
       </Text>

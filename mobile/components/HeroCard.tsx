@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { radius } from '@/constants/layout';
 import { themedStyles, useColours } from '@/hooks/useTheme';
-import { useTextScale } from '@/hooks/useWindow';
+import { useIsCramped } from '@/hooks/useWindow';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -22,7 +22,7 @@ interface Props {
 export function HeroCard({ icon, label, title, text, onPress }: Props): ReactNode {
   const styles = useStyles();
   const { heroStart, heroEnd } = useColours();
-  const roomy = useTextScale() < 1.5;
+  const roomy = !useIsCramped();
   const card = (
     <LinearGradient colors={[heroStart, heroEnd]} start={[0, 0]} end={[1, 1]} style={styles.hero}>
       {roomy && <Icon name={icon} size={32} colour="onHero" />}

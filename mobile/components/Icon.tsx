@@ -1,9 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius } from '@/constants/layout';
 import type { ColourName, Tone } from '@/constants/theme';
+import { typography, type TextVariant } from '@/constants/typography';
 import { useColours } from '@/hooks/useTheme';
+import { useIsCramped } from '@/hooks/useWindow';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -24,6 +26,19 @@ export function Icon({
   return (
     <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
       <Ionicons name={name} size={size} color={useColours()[colour]} />
+    </View>
+  );
+}
+
+/** An icon in a row, level with the first line of the text `beside` it. */
+export function LineIcon({
+  beside,
+  ...icon
+}: ComponentProps<typeof Icon> & { beside: TextVariant }): ReactNode {
+  const height = typography[beside].lineHeight * useWindowDimensions().fontScale;
+  return (
+    <View style={[styles.centred, styles.top, { height }]}>
+      <Icon {...icon} />
     </View>
   );
 }
@@ -50,4 +65,12 @@ export function IconSquare({
   );
 }
 
-const styles = StyleSheet.create({ centred: { alignItems: 'center', justifyContent: 'center' } });
+/** The square beside a card's text, which gives up its room when the words need it. */
+export function CardIcon(props: ComponentProps<typeof IconSquare>): ReactNode {
+  return useIsCramped() ? null : <IconSquare {...props} />;
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  top: { alignSelf: 'flex-start' },
+});

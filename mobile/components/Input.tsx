@@ -3,8 +3,11 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, TOUCH_TARGET } from '@/constants/layout';
 import { typography } from '@/constants/typography';
 import { themedStyles, useColours } from '@/hooks/useTheme';
+import { useTextScale } from '@/hooks/useWindow';
 import { FieldNote } from './form/fieldNote';
 import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Text } from './Text';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -36,25 +39,34 @@ export function SearchBox({
   onChange(value: string): void;
 }): ReactNode {
   const styles = useInputStyles();
+  // A placeholder cannot wrap, so in large text the label stands above the box.
+  const labelAbove = useTextScale() > 1.2;
   return (
-    <View style={styles.search}>
-      <Input
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        value={value}
-        onChangeText={onChange}
-        maxLength={200}
-        autoCorrect={false}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        clearButtonMode="while-editing"
-        style={styles.searchBox}
-      />
-      <View style={styles.lens}>
-        <Icon name="search-outline" colour="muted" />
+    <Stack gap={6}>
+      {labelAbove && (
+        <Text aria-hidden variant="label" colour="neutral">
+          {label}
+        </Text>
+      )}
+      <View style={styles.search}>
+        <Input
+          role="searchbox"
+          aria-label={label}
+          placeholder={labelAbove ? undefined : label}
+          value={value}
+          onChangeText={onChange}
+          maxLength={200}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          clearButtonMode="while-editing"
+          style={styles.searchBox}
+        />
+        <View style={styles.lens}>
+          <Icon name="search-outline" colour="muted" />
+        </View>
       </View>
-    </View>
+    </Stack>
   );
 }
 

@@ -12,7 +12,7 @@ export function OfflineBar(): ReactNode {
   const t = useStrings(commonStrings);
   if (useOnline()) return null;
   return (
-    <Inline role="status" aria-live="polite" style={styles.bar}>
+    <Inline wrap role="status" aria-live="polite" style={styles.bar}>
       <Icon name="cloud-offline-outline" size={16} colour="warning" />
       <Text variant="tile" colour="warning">
         {t('offline')}

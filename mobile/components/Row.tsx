@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/theme';
-import { useTextScale } from '@/hooks/useWindow';
+import { useIsCramped, useTextScale } from '@/hooks/useWindow';
 import { Card, type CardProps } from './Card';
 import { Icon, IconSquare, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
@@ -31,15 +31,15 @@ export function Row({
   ...card
 }: RowProps): ReactNode {
   const lines = [subtitle].flat().filter(Boolean);
-  const flexBasis = 110 * useTextScale();
-  // With large text on a small phone, the icons give up their room so that words stay whole.
-  const cramped = useWindowDimensions().width < 2 * flexBasis;
+  const cramped = useIsCramped();
+  const leastWidth = 110 * useTextScale();
   return (
     <Card {...card}>
+      {cramped && leading}
       <Inline gap={12}>
-        {leading ?? (icon && !cramped && <IconSquare name={icon} tone={tone} />)}
+        {!cramped && (leading ?? (icon && <IconSquare name={icon} tone={tone} />))}
         <Inline grow wrap>
-          <Stack gap={2} style={[styles.texts, { flexBasis }]}>
+          <Stack gap={2} style={[styles.texts, { flexBasis: cramped ? 'auto' : leastWidth }]}>
             <Text variant="strong">{title}</Text>
             {lines.map((line, index) => (
               <Text key={index} variant="caption" colour="muted">

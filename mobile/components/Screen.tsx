@@ -1,12 +1,14 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useContext, type ComponentPropsWithRef, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { useCallback, useContext, type ComponentProps, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTown } from '@/hooks/useConfig';
 import { useScreenFocus } from '@/hooks/useFocus';
 import { themedStyles } from '@/hooks/useTheme';
+import { useIsCramped } from '@/hooks/useWindow';
 import { Stack } from './Layout';
 import { ScreenHeader, ScreenKind, useColumnStyle, type HeaderProps } from './ScreenHeader';
+import { ScrollArea } from './ScrollArea';
 
 /** The padding of whatever scrolls in a screen. It ends clear of the home bar. */
 export function useContentStyle(): object[] {
@@ -14,17 +16,11 @@ export function useContentStyle(): object[] {
   return [useColumnStyle(), { paddingTop: 16, paddingBottom: 24 + bottom }];
 }
 
-export function Scroller({ children, ...rest }: ComponentPropsWithRef<typeof ScrollView>): ReactNode {
+export function Scroller({ children, ...rest }: ComponentProps<typeof ScrollArea>): ReactNode {
   return (
-    // A page of text alone has nothing else that a keyboard could scroll it by.
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      contentContainerStyle={useContentStyle()}
-      {...rest}
-    >
+    <ScrollArea contentContainerStyle={useContentStyle()} {...rest}>
       <Stack>{children}</Stack>
-    </ScrollView>
+    </ScrollArea>
   );
 }
 
@@ -53,23 +49,37 @@ export function Screen({ children, scroll = true, header, footer, ...headerProps
   const isPage = useContext(ScreenKind) === 'page';
   const { bottom } = useSafeAreaInsets();
   useDocumentTitle(headerProps.title);
+  const content = useContentStyle();
+  // In very large text, a header and a footer that stayed in place would leave no room to read or to type.
+  const pinned = !useIsCramped() || !scroll;
+  const top = header ?? <ScreenHeader {...headerProps} />;
+  const foot = footer && (
+    <View style={[styles.footer, { paddingBottom: 12 + bottom }]}>
+      <Stack gap={8} style={column}>
+        {footer}
+      </Stack>
+    </View>
+  );
   return (
     <View ref={useScreenFocus()} style={[styles.fill, isPage && styles.page]}>
-      {header ?? <ScreenHeader {...headerProps} />}
-      <View style={styles.fill}>{scroll ? <Scroller>{children}</Scroller> : children}</View>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: 12 + bottom }]}>
-          <Stack gap={8} style={column}>
-            {footer}
-          </Stack>
-        </View>
+      {pinned && top}
+      {scroll ? (
+        <ScrollArea style={styles.fill} contentContainerStyle={styles.stretched}>
+          {!pinned && top}
+          <Stack style={[content, styles.stretched]}>{children}</Stack>
+          {!pinned && foot}
+        </ScrollArea>
+      ) : (
+        <View style={styles.fill}>{children}</View>
       )}
+      {pinned && foot}
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
+  stretched: { flexGrow: 1 },
   page: { backgroundColor: colours.page },
   footer: {
     paddingTop: 12,

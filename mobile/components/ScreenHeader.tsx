@@ -5,7 +5,7 @@ import { COLUMN_WIDTH, GUTTER, radius, TOUCH_TARGET } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useScaleThatFits, useTextScale } from '@/hooks/useWindow';
+import { useTextScale } from '@/hooks/useWindow';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Layout';
 import { Heading, Text } from './Text';
@@ -38,6 +38,11 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+/** About how wide a title's longest word is, at the usual text size. Only a browser could measure it in time. */
+const longestWordWidth = (title: string): number =>
+  10 * Math.max(...title.split(/[ -]/).map((word) => word.length));
+
+/** Back, the title and the actions share a line. Each moves to the next rather than break a word of the title. */
 export function ScreenHeader({
   title,
   subtitle,
@@ -49,24 +54,20 @@ export function ScreenHeader({
   const styles = useStyles();
   const t = useStrings(commonStrings);
   const isPage = useContext(ScreenKind) === 'page';
-  const flexBasis = (isPage ? 120 : 180) * useTextScale();
+  const flexBasis = Math.max(isPage ? 120 : 180, longestWordWidth(title)) * useTextScale();
   return (
     <HeaderCard>
-      {back && (isPage || backInPane) ? (
-        <IconButton
-          icon="arrow-back"
-          label={t('back')}
-          style={styles.back}
-          onPress={onBack ?? (() => (isPage && router.canGoBack() ? router.back() : router.replace(back)))}
-        />
-      ) : null}
-      <Inline grow wrap>
+      <Inline grow wrap style={styles.lines}>
+        {back && (isPage || backInPane) ? (
+          <IconButton
+            icon="arrow-back"
+            label={t('back')}
+            style={styles.back}
+            onPress={onBack ?? (() => (isPage && router.canGoBack() ? router.back() : router.replace(back)))}
+          />
+        ) : null}
         <Stack gap={2} style={[styles.titles, { flexBasis }]}>
-          <Heading
-            level={1}
-            variant={isPage ? 'header' : 'title'}
-            maxFontSizeMultiplier={useScaleThatFits(185)}
-          >
+          <Heading level={1} variant={isPage ? 'header' : 'title'}>
             {title}
           </Heading>
           {subtitle ? (
@@ -95,5 +96,6 @@ const useStyles = themedStyles((colours) => ({
   flat: { paddingTop: 20 },
   row: { minHeight: TOUCH_TARGET },
   back: { marginLeft: -10, marginRight: -4 },
+  lines: { rowGap: 4 },
   titles: { flexGrow: 1, flexShrink: 1 },
 }));

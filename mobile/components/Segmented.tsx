@@ -41,6 +41,7 @@ const useStyles = themedStyles((colours) => ({
   },
   segment: {
     flexGrow: 1,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 10,
     borderRadius: radius.large,

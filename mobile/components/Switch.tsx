@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
-import { Icon } from './Icon';
-import { Stack } from './Layout';
+import { LineIcon } from './Icon';
+import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -78,8 +78,15 @@ export function Check({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Icon name={marks[role][value ? 1 : 0]} size={24} colour={value ? 'action' : 'muted'} />
-      <Caption label={label} hint={hint} />
+      <Inline gap={12} grow>
+        <LineIcon
+          beside="body"
+          name={marks[role][value ? 1 : 0]}
+          size={24}
+          colour={value ? 'action' : 'muted'}
+        />
+        <Caption label={label} hint={hint} />
+      </Inline>
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColourName } from '@/constants/theme';
-import { limitedFace, typography, type TextVariant } from '@/constants/typography';
+import { typography, type TextVariant } from '@/constants/typography';
 import { useColours } from '@/hooks/useTheme';
 
 interface Props extends TextProps {
@@ -16,13 +16,7 @@ export function Text({ variant = 'body', colour = 'text', centred, grow, style, 
   const color = useColours()[colour];
   return (
     <NativeText
-      style={[
-        faces[variant],
-        { color, ...limitedFace(variant, rest.maxFontSizeMultiplier) },
-        centred && styles.centred,
-        grow && styles.grow,
-        style,
-      ]}
+      style={[faces[variant], styles.text, { color }, centred && styles.centred, grow && styles.grow, style]}
       {...rest}
     />
   );
@@ -37,6 +31,8 @@ export function Heading({ level = 2, style, ...rest }: Props & { level?: 1 | 2 |
 
 const faces = StyleSheet.create(typography);
 const styles = StyleSheet.create({
+  // In a browser, centred text would be as wide as its longest word, even past the window.
+  text: { maxWidth: '100%' },
   centred: { textAlign: 'center' },
   // In a browser, text in a row would be as wide as its longest word, such as an e-mail address.
   grow: { flex: 1, minWidth: 0 },

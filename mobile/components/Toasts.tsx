@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { radius } from '@/constants/layout';
 import { useColours } from '@/hooks/useTheme';
+import { useIsCramped } from '@/hooks/useWindow';
 import { Banner } from './Banner';
 
 export function Toasts(): ReactNode {
@@ -17,7 +18,10 @@ export function Toasts(): ReactNode {
   // It lies over the header, whose buttons stay within reach.
   // A browser reads out what enters a live region only if that region was there before.
   return (
-    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined} style={styles.layer}>
+    <View
+      aria-live={Platform.OS === 'web' ? 'polite' : undefined}
+      style={[styles.layer, useIsCramped() && styles.wide]}
+    >
       <Toast
         config={{ success: render, error: render }}
         swipeable={false}
@@ -36,5 +40,6 @@ const styles = StyleSheet.create({
     maxWidth: 380,
     pointerEvents: 'none',
   },
+  wide: { width: '94%' },
   toast: { width: '100%', borderRadius: radius.medium, pointerEvents: 'none' },
 });

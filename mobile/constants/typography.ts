@@ -5,7 +5,9 @@ const fontFamily = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, system-ui, sans-serif',
 });
 
-const face = (size: number, lineHeight: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({
+type Face = TextStyle & { lineHeight: number };
+
+const face = (size: number, lineHeight: number, fontWeight: TextStyle['fontWeight']): Face => ({
   fontFamily,
   fontWeight,
   fontSize: size * BROWSER_TEXT_SCALE,
@@ -26,11 +28,3 @@ export const typography = {
   pill: face(12, 16, '600'),
 };
 export type TextVariant = keyof typeof typography;
-
-/** What `maxFontSizeMultiplier` does on a phone, for a browser, which ignores it. */
-export function limitedFace(variant: TextVariant, most?: number | null): TextStyle | undefined {
-  if (!most || most >= BROWSER_TEXT_SCALE) return undefined;
-  const { fontSize = 0, lineHeight = 0 } = typography[variant];
-  const share = most / BROWSER_TEXT_SCALE;
-  return { fontSize: fontSize * share, lineHeight: lineHeight * share };
-}

@@ -38,6 +38,18 @@ export function useHeadingFocus(wanted: boolean): ViewRef {
   return ref;
 }
 
+/** When a view moves on to another step, whose fields do not take the focus, its heading does. */
+export function useStepFocus(step: string): ViewRef {
+  const ref = useRef<View>(null);
+  const shown = useRef(step);
+  useEffect(() => {
+    const view = elementOf(ref);
+    if (shown.current !== step && view && !view.contains(document.activeElement)) focusHeading(view);
+    shown.current = step;
+  }, [step]);
+  return ref;
+}
+
 /** A screen opens on its title, and is found again on the control by which it was left. */
 export function useScreenFocus(): ViewRef {
   const ref = useRef<View>(null);

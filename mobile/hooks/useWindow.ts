@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { BROWSER_TEXT_SCALE, WIDE_WINDOW } from '@/constants/layout';
 
@@ -8,5 +9,14 @@ export const useTextScale = (): number => useWindowDimensions().fontScale * BROW
 export const useIsWide = (): boolean =>
   useWindowDimensions().width >= WIDE_WINDOW * Math.max(1, useTextScale());
 
-/** How far text can be enlarged with its words still whole, if at its usual size they need a window this wide. */
-export const useScaleThatFits = (needed: number): number => Math.max(1, useWindowDimensions().width / needed);
+/** The width of a phone that is drawn inside the window. */
+export const FrameWidth = createContext<number | undefined>(undefined);
+
+/** At the usual text size, a narrower screen would not hold a word like "Défibrillateurs" between two icons. */
+const CRAMPED_BELOW = 240;
+
+/** Whether the text is so large for the screen that columns and ornaments must give up their room. Text never does. */
+export function useIsCramped(): boolean {
+  const { width } = useWindowDimensions();
+  return (useContext(FrameWidth) ?? width) < CRAMPED_BELOW * useTextScale();
+}

@@ -18,14 +18,14 @@ function describeOptions({ key, options = {} }: FeatureChange): Localized[] {
     const value = options[name];
     if (value === undefined) return [];
     const [en, fr] = typeof value === 'number' ? [value, value] : value ? ['yes', 'oui'] : ['no', 'non'];
-    return { en: `“${label.en}” set to ${en}`, fr: `« ${label.fr} » passe à ${fr}` };
+    return { en: `“${label.en}” set to ${en}`, fr: `«\u00A0${label.fr}\u00A0» passe à ${fr}` };
   });
 }
 
 function describePause({ pauseReason, pauseLink }: FeatureChange): (Localized | false)[] {
   const link = writtenLink(pauseLink ?? '');
   return [
-    !!pauseReason && { en: `reason “${pauseReason}”`, fr: `motif « ${pauseReason} »` },
+    !!pauseReason && { en: `reason “${pauseReason}”`, fr: `motif «\u00A0${pauseReason}\u00A0»` },
     pauseReason === null && { en: 'reason removed', fr: 'motif retiré' },
     !!pauseLink && { en: `meanwhile ${link}`, fr: `en attendant ${link}` },
     pauseLink === null && { en: 'contact removed', fr: 'contact retiré' },
@@ -36,7 +36,9 @@ function describeFeature(change: FeatureChange, timing: Localized[], isNew: bool
   const url = writtenLink(change.url ?? '');
   const renamed = languages.map((language) => {
     const [name, tongue] = [change.names?.[language], languageNames[language]];
-    return !!name && { en: `renamed “${name}” (${tongue})`, fr: `nouveau nom « ${name} » (${tongue})` };
+    return (
+      !!name && { en: `renamed “${name}” (${tongue})`, fr: `nouveau nom «\u00A0${name}\u00A0» (${tongue})` }
+    );
   });
   const details = isNew
     ? [{ en: `new link to ${url}`, fr: `nouveau lien vers ${url}` }, ...timing]

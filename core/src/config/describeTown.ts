@@ -4,7 +4,7 @@ import type { TownChanges } from './town';
 export function describeTown(changes: TownChanges): Localized[] {
   const { name, crestUrl, colour, timeZone, language, retentionMonths: months } = changes;
   const details = [
-    !!name && { en: `named “${name}”`, fr: `nom « ${name} »` },
+    !!name && { en: `named “${name}”`, fr: `nom «\u00A0${name}\u00A0»` },
     !!crestUrl && { en: 'new crest', fr: 'nouveau blason' },
     crestUrl === null && { en: 'crest removed', fr: 'blason retiré' },
     !!colour && { en: `colour ${colour}`, fr: `couleur ${colour}` },

@@ -1,9 +1,11 @@
 import { useId, type ReactNode } from 'react';
 import { useController, type ControllerRenderProps, type FieldValues, type Path } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { commonStrings } from '@/constants/strings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { useStrings } from '@/hooks/useStrings';
+import { useTextScale } from '@/hooks/useWindow';
 import { Inline, Stack } from '../Layout';
 import { Text } from '../Text';
 import { FieldNote } from './fieldNote';
@@ -50,6 +52,7 @@ export function Field({
 }: Frame & { aside?: string; children: ReactNode }): ReactNode {
   const id = useId();
   const text = error ?? hint;
+  const flexBasis = 140 * useTextScale();
   useAnnouncement(error && `${label}. ${error}`);
   return (
     <Stack gap={6}>
@@ -58,11 +61,11 @@ export function Field({
       </Text>
       <FieldNote value={text ? { id, text, invalid: Boolean(error) } : {}}>{children}</FieldNote>
       {text || aside ? (
-        <Inline>
+        <Inline wrap style={styles.notes}>
           <Text
             key={error}
             id={id}
-            grow
+            style={[styles.note, { flexBasis }]}
             variant="caption"
             colour={error ? 'bad' : 'muted'}
             role={error ? 'alert' : undefined}
@@ -79,3 +82,8 @@ export function Field({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  notes: { justifyContent: 'flex-end', rowGap: 0 },
+  note: { flexGrow: 1, flexShrink: 1 },
+});

@@ -21,7 +21,7 @@ export function MomentInput({ mode, label, value, onChange }: MomentInputProps):
         boxSizing: 'border-box',
         width: '100%',
         minHeight: TOUCH_TARGET + 2,
-        padding: '0 12px',
+        padding: '10px 12px',
         border: `1px solid ${invalid ? colours.bad : colours.outline}`,
         borderRadius: radius.small,
         background: colours.surface,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTown } from '@/hooks/useConfig';
 import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/hooks/useStrings';
+import { useIsCramped } from '@/hooks/useWindow';
 import { IconButton } from '../Button';
 import { Crest } from '../Crest';
 import { Stack } from '../Layout';
@@ -21,10 +22,11 @@ export function HomeHeader(): ReactNode {
   const t = useStrings(homeStrings);
   const { name, timeZone } = useTown();
   const title = name || 'Belfry';
+  const cramped = useIsCramped();
   return (
     <HeaderCard>
-      <Crest />
-      <Stack gap={0} grow style={styles.texts}>
+      {!cramped && <Crest />}
+      <Stack gap={0} grow style={!cramped && styles.texts}>
         <Text variant="caption" colour="muted">
           {t(partOfDay(clockTimeOf(useNow(), timeZone)))}
         </Text>

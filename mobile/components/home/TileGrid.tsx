@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { radius } from '@/constants/layout';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useScaleThatFits, useTextScale } from '@/hooks/useWindow';
+import { useIsCramped, useTextScale } from '@/hooks/useWindow';
 import { Icon } from '../Icon';
+import { Inline } from '../Layout';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -14,9 +15,11 @@ import { openArrange, openTile, type Tile } from './useTiles';
 /** From this text size, a third of a phone's width no longer holds a word like "Défibrillateurs". */
 const TWO_COLUMNS_FROM = 1.2;
 
-function TileButton({ tile }: { tile: Tile }): ReactNode {
+function TileButton({ tile, asRow }: { tile: Tile; asRow: boolean }): ReactNode {
   const styles = useStyles();
-  const { label, icon, mark, availability, setting } = tile;
+  const height = 40 + 26 * useTextScale();
+  const { label, mark, availability, setting } = tile;
+  const icon = <Icon name={tile.icon} size={28} colour={availability === 'paused' ? 'muted' : 'action'} />;
   return (
     <Touchable
       role={setting?.url ? 'link' : 'button'}
@@ -25,30 +28,46 @@ function TileButton({ tile }: { tile: Tile }): ReactNode {
       onLongPress={openArrange}
       style={styles.tile}
     >
-      <View style={[styles.face, { height: 40 + 26 * useTextScale() }]}>
-        <Icon name={icon} size={28} colour={availability === 'paused' ? 'muted' : 'action'} />
-        {mark && (
-          <View style={styles.mark}>
-            <Pill {...mark} />
+      {asRow ? (
+        <Inline gap={12} style={[styles.face, styles.row]}>
+          {icon}
+          <Inline grow wrap spread gap={4}>
+            <Text variant="tile" selectable={false}>
+              {label}
+            </Text>
+            {mark && <Pill {...mark} />}
+          </Inline>
+        </Inline>
+      ) : (
+        <>
+          <View style={[styles.face, { height }]}>
+            {icon}
+            {mark && (
+              <View style={styles.mark}>
+                <Pill {...mark} />
+              </View>
+            )}
           </View>
-        )}
-      </View>
-      <Text variant="tile" centred selectable={false} maxFontSizeMultiplier={useScaleThatFits(205)}>
-        {label}
-      </Text>
+          <Text variant="tile" centred selectable={false}>
+            {label}
+          </Text>
+        </>
+      )}
     </Touchable>
   );
 }
 
+/** Three columns; as text grows, two, and then a row for each tile. */
 export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactNode {
   const styles = useStyles();
   const t = useStrings(homeStrings);
+  const asRows = useIsCramped();
   const cell = useTextScale() >= TWO_COLUMNS_FROM ? styles.half : styles.third;
   return (
     <View role="list" aria-label={t('yourServices')} style={styles.grid}>
       {tiles.map((tile) => (
-        <View key={tile.key} role="listitem" style={cell}>
-          <TileButton tile={tile} />
+        <View key={tile.key} role="listitem" style={asRows ? styles.whole : cell}>
+          <TileButton tile={tile} asRow={asRows} />
         </View>
       ))}
     </View>
@@ -59,6 +78,7 @@ const useStyles = themedStyles((colours) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6, rowGap: 14 },
   third: { width: '33.33%' },
   half: { width: '50%' },
+  whole: { width: '100%' },
   tile: { gap: 6, borderRadius: radius.medium },
   face: {
     marginHorizontal: 6,
@@ -69,5 +89,6 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.border,
     backgroundColor: colours.surface,
   },
+  row: { padding: 14 },
   mark: { position: 'absolute', top: -8, right: -5 },
 }));

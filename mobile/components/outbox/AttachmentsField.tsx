@@ -12,7 +12,7 @@ import { outboxStrings } from '@/services/outbox/strings';
 import { Button, IconButton } from '../Button';
 import { useField, type FieldProps } from '../form/Field';
 import { UPLOADING } from '../form/SubmitButton';
-import { IconSquare } from '../Icon';
+import { CardIcon } from '../Icon';
 import { Inline, Stack } from '../Layout';
 import { Picture } from '../Picture';
 import { Text } from '../Text';
@@ -26,7 +26,7 @@ function Preview({ file }: { file: Attachment }): ReactNode {
     gcTime: 0,
   });
   if (opened.data) return <Picture url={opened.data.uri} style={styles.preview} />;
-  return <IconSquare name={isPdf(file) ? 'document-text-outline' : 'image-outline'} size={48} />;
+  return <CardIcon name={isPdf(file) ? 'document-text-outline' : 'image-outline'} size={48} />;
 }
 
 interface Props<Values extends FieldValues> extends Omit<FieldProps<Values>, 'optional'>, FileLimits {
@@ -70,7 +70,7 @@ export function AttachmentsField<Values extends FieldValues>({
       {files.map((file, index) => (
         <Inline key={file.key ?? file.uri} gap={12}>
           <Preview file={file} />
-          <Text variant="small" grow numberOfLines={2}>
+          <Text variant="small" grow numberOfLines={3}>
             {file.name}
           </Text>
           <IconButton

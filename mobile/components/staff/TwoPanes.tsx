@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useIsWide } from '@/hooks/useWindow';
+import { useIsWide, useTextScale } from '@/hooks/useWindow';
 import { EmptyState } from '../EmptyState';
 import { useSection } from './section';
 import { staffKitStrings } from './strings';
@@ -12,10 +12,11 @@ export function TwoPanes({ list, detail }: { list: ReactNode; detail: ReactNode 
   const styles = useStyles();
   const t = useStrings(staffKitStrings);
   const { icon } = useSection();
+  const maxWidth = 440 * useTextScale();
   if (!useIsWide()) return detail || list;
   return (
     <View style={styles.panes}>
-      <View style={styles.list}>{list}</View>
+      <View style={[styles.list, { maxWidth }]}>{list}</View>
       <View style={styles.detail}>
         {detail || <EmptyState icon={icon} tone="neutral" title={t('pickOne')} />}
       </View>
@@ -25,6 +26,6 @@ export function TwoPanes({ list, detail }: { list: ReactNode; detail: ReactNode 
 
 const useStyles = themedStyles((colours) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { width: '45%', maxWidth: 440, borderRightWidth: 1, borderRightColor: colours.border },
+  list: { width: '45%', borderRightWidth: 1, borderRightColor: colours.border },
   detail: { flex: 1, justifyContent: 'center', backgroundColor: colours.surface },
 }));

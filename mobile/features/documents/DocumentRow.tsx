@@ -7,7 +7,7 @@ import { Row } from '@/components/Row';
 import { radius } from '@/constants/layout';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
-import { useTextScale } from '@/hooks/useWindow';
+import { useIsCramped } from '@/hooks/useWindow';
 import { useLanguage } from '@/store/languageStore';
 import { openDocument } from './documents.service';
 import { documentsStrings } from './strings';
@@ -34,7 +34,7 @@ export function DocumentRow({ document, shelf: { datedBy, kinds }, featured }: P
   };
   const form = fileUrl ? t(opening ? 'opening' : 'pdf') : t(link ? 'link' : 'atTownHall');
   // Large text needs the whole width.
-  const illustrated = useTextScale() < 1.5;
+  const illustrated = !useIsCramped();
   const icon = !fileUrl && link ? 'open-outline' : 'document-text-outline';
 
   function open(): void {

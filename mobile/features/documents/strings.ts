@@ -28,7 +28,7 @@ export const documentsStrings = defineStrings('documents', {
     nextMeeting: 'Séance à venir, le {{day}}',
     opening: 'Ouverture…',
     pdf: 'PDF',
-    search: 'Rechercher un titre, une référence',
+    search: 'Un titre ou une référence',
     year: 'Année',
   },
 });

@@ -1,7 +1,7 @@
 import type { UsefulNumber } from '@belfry/core/numbers/api';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
-import { IconSquare } from '@/components/Icon';
+import { CardIcon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useStrings } from '@/hooks/useStrings';
@@ -36,7 +36,7 @@ export function NumberCard({
             </Text>
           ) : null}
         </Stack>
-        <IconSquare name={byText ? 'chatbubble' : 'call'} tone={tone} />
+        <CardIcon name={byText ? 'chatbubble' : 'call'} tone={tone} />
       </Inline>
     </Card>
   );

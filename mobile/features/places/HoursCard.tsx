@@ -37,9 +37,9 @@ function DayLine({
     clockIn(start) === '00:00' && dayIn(end) > dayIn(start);
   const lines = openings.map((opening) => (isAllDay(opening) ? t('allDay') : clockRange(opening)));
   return (
-    <Inline wrap spread style={styles.line}>
+    <Inline wrap style={styles.line}>
       <Text variant={variant}>{name}</Text>
-      <Stack gap={0}>
+      <Stack gap={0} style={styles.openings}>
         {(lines.length > 0 ? lines : [t('closed')]).map((line) => (
           <Text
             key={line}
@@ -95,6 +95,7 @@ export function HoursCard(props: PlaceProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'flex-start' },
+  line: { alignItems: 'flex-start', rowGap: 0 },
+  openings: { marginLeft: 'auto', maxWidth: '100%' },
   times: { fontVariant: ['tabular-nums'] },
 });

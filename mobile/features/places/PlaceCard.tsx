@@ -5,13 +5,12 @@ import type { ReactNode } from 'react';
 import { AttributePills } from '@/components/attributes/AttributeValues';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { IconSquare } from '@/components/Icon';
+import { CardIcon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useTextScale } from '@/hooks/useWindow';
 import { useLanguage } from '@/store/languageStore';
 import { OpenStatus, type PlaceProps } from './OpenStatus';
 import { iconOf } from './places.service';
@@ -27,7 +26,6 @@ export function PlaceCard({ place, manifest, clock, onPress }: Props): ReactNode
   const styles = useStyles();
   const t = useStrings(placesStrings);
   const language = useLanguage();
-  const hasRoomForIcon = useTextScale() < 1.5;
   const [action] = usePlaceActions(place, manifest);
   const distance = place.metres !== null && distanceText(place.metres, language);
   const where = [distance, place.address].filter(Boolean).join(' · ');
@@ -38,7 +36,7 @@ export function PlaceCard({ place, manifest, clock, onPress }: Props): ReactNode
     <Stack>
       <Card onPress={onPress}>
         <Inline gap={12} style={[styles.top, action && styles.besideAction]}>
-          {hasRoomForIcon && <IconSquare name={iconOf(place, manifest)} />}
+          <CardIcon name={iconOf(place, manifest)} />
           <Stack gap={2} grow style={styles.texts}>
             <Text variant="strong">{place.name}</Text>
             <OpenStatus place={place} manifest={manifest} clock={clock} />

@@ -5,7 +5,7 @@ import { AttributeFacts } from '@/components/attributes/AttributeValues';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
-import { IconSquare } from '@/components/Icon';
+import { CardIcon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { ListedItemScreen } from '@/components/ListedItemScreen';
 import { hasMap, PinMap } from '@/components/map/PinMap';
@@ -27,7 +27,7 @@ function PlaceDetails(props: PlaceProps): ReactNode {
     <>
       <Card style={styles.card}>
         <Inline gap={12}>
-          <IconSquare name={iconOf(place, manifest)} size={48} />
+          <CardIcon name={iconOf(place, manifest)} size={48} />
           <Stack gap={2} grow>
             <Heading variant="header">{place.name}</Heading>
             <OpenStatus {...props} />

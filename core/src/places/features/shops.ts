@@ -14,7 +14,7 @@ export const shops = definePlaces({
   texts: {
     add: { en: 'New shop', fr: 'Nouveau commerce' },
     empty: { en: 'No shops yet', fr: 'Aucun commerce pour le moment' },
-    search: { en: 'A shop, a trade or a street', fr: 'Un commerce, une activité, une rue' },
+    search: { en: 'A shop, a trade or a street', fr: 'Commerce, activité ou rue' },
   },
   hours: 'opening',
   mainAction: 'call',

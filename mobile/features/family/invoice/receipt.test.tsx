@@ -18,7 +18,7 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('@/services/handOverFile', () => ({ handOverFile: jest.fn() }));
 jest.mock('@/services/toast', () => ({ showProblem: jest.fn() }));
-jest.mock('@/components/Icon', () => ({ Icon: () => null, iconNamed: (name) => name }));
+jest.mock('@/components/Icon', () => ({ Icon: () => null, LineIcon: () => null, iconNamed: (name) => name }));
 
 const now = new Date('2027-02-01T12:00:00Z');
 const invoice = {

@@ -11,7 +11,7 @@ import { Inline } from '@/components/Layout';
 import { radius, TOUCH_TARGET } from '@/constants/layout';
 import { useApiForm, type FormOf } from '@/hooks/useApiForm';
 import { useStrings } from '@/hooks/useStrings';
-import { useTextScale } from '@/hooks/useWindow';
+import { useIsCramped, useTextScale } from '@/hooks/useWindow';
 import { attachments } from '@/services/outbox/attachments';
 import { sendOrQueue } from '@/services/outbox/sendOrQueue';
 import { MessageFiles } from '../thread/MessageFiles';
@@ -45,7 +45,8 @@ export function FollowUpForm({ id }: { id: string }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'body' });
   const attaching = useIsMutating({ mutationKey: UPLOADING }) > 0;
   const writing = field.value !== '';
-  const height = LINE_HEIGHT * (1 + (writing ? LINES_WHILE_WRITING : 1) * useTextScale());
+  const lines = useIsCramped() || writing ? LINES_WHILE_WRITING : 1;
+  const height = LINE_HEIGHT * (1 + lines * useTextScale());
   const problem = writing && (fieldState.error?.message ?? form.problem);
   return (
     <>

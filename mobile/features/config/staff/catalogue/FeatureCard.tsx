@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon, iconNamed, IconSquare } from '@/components/Icon';
+import { CardIcon, Icon, iconNamed } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { useSection } from '@/components/staff/section';
@@ -17,15 +17,12 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useStrings } from '@/hooks/useStrings';
-import { useTextScale } from '@/hooks/useWindow';
+import { useIsCramped, useTextScale } from '@/hooks/useWindow';
 import { useLanguage } from '@/store/languageStore';
 import { useEditor } from '../draft/editor';
 import { catalogueStrings } from './strings';
 import { openEditor, useReadiness } from './useReadiness';
 import { useStatus } from './useStatus';
-
-/** Past this text size, the name needs the icon's room. */
-const ICON_UP_TO = 1.4;
 
 export function FeatureCard({
   setting,
@@ -39,6 +36,7 @@ export function FeatureCard({
   const section = useSection();
   const statusOf = useStatus();
   const scale = useTextScale();
+  const cramped = useIsCramped();
   const note = { flexGrow: 1, flexShrink: 1, flexBasis: 90 * scale };
   const { published, now, edit } = useEditor();
   const {
@@ -59,19 +57,21 @@ export function FeatureCard({
     edit({ changes: [{ key, ...(back ? timingOf(choicesOf(live)) : { state: on ? 'on' : 'off' }) }] });
   }
 
+  const onOff = <Switch bare label={name} value={inUse} onChange={toggle} />;
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <Inline gap={12} style={styles.top}>
-        {scale <= ICON_UP_TO && <IconSquare name={iconNamed(setting.icon)} />}
+        <CardIcon name={iconNamed(setting.icon)} />
         <Stack gap={2} grow>
           <Text variant="strong">{name}</Text>
           <Text variant="caption" colour="muted">
             {summaryOf(setting, language)}
           </Text>
         </Stack>
-        <Switch bare label={name} value={inUse} onChange={toggle} />
+        {!cramped && onOff}
       </Inline>
       <Inline wrap style={styles.status}>
+        {cramped && onOff}
         <Pill {...statusOf(setting)} />
         {lack ? (
           <Touchable
@@ -79,7 +79,12 @@ export function FeatureCard({
             style={[styles.lack, note]}
             onPress={() => openEditor(key)}
           >
-            <Text variant="tile" colour={lackColour} numberOfLines={2} style={styles.lackText}>
+            <Text
+              variant="tile"
+              colour={lackColour}
+              numberOfLines={Math.round(2 * scale)}
+              style={styles.lackText}
+            >
               {lack}
             </Text>
             <Icon name="chevron-forward" size={14} colour={lackColour} />

@@ -4,23 +4,26 @@ import type { Setup } from '@belfry/core/config/changes';
 import { turnsAhead } from '@belfry/core/config/schedule';
 import { mergeLayout, NO_LAYOUT, type HomeLayout } from '@belfry/core/home/layout';
 import { useState, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { BottomBar } from '@/components/BottomBar';
 import { HomeContent } from '@/components/home/HomeContent';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { Stack } from '@/components/Layout';
 import { PaletteProvider } from '@/components/Providers';
 import { ScreenKind } from '@/components/ScreenHeader';
+import { ScrollArea } from '@/components/ScrollArea';
 import { Select } from '@/components/Select';
 import { GUTTER } from '@/constants/layout';
 import { ConfigContext, useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
+import { FrameWidth } from '@/hooks/useWindow';
 import { useLanguage } from '@/store/languageStore';
 import { useEditor } from './editor';
 import { draftStrings } from './strings';
 
 export const PREVIEW_WIDTH = 324;
+const BEZEL = 6;
 /** Makes the frame hold as much as a usual phone. */
 const SCALE = 0.8;
 
@@ -48,15 +51,11 @@ function Phone({ layout }: { layout: HomeLayout }): ReactNode {
         <Inert>
           <HomeHeader />
         </Inert>
-        <ScrollView
-          nestedScrollEnabled
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          contentContainerStyle={styles.content}
-        >
+        <ScrollArea nestedScrollEnabled contentContainerStyle={styles.content}>
           <Inert>
             <HomeContent layout={layout} />
           </Inert>
-        </ScrollView>
+        </ScrollArea>
         <Inert>
           <BottomBar active="index" onSelect={() => undefined} />
         </Inert>
@@ -94,7 +93,9 @@ export function Preview(): ReactNode {
       <ConfigContext value={{ config, now, asResident: true }}>
         <PaletteProvider colour={edited.town.colour}>
           <ScreenKind value="page">
-            <Phone layout={layoutAt(layoutAt(NO_LAYOUT, published, today), edited, now)} />
+            <FrameWidth value={(PREVIEW_WIDTH - 2 * BEZEL) / SCALE}>
+              <Phone layout={layoutAt(layoutAt(NO_LAYOUT, published, today), edited, now)} />
+            </FrameWidth>
           </ScreenKind>
         </PaletteProvider>
       </ConfigContext>
@@ -110,7 +111,7 @@ const useStyles = themedStyles((colours) => ({
     maxHeight: 690,
     alignSelf: 'center',
     overflow: 'hidden',
-    borderWidth: 6,
+    borderWidth: BEZEL,
     borderRadius: 32,
     borderColor: colours.text,
     backgroundColor: colours.page,

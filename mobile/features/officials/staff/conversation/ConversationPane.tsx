@@ -9,7 +9,7 @@ import { Heading, Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
-import { useIsWide } from '@/hooks/useWindow';
+import { useIsWide, useTextScale } from '@/hooks/useWindow';
 import { threadStrings } from '../../thread/strings';
 import { InboxPill, titleOf } from '../inbox/InboxCard';
 import { inboxStrings } from '../inbox/strings';
@@ -51,7 +51,7 @@ export function ConversationPane({ id }: { id: string }): ReactNode {
   const formats = useFormats();
   const section = useSection();
   const wide = useIsWide();
-  const tall = useWindowDimensions().height >= PINNED_FROM_HEIGHT;
+  const tall = useWindowDimensions().height >= PINNED_FROM_HEIGHT * useTextScale();
   const query = useApi(getConversation, { params: { id } }, { refetchInterval: 30_000 });
   // The composer starts from the saved draft, so it waits for a fresh one.
   const conversation = query.isFetchedAfterMount ? shownData(query) : undefined;

@@ -26,14 +26,15 @@ export function InboxPill({ message }: { message: InboxMessage }): ReactNode {
 
 export function InboxCard({ message, ...card }: CardProps & { message: InboxMessage }): ReactNode {
   const t = useStrings(inboxStrings);
-  const lead = [styles.lead, { flexBasis: 150 * useTextScale() }];
+  const scale = useTextScale();
+  const lead = [styles.lead, { flexBasis: 150 * scale }];
   const unreachable = !message.officialHasAddress && awaitsAnswer(message);
   return (
     <Card {...card}>
       <Inline wrap>
         <Inline gap={6} style={lead}>
           {message.handling === 'personal' && <Icon name="lock-closed-outline" size={16} colour="text" />}
-          <Text variant="strong" grow numberOfLines={2}>
+          <Text variant="strong" grow numberOfLines={Math.round(2 * scale)}>
             {titleOf(message)}
           </Text>
         </Inline>
