@@ -2,6 +2,7 @@ import { featuresIn } from '@belfry/core/catalogue/catalogue';
 import { getConfig } from '@belfry/core/config/api';
 import { getDraft } from '@belfry/core/config/staffApi';
 import { sendReport } from '@belfry/core/reports/api';
+import { loadAxe, violationsOf } from './support/audit';
 import { button, dialog, group, heading, radio, shown, textbox, toggle } from './support/controls';
 import { storedBy } from './support/device';
 import { choosePicture } from './support/files';
@@ -35,6 +36,8 @@ test.describe('a new town', () => {
       await textbox(page, 'Latitude').fill('-21,1');
       await button(page, 'Finish the set-up').click();
       await expect(shown(page, 'Fill this in.')).toBeVisible();
+      await loadAxe(page);
+      expect(await violationsOf(page, 'html')).toEqual([]);
       await textbox(page, 'Town name').fill('Cilaos');
       await textbox(page, 'Longitude').fill('55.47');
       await button(page, /^Time zone/).click();

@@ -13,16 +13,31 @@ function partsOutsideWindow() {
 
 export const overflowsOf = (page) => page.evaluate(partsOutsideWindow);
 
+/** Runs in the page. Icons, initials and maps are pictures, which keep their size. */
+function largeTextFaults() {
+  const SMALLEST_DOUBLED = 24;
+  const shown = (selector) => [...document.querySelectorAll(selector)].filter((one) => one.checkVisibility());
+  const small = shown('[dir=auto]:not([aria-hidden=true] *)')
+    .filter((text) => parseFloat(getComputedStyle(text).fontSize) < SMALLEST_DOUBLED)
+    .map((text) => `is not enlarged: ${text.textContent}`);
+  const scrollers = shown('main div').filter((one) => getComputedStyle(one).overflowY === 'auto');
+  const hasRoom = scrollers.some(({ clientHeight }) => clientHeight > innerHeight / 2);
+  return hasRoom ? small : [...small, 'bars take half of the window'];
+}
+
+/** At 200% text: what has stayed small, and whether anything is left of the window to read in. */
+export const largeTextFaultsOf = (page) => page.evaluate(largeTextFaults);
+
 /** Loading axe costs more than running it, so a page gets it once, and keeps it as `window.axe`. */
 export const loadAxe = (page) =>
   new AxeBuilder({ page }).setLegacyMode().withRules('html-has-lang').analyze();
 
-/** Each WCAG 2.2 AA violation on the page, as one line. `exclude` lists selectors. */
-export const violationsOf = (page, exclude) =>
+/** Each WCAG 2.2 AA violation on the page, as one line. `scope` is what axe calls a context. */
+export const violationsOf = (page, scope) =>
   page.evaluate(
     async ([context, options]) =>
       (await window.axe.run(context, options)).violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
       ),
-    [{ exclude }, { runOnly: WCAG_22_AA, resultTypes: ['violations'], selectors: false }],
+    [scope, { runOnly: WCAG_22_AA, resultTypes: ['violations'], selectors: false }],
   );

@@ -3,7 +3,6 @@ import { API_PREFIX } from '@belfry/core/api/endpoint';
 import { catalogue } from '@belfry/core/catalogue/catalogue';
 import { answerMessage } from '@belfry/core/officials/inboxApi';
 import { addOfficial, INES, lastMailTo, linkIn, MESSAGE, writeTo } from '@belfry/dev/testing/messages';
-import { button } from './controls';
 
 /** What mobile/app's files name: '/news', '/news/[id]'… */
 const ROUTES = readdirSync(new URL('../../mobile/app', import.meta.url), { recursive: true })
@@ -21,12 +20,6 @@ const ENGINE_LISTS = {
   documents: () => null,
   rotas: () => null,
 };
-
-/** The console's pages that neither its menu, a tab nor a row leads to. */
-const STAFF_TOOLS = [
-  ...['features/officials', 'features/order', 'features/history', 'officials/order', 'town-info/order'],
-  ...['messages/figures', 'messages/saved/new', 'messages/held', 'messages/blocked'],
-].map((path) => `/staff/${path}`);
 
 /** The token of each kind of mailed link, by the page that it leads to. */
 async function mailedTokens(town) {
@@ -68,29 +61,4 @@ export async function residentAddresses(town, { parent }) {
 
   const outsideConsole = ROUTES.filter((route) => route !== '/staff/[...path]');
   return Promise.all(outsideConsole.flatMap(addressesOf));
-}
-
-/** A list beside its first item; or beside its empty form, where it has no item to open. */
-async function visitList({ page, press, visit }) {
-  const rows = page.locator('[aria-current=false]:not(nav *)').filter({ visible: true });
-  const opener = (await rows.count()) > 0 ? rows : button(page, /^(Add|New alert)$/);
-  if ((await opener.count()) > 0) await press(opener.first());
-  await visit();
-}
-
-/** At a desk: every entry of the console's menu, every tab of each, and the pages beside them. */
-export async function walkConsole(walk) {
-  const { page, goTo, press, visit } = walk;
-  for (const entry of await page.locator('nav [aria-current]').all()) {
-    await press(entry);
-    await visitList(walk);
-    for (const tab of (await page.getByRole('tab').all()).slice(1)) {
-      await press(tab);
-      await visitList(walk);
-    }
-  }
-  for (const path of STAFF_TOOLS) {
-    await goTo(path);
-    await visit();
-  }
 }

@@ -43,6 +43,7 @@ export async function startWalk(page, visit) {
     await settle();
   }
 
+  const path = () => new URL(page.url()).pathname;
   await settle();
-  return { page, goTo, press, visit: () => visit(new URL(page.url()).pathname) };
+  return { page, goTo, press, path, visit: (...rest) => visit(path(), ...rest) };
 }
