@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { openContext, type Runtime } from '@belfry/server/context';
 import { migrate } from '@belfry/server/db/migrate';
 import { MIGRATIONS } from '@belfry/server/production';
+import { surviveUnhandledRejections } from '@belfry/server/program';
 import { pino } from 'pino';
 import { openDemo } from './demo/demo';
 import { fillTown } from './demo/fillTown';
@@ -23,6 +24,7 @@ async function fillIfEmpty(runtime: Runtime): Promise<void> {
 await launch(async ({ server, web, mailbox }) => {
   const { values } = parseArgs({ options: { demo: { type: 'boolean' } } });
   const log = pino({ level: 'warn' });
+  surviveUnhandledRejections(log);
   const databaseUrl = process.env.DATABASE_URL || (await ensureDatabase('belfry_dev'));
   await migrate(databaseUrl, MIGRATIONS, log);
   const settings = { DATABASE_URL: databaseUrl, PUBLIC_URL: serverUrl, SMTP_URL: mailbox.smtpUrl };

@@ -8,6 +8,7 @@ import { administer, ensureDatabase } from '@belfry/dev/postgres';
 import { startServerProcess } from '@belfry/dev/testing/serverProcess';
 import { newDatabase } from '@belfry/dev/testing/town';
 import { townFor } from '@belfry/dev/testing/vitest';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
 async function start(settings) {
@@ -34,6 +35,28 @@ async function sendUntilAcknowledged(url, text) {
   throw new Error('The server did not come back.');
 }
 
+/** Queues a job that will wait for a lock, so that it is under way when the database goes. */
+async function queueBlockedJob(connectionString) {
+  const holder = new pg.Client({ connectionString }).on('error', () => undefined);
+  await holder.connect();
+  await holder.query(`select graphile_worker.add_job('delete-unpublished-ideas')`);
+  await holder.query('begin; lock ideas');
+}
+
+/** Drops every connection, the blocked job's first, and refuses new ones for a moment, as a restart does. */
+const cutOff = (name) =>
+  administer(async (client) => {
+    const backends = `from pg_stat_activity where datname = $1 and backend_type = 'client backend'`;
+    const blocked = `wait_event is not distinct from 'relation'`;
+    const countBlocked = async () =>
+      (await client.query(`select ${backends} and ${blocked}`, [name])).rowCount;
+    await expect.poll(countBlocked, { interval: 5 }).toBe(1);
+    await client.query(`alter database "${name}" allow_connections false`);
+    await client.query(`select pg_terminate_backend(pid) ${backends} order by ${blocked} desc`, [name]);
+    await sleep(300);
+    await client.query(`alter database "${name}" allow_connections true`);
+  });
+
 test('killed under load, then cut off from its database, the server loses and doubles nothing', async () => {
   const [mailbox, DATABASE_URL] = [await openMailbox(), await newDatabase()];
   const first = await start({ DATABASE_URL, SMTP_URL: mailbox.smtpUrl });
@@ -46,14 +69,10 @@ test('killed under load, then cut off from its database, the server loses and do
 
   await reach(20);
   await first.stop('SIGKILL');
+  await queueBlockedJob(DATABASE_URL);
   const second = await start(first.settings);
   await reach(60);
-  await administer((client) =>
-    client.query(
-      `select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and backend_type = 'client backend'`,
-      [new URL(DATABASE_URL).pathname.slice(1)],
-    ),
-  );
+  await cutOff(new URL(DATABASE_URL).pathname.slice(1));
   await Promise.all(senders);
 
   await createClient(second.url).call(requestCode, { body: { email: 'camille@home.example' } });

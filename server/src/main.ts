@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import { createApp } from './app';
 import { createLogger } from './log';
 import { connect } from './production';
-import { runProgram, stopSignal } from './program';
+import { runProgram, stopSignal, surviveUnhandledRejections } from './program';
 import { listen, runServer } from './server';
 import { readSettings } from './settings';
 import { createAppLinks } from './web/appLinks';
@@ -14,6 +14,7 @@ const WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
 await runProgram(async () => {
   const settings = readSettings(process.env);
   const log = createLogger();
+  surviveUnhandledRejections(log);
   const dependencies = await connect(settings, log);
   const sites = {
     api: createApp(dependencies),

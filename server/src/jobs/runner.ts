@@ -4,7 +4,7 @@ import { parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-
 import pg from 'pg';
 import { openContext, type Runtime } from '../context';
 import { surviveLostConnections, type Database } from '../db/database';
-import { startRecovery } from './recovery';
+import { startRecovery, type Runner } from './recovery';
 import { workerLogger } from './workerLogger';
 
 /** In a rush, people who are waiting for an answer go first. A job is held back for a second at most. */
@@ -26,9 +26,11 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
     ]),
   );
 
-  let runnerId = '';
+  const self: Runner = { id: '', jobsUnderWay: 0 };
   const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => (runnerId = workerPool.id));
+  events.on('pool:create', ({ workerPool }) => (self.id = workerPool.id));
+  events.on('job:start', () => (self.jobsUnderWay += 1));
+  events.on('job:complete', () => (self.jobsUnderWay -= 1));
 
   // A pool of graphile-worker's own loses its error listeners before it has closed, and can then end the process.
   const pgPool = new pg.Pool({ connectionString: settings.DATABASE_URL, max: 4 });
@@ -48,7 +50,7 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
     ),
   });
 
-  const stopRecovery = startRecovery(runtime, runnerId);
+  const stopRecovery = startRecovery(runtime, self);
 
   return async () => {
     // The heartbeat goes on until the last job is done, or another process would take that job over.

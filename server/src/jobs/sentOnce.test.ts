@@ -85,7 +85,7 @@ test('a process that is stopping shows that it is alive until its last job is do
 test('after an outage, other processes get one heartbeat’s time before their jobs are taken', async () => {
   const beat = takeOverHeartbeats();
   const run = vi.fn().mockRejectedValueOnce(new Error('Connection refused')).mockResolvedValue(0);
-  const stop = startRecovery({ db: { run }, log: { warn: vi.fn() } }, 'runner');
+  const stop = startRecovery({ db: { run }, log: { warn: vi.fn() } }, { id: 'runner' });
   const releasesAfterBeat = async () => {
     await new Promise(setImmediate);
     beat();
@@ -94,4 +94,20 @@ test('after an outage, other processes get one heartbeat’s time before their j
   };
   expect([await releasesAfterBeat(), await releasesAfterBeat()]).toEqual([0, 1]);
   await stop();
+});
+
+test('a job whose end could not be recorded is freed, but not while it may still be running', async ({
+  town,
+}) => {
+  await enqueue(town.db, { name: 'stuck' }, {});
+  await town.db.run(`insert into job_runners values ('runner', now())`);
+  await town.db.run(
+    `update graphile_worker._private_jobs set locked_by = 'runner', locked_at = now() - interval '1 minute'
+     where id = (select id from graphile_worker.jobs where task_identifier = 'stuck')`,
+  );
+  async function lockedAfterBeat(jobsUnderWay) {
+    await startRecovery(town.runtime, { id: 'runner', jobsUnderWay })();
+    return town.db.run(`select from graphile_worker.jobs where locked_by = 'runner'`);
+  }
+  expect([await lockedAfterBeat(1), await lockedAfterBeat(0)]).toEqual([1, 0]);
 });
