@@ -4,10 +4,13 @@ import { build } from 'esbuild';
 import manifest from '../server/package.json' with { type: 'json' };
 import { fromRoot } from './expo';
 
-/** Writes the server and the admin command, with core bundled in, and the migrations into a folder. */
+/** Writes the server, its tools and the admin command, with core bundled in, and the migrations into a folder. */
 export async function buildServer(folder: string): Promise<void> {
   await build({
-    entryPoints: ['main', 'admin'].map((name) => fromRoot(`server/src/${name}.ts`)),
+    entryPoints: ['main.ts', 'admin.ts', 'files/tools/detectEncoding.js', 'files/tools/makeJpegs.js'].map(
+      (path) => fromRoot(`server/src/${path}`),
+    ),
+    entryNames: '[name]',
     outdir: join(folder, 'bin'),
     bundle: true,
     splitting: true,

@@ -6,7 +6,7 @@ import { availabilityOf } from '@belfry/core/config/availability';
 import { settingIn } from '@belfry/core/config/featureSetting';
 import { deviceIdOf } from '@belfry/server/http/caller';
 import { languageOf, refuse, toRefusal } from '@belfry/server/http/errors';
-import { readInput } from '@belfry/server/http/input';
+import { readInput, sizeLimitOf } from '@belfry/server/http/input';
 import type { PaymentProcessor } from '@belfry/server/payments/processor';
 import { Hono, type Context } from 'hono';
 import type { SendMail } from './codes';
@@ -60,7 +60,7 @@ export function createStandIn({ content, sendMail, payments }: Dependencies): Ho
     ...familyRoutes(content, payments),
   ]) {
     const { method, path } = route.endpoint;
-    app.on(method, API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'), (http) =>
+    app.on(method, API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'), sizeLimitOf(route.endpoint), (http) =>
       answer(route, http, signIn.userOf(http.req.raw), content),
     );
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import type { StoredFile } from '@belfry/core/files/api';
 import type { Upload } from '@belfry/server/http/route';
 import { getMimeType } from 'hono/utils/mime';
@@ -12,12 +13,12 @@ interface Uploads {
 
 /** Residents' files, kept as they came. */
 export function createUploads(): Uploads {
-  const filesOf = listsByDevice<StoredFile & Upload>();
+  const filesOf = listsByDevice<StoredFile & { bytes: Buffer }>();
   return {
     store(call) {
-      const { name, bytes } = call.file;
+      const { name, path, size } = call.file;
       const mediaType = getMimeType(name) ?? 'application/octet-stream';
-      const file = { id: randomUUID(), url: '', name, bytes, mediaType, size: bytes.length };
+      const file = { id: randomUUID(), url: '', name, mediaType, size, bytes: readFileSync(path) };
       filesOf(call).push(file);
       return file;
     },

@@ -5,7 +5,6 @@ import type { Dependencies, Runtime } from './context';
 import { refuse, toRefusal } from './http/errors';
 import { sizeLimitOf } from './http/input';
 import { createLimiter } from './http/limits';
-import { openApiDocument } from './http/openapi';
 import type { Route } from './http/route';
 import { serveRoute } from './http/serve';
 import { modules } from './modules';
@@ -33,9 +32,10 @@ export function createApp(dependencies: Dependencies): Hono {
   }
 
   let document: object | undefined;
-  app.get(`${API_PREFIX}/openapi.json`, (http) =>
-    http.json((document ??= openApiDocument(routes.map((route) => route.endpoint)))),
-  );
+  app.get(`${API_PREFIX}/openapi.json`, async (http) => {
+    const { openApiDocument } = await import('./http/openapi');
+    return http.json((document ??= openApiDocument(routes.map((route) => route.endpoint))));
+  });
   app.get('/healthz', (http) =>
     runtime.db.run('select').then(
       () => http.json({ ok: true }),

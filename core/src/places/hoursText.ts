@@ -52,7 +52,7 @@ function spansOf(days: readonly Days[], times: string): Span[] {
   if (times === 'off') return [];
   return times.split(',').flatMap((range) => {
     const [opens = '', closes = ''] = range.split('-').map(readTime);
-    return days.map((some) => ({ ...some, opens, closes }));
+    return days.map((some) => ({ opens, closes, ...some }));
   });
 }
 

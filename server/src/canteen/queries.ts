@@ -3,6 +3,7 @@ import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { CanteenView, Menu } from '@belfry/core/canteen/api';
 import type { MenuInput } from '@belfry/core/canteen/staffApi';
 import type { Day } from '@belfry/core/time/days';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 import { findSchool, speller } from './schools';
@@ -44,8 +45,8 @@ export const selectMenus = (db: Db, query: SearchQuery): Promise<Page<Menu>> =>
     query,
   );
 
-export const allMenus = (db: Db): Promise<Menu[]> =>
-  db.rows(`select * from canteen_menus order by day, school nulls first`);
+export const allMenus = (db: Db): AsyncIterable<Menu> =>
+  cursor(db, `select * from canteen_menus order by day, school nulls first`);
 
 export const countMenus = (db: Db, today: Day): Promise<{ all: number; upcoming: number }> =>
   db.one(`select count(*) as all, count(*) filter (where day >= $1) as upcoming from canteen_menus`, [today]);

@@ -1,39 +1,13 @@
 import type { Dish } from '@belfry/core/canteen/api';
-import { allergenName, courseNames, inServingOrder } from '@belfry/core/canteen/menu';
-import { MOST_DISHES } from '@belfry/core/canteen/staffApi';
+import { allergenName, courseNames } from '@belfry/core/canteen/menu';
 import { fold } from '@belfry/core/text/search';
 import { csvExporter } from '../imports/exporter';
-import { groupBy, type Lined } from '../imports/identity';
-import type { Session } from '../imports/session';
 import { tableImporter } from '../imports/table/tableImporter';
 import { upsertById } from '../imports/upsert';
+import { gatherMenus } from './gatherMenus';
 import { allMenus, schoolsFrom } from './queries';
-import { columns, readMenuRow, type MenuRow } from './readRow';
+import { columns, readMenuRow } from './readRow';
 import { speller } from './schools';
-
-/** A dish that is listed twice, as for two age groups, is served once and keeps every allergen. */
-const distinct = (dishes: Dish[]): Dish[] =>
-  [...groupBy(dishes, ({ name, course }) => `${course} ${fold(name)}`).values()].map((same) => ({
-    ...same[0],
-    allergens: [...new Set(same.flatMap(({ allergens }) => allergens))],
-  }));
-
-function gatherMenus(rows: Lined<MenuRow>[], session: Session): Lined<MenuRow>[] {
-  return [...groupBy(rows, ({ day, school }) => day + (school ?? '')).values()].flatMap((ofMenu) => {
-    const [first] = ofMenu;
-    const ranked = ofMenu.every(({ rank }) => rank !== null)
-      ? ofMenu.toSorted((a, b) => Number(a.rank) - Number(b.rank))
-      : ofMenu;
-    const dishes = inServingOrder(distinct(ranked.flatMap((row) => row.dishes)));
-    if (dishes.length <= MOST_DISHES)
-      return { ...first, dishes, note: ofMenu.find(({ note }) => note)?.note ?? null };
-    session.leaveOut(first.line, {
-      en: `This day has more than ${MOST_DISHES} dishes. If the file covers several schools, choose the column that names them.`,
-      fr: `Ce jour compte plus de ${MOST_DISHES} plats. Si le fichier couvre plusieurs écoles, choisissez la colonne qui les nomme.`,
-    });
-    return [];
-  });
-}
 
 /** What staff added to a dish stays when the file is silent about it. */
 function completed(dish: Dish, before: readonly Dish[] = []): Dish {
@@ -73,15 +47,12 @@ export const menusImporter = tableImporter({
 export const menusExporter = csvExporter({
   feature: 'canteen',
   columns,
-  rows: async ({ db, language }) =>
-    (await allMenus(db)).flatMap(({ day, school, note, dishes }) =>
-      dishes.map(({ name, course, allergens }) => ({
-        day,
-        school,
-        note,
-        name,
-        course: course && courseNames[course][language],
-        allergens: allergens.map((allergen) => allergenName(allergen, language)),
-      })),
-    ),
+  async *items({ db }) {
+    for await (const { day, school, note, dishes } of allMenus(db))
+      yield* dishes.map((dish) => ({ day, school, note, ...dish }));
+  },
+  cells: ({ course, allergens }, { language }) => ({
+    course: course && courseNames[course][language],
+    allergens: allergens.map((allergen) => allergenName(allergen, language)),
+  }),
 });

@@ -2,6 +2,7 @@ import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { Defibrillator, DefibrillatorStatus } from '@belfry/core/defibrillators/api';
 import type { DefibrillatorInput, StaffDefibrillator } from '@belfry/core/defibrillators/staffApi';
 import type { Context } from '../context';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -84,8 +85,8 @@ export const countDefibrillators = (db: Db): Promise<{ total: number; toCheck: n
     `select count(*) as total, count(*) filter (where status = 'under_check') as to_check from defibrillators`,
   );
 
-export const allDefibrillators = (db: Db): Promise<Defibrillator[]> =>
-  db.rows(`select * from defibrillators order by lower(name), id`);
+export const allDefibrillators = (db: Db): AsyncIterable<Defibrillator> =>
+  cursor(db, `select * from defibrillators order by lower(name), id`);
 
 /** A file's statuses, for the defibrillators on which nobody here has given one. */
 export const saveListedStatuses = (

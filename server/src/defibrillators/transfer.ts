@@ -42,6 +42,6 @@ export const defibrillatorsImporter = tableImporter({
 export const defibrillatorsExporter = csvExporter({
   feature: 'defibrillators',
   columns,
-  rows: async ({ db, language }) =>
-    (await allDefibrillators(db)).map((item) => ({ ...item, status: statusLabels[item.status][language] })),
+  items: ({ db }) => allDefibrillators(db),
+  cells: (item, { language }) => ({ status: statusLabels[item.status][language] }),
 });

@@ -2,6 +2,7 @@ import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { DocumentInput, DocumentsQuery, TownDocument } from '@belfry/core/documents/api';
 import { shelfOf, type DocumentsKey } from '@belfry/core/documents/shelves';
 import type { Day } from '@belfry/core/time/days';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -73,8 +74,8 @@ export const selectDocuments = (
     query,
   );
 
-export const allDocuments = (db: Db, feature: DocumentsKey): Promise<TownDocument[]> =>
-  db.rows(`select ${COLUMNS} from documents where feature = $1 order by ${ORDER.join()}`, [feature]);
+export const allDocuments = (db: Db, feature: DocumentsKey): AsyncIterable<TownDocument> =>
+  cursor(db, `select ${COLUMNS} from documents where feature = $1 order by ${ORDER.join()}`, [feature]);
 
 export const findDocument = (db: Db, { feature, id }: Address): Promise<TownDocument | undefined> =>
   db.first(`select ${COLUMNS} from documents where feature = $1 and id = $2`, [feature, id]);

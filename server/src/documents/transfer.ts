@@ -2,8 +2,12 @@ import type { DocumentInput } from '@belfry/core/documents/api';
 import { dayLabels, lastDayLabel, shelfOf, type DocumentsKey } from '@belfry/core/documents/shelves';
 import { datedDocument } from '@belfry/core/documents/staffApi';
 import { fold } from '@belfry/core/text/search';
+import type { Day } from '@belfry/core/time/days';
+import type { Db } from '../db/database';
 import { csvExporter, type Exporter } from '../imports/exporter';
 import type { Importer } from '../imports/importer';
+import { KeyIndex } from '../imports/keyIndex';
+import { mapped, type List } from '../imports/spool';
 import { column, required, type Columns } from '../imports/table/columns';
 import { tableImporter } from '../imports/table/tableImporter';
 import { upsertById } from '../imports/upsert';
@@ -49,14 +53,21 @@ function columnsOf(feature: DocumentsKey): Columns<Field> {
 
 const headingOf = ({ day, title }: DocumentInput): string => day + fold(title);
 
+/** The days on which the file lists a stored document again. */
+async function relistedDays(db: Db, feature: DocumentsKey, listed: List<DocumentInput>): Promise<Set<Day>> {
+  const [headings, days] = [await KeyIndex.of(listed, headingOf), new Set<Day>()];
+  for await (const stored of allDocuments(db, feature))
+    if (headings.take(headingOf(stored)) !== undefined) days.add(stored.day);
+  return days;
+}
+
 export function importerOf(feature: DocumentsKey): Importer {
   const kinds = Object.entries(shelfOf(feature).kinds ?? {});
   const kindWords = Object.fromEntries(kinds.map(([kind, { en, fr }]) => [kind, [en, fr]]));
   return tableImporter({
     feature,
     columns: columnsOf(feature),
-    prepare: async (_rows, { db }) => new Set((await allDocuments(db, feature)).map(headingOf)),
-    read(row, storedHeadings) {
+    read(row) {
       const document = row.valid(datedDocument, {
         title: row.text('title'),
         day: shelfOf(feature).datedBy === 'issue' ? row.dayOrMonth('day') : row.day('day'),
@@ -65,15 +76,15 @@ export function importerOf(feature: DocumentsKey): Importer {
         reference: row.text('reference'),
         link: row.webAddress('link'),
       });
-      return { relisted: storedHeadings.has(headingOf(document)), ...document };
+      return { relisted: false, ...document };
     },
-    combine(documents) {
-      const days = new Set(documents.filter(({ relisted }) => relisted).map(({ day }) => day));
-      for (const document of documents) document.relisted = days.has(document.day);
-      return documents;
+    async combine(documents, session) {
+      const days = await session.db.transaction((db) => relistedDays(db, feature, documents));
+      return mapped(documents, (document) => Object.assign(document, { relisted: days.has(document.day) }));
     },
-    stored: async ({ db }) =>
-      (await allDocuments(db, feature)).map((stored) => Object.assign(stored, { relisted: true })),
+    async *stored({ db }) {
+      for await (const stored of allDocuments(db, feature)) yield Object.assign(stored, { relisted: true });
+    },
     identities: [
       ({ day, title, reference }) => [day, title, reference],
       ({ day, title, reference }) => (reference ? [day.slice(0, 4), title, reference] : null),
@@ -102,10 +113,9 @@ export const exporterOf = (feature: DocumentsKey): Exporter =>
   csvExporter({
     feature,
     columns: { ...columnsOf(feature), pdf: column('Uploaded file', 'Fichier déposé') },
-    rows: async ({ db, language, settings }) =>
-      (await allDocuments(db, feature)).map((document) => ({
-        ...document,
-        kind: document.kind && shelfOf(feature).kinds?.[document.kind]?.[language],
-        pdf: document.fileUrl && settings.PUBLIC_URL + document.fileUrl,
-      })),
+    items: ({ db }) => allDocuments(db, feature),
+    cells: (document, { language, settings }) => ({
+      kind: document.kind && shelfOf(feature).kinds?.[document.kind]?.[language],
+      pdf: document.fileUrl && settings.PUBLIC_URL + document.fileUrl,
+    }),
   });

@@ -1,6 +1,7 @@
 import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { EventOutline, TownEvent } from '@belfry/core/events/api';
 import type { EventInput } from '@belfry/core/events/staffApi';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -65,8 +66,8 @@ export async function searchEvents(
   };
 }
 
-export const allEvents = (db: Db): Promise<(TownEvent & { calendarKey: string | null })[]> =>
-  db.rows(`select * from events order by starts_at, id`);
+export const allEvents = (db: Db): AsyncIterable<TownEvent & { calendarKey: string | null }> =>
+  cursor(db, `select * from events order by starts_at, id`);
 
 export const findEvent = (db: Db, id: string): Promise<TownEvent | undefined> =>
   db.first(`select * from events where id = $1`, [id]);

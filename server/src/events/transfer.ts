@@ -2,7 +2,7 @@ import { EVENT_TEXT_MAX } from '@belfry/core/events/staffApi';
 import { clipped } from '@belfry/core/text/clipped';
 import { calendarImporter } from '../imports/calendar/calendarImporter';
 import { csvExporter, onTownClocks } from '../imports/exporter';
-import { LeftOut } from '../imports/session';
+import { LeftOut } from '../imports/readEach';
 import { upsertById } from '../imports/upsert';
 import { allEvents, EVENT_FIELDS } from './queries';
 
@@ -57,10 +57,9 @@ export const eventsExporter = csvExporter({
     lat: { label: { en: 'Latitude', fr: 'Latitude' } },
     lng: { label: { en: 'Longitude', fr: 'Longitude' } },
   },
-  rows: async (context) =>
-    (await allEvents(context.db)).map((event) => ({
-      ...event,
-      startsAt: onTownClocks(event.startsAt, context),
-      endsAt: onTownClocks(event.endsAt, context),
-    })),
+  items: ({ db }) => allEvents(db),
+  cells: (event, context) => ({
+    startsAt: onTownClocks(event.startsAt, context),
+    endsAt: onTownClocks(event.endsAt, context),
+  }),
 });

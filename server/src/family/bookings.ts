@@ -4,6 +4,7 @@ import type { BookingsQuery } from '@belfry/core/family/api';
 import type { BookingInput, StaffBooking } from '@belfry/core/family/staffApi';
 import type { Day } from '@belfry/core/time/days';
 import { onViolation } from '../db/constraints';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -76,5 +77,5 @@ export const updateBooking = (db: Db, id: string, booking: BookingInput): Promis
 export const deleteBooking = (db: Db, id: string): Promise<number> =>
   db.run(`delete from bookings where id = $1`, [id]);
 
-export const allBookings = (db: Db): Promise<StaffBooking[]> =>
-  db.rows(`${withChild('bookings')} order by date, service, first_name`);
+export const allBookings = (db: Db): AsyncIterable<StaffBooking> =>
+  cursor(db, `${withChild('bookings')} order by date, service, first_name`);

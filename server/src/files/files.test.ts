@@ -1,11 +1,20 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { API_PREFIX } from '@belfry/core/api/endpoint';
 import { thumbnailOf } from '@belfry/core/files/api';
 import { uploadImage, uploadPdf } from '@belfry/core/files/staffApi';
 import { updateTown } from '@belfry/core/config/staffApi';
+import { uploadReportPhoto } from '@belfry/core/reports/api';
 import { after, DAY } from '@belfry/core/time/days';
 import { drawPicture } from '@belfry/dev/demo/pictures';
 import { test } from '@belfry/dev/testing/vitest';
 import sharp from 'sharp';
-import { expect } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
+import { runTool } from './tools/runTool';
 
 test('a photo is turned upright and loses the place where it was taken', async ({ town }) => {
   const sideways = await sharp({ create: { width: 3000, height: 1500, channels: 3, background: 'red' } })
@@ -32,6 +41,50 @@ test('a file is judged by its bytes and its size', async ({ town }) => {
   expect(refusals.map(({ status }) => status)).toEqual([400, 400, 400, 413]);
 });
 
+test('a large picture is refused only when it would have to be unpacked whole', async ({ town }) => {
+  async function send(progressive) {
+    const picture = sharp({ create: { width: 4000, height: 3500, channels: 3, background: 'red' } });
+    const file = new File([await picture.jpeg({ progressive }).toBuffer()], 'a.jpg');
+    return town.staff.attempt(uploadImage, { file });
+  }
+  expect((await send(false)).status).toBe(200);
+  expect((await send(true)).body.error.message).toContain('too many pixels for the way it was saved');
+});
+
+test('a PDF of many pieces comes back byte for byte', async ({ town }) => {
+  const pdf = Buffer.concat([Buffer.from('%PDF-1.7'), randomBytes(700_000)]);
+  const stored = await town.staff.call(uploadPdf, { file: new File([pdf], 'Arrêté.pdf') });
+  expect(stored).toMatchObject({ name: 'Arrêté.pdf', size: pdf.length });
+  expect(pdf.equals((await town.guest().fetch(stored.url)).body)).toBe(true);
+});
+
+test('an upload leaves nothing on disk, whether it is kept, refused, endless or broken off', async ({
+  town,
+}) => {
+  const folder = await mkdtemp(join(tmpdir(), 'belfry-'));
+  vi.stubEnv('TMPDIR', folder);
+  onTestFinished(() => vi.unstubAllEnvs() && rm(folder, { recursive: true }));
+  function startUpload() {
+    const headers = { ...town.staff.headers, 'Content-Type': 'multipart/form-data; boundary=b' };
+    const sending = request(town.url + API_PREFIX + uploadImage.path, { method: 'POST', headers });
+    sending.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nstart');
+    return sending.on('error', () => undefined);
+  }
+
+  await town.staff.call(uploadPdf, { file: new File(['%PDF-1.7'], 'a.pdf') });
+  await town.staff.attempt(uploadPdf, { file: new File(['<html>'], 'a.pdf') });
+  const endless = startUpload();
+  endless.write(Buffer.alloc(uploadImage.upload.maxBytes + 100_000));
+  expect((await once(endless, 'response'))[0].statusCode).toBe(413);
+  endless.destroy();
+  expect(await readdir(folder)).toEqual([]);
+
+  const brokenOff = startUpload();
+  await expect.poll(() => readdir(folder)).toHaveLength(1);
+  brokenOff.destroy();
+  await expect.poll(() => readdir(folder)).toEqual([]);
+});
+
 test("a public file follows its feature's state, except for staff", async ({ town }) => {
   const { url } = await town.staff.call(uploadImage, {
     query: { feature: 'news' },
@@ -49,4 +102,26 @@ test('an upload that nothing uses is deleted after a month', async ({ town }) =>
   await town.setTime(after(new Date(), 31 * DAY));
   await town.runJob('delete-unattached-files');
   expect(await town.db.rows('select id from files')).toEqual([{ id: used.id }]);
+});
+
+test('an upload that is replayed after its file was deleted is stored again', async ({ town }) => {
+  const [phone, file] = [town.guest(), await drawPicture(1)];
+  const upload = () => phone.call(uploadReportPhoto, { file, idempotencyKey: 'photo' });
+  await upload();
+  await town.setTime(after(new Date(), 31 * DAY));
+  await town.runJob('delete-unattached-files');
+  expect([await upload()]).toEqual(await town.db.rows('select id from files'));
+});
+
+test('a name that a phone percent-encodes is stored as it reads', async ({ town }) => {
+  const nameOf = async (sent) => (await town.staff.call(uploadPdf, { file: new File(['%PDF-'], sent) })).name;
+  expect(await nameOf('Proc%C3%A8s%20verbal.pdf')).toBe('Procès verbal.pdf');
+  expect(await nameOf('100% œufs d’été.pdf')).toBe('100% œufs d’été.pdf');
+});
+
+test('a tool that dies fails its own file and no other', async () => {
+  await expect(runTool('detectEncoding', join(tmpdir(), 'belfry-none'))).rejects.toThrow(
+    'ended with no answer',
+  );
+  expect(await runTool('detectEncoding', import.meta.filename)).toBe('utf-8');
 });

@@ -1,22 +1,13 @@
+import { createReadStream } from 'node:fs';
 import { parse } from 'node:path';
 import { invalidField } from '@belfry/core/api/refusal';
 import type { Localized } from '@belfry/core/i18n/language';
-import sharp from 'sharp';
 import type { Upload } from '../http/route';
-
-// Each picture is read once, so libvips' cache would only hold memory.
-sharp.cache(false);
-
-const MOST_PIXELS = 64_000_000;
-const FULL_SIDE = 1600;
-const THUMBNAIL_SIDE = 400;
+import { PIECE_BYTES, type PreparedFile } from './store';
+import { startOf } from './temporary';
+import { runTool } from './tools/runTool';
 
 export type Accepted = 'image' | 'pdf' | 'image-or-pdf';
-
-export interface PreparedFile extends Upload {
-  mediaType: string;
-  thumbnail: Buffer | null;
-}
 
 const expected: Record<Accepted, Localized> = {
   image: {
@@ -30,32 +21,33 @@ const expected: Record<Accepted, Localized> = {
   },
 };
 
+const tooLarge = {
+  en: 'This picture has too many pixels for the way it was saved. Make it smaller, or save it as an ordinary JPEG, not a progressive one.',
+  fr: 'Cette image a trop de pixels pour son format. Réduisez-la, ou enregistrez-la en JPEG ordinaire, non progressif.',
+};
+
 /** How JPEG, PNG, GIF, WebP and AVIF files begin, in hex. sharp would also run an SVG, which is a program as much as a picture. */
 const PICTURE_START = /^(ffd8ff|89504e47|47494638|52494646.{8}57454250|.{8}66747970)/;
-
-/** sharp writes no metadata unless asked, so the place where a photo was taken does not survive. */
-const reencode = (bytes: Buffer, side: number): Promise<Buffer> =>
-  sharp(bytes, { limitInputPixels: MOST_PIXELS, autoOrient: true })
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
-    .toBuffer();
 
 const renamed = (name: string, extension: string): string =>
   `${[...parse(name.replace(/[\p{C}\\]/gu, '')).name].slice(0, 120).join('') || 'file'}.${extension}`;
 
+async function* piecesOf(path: string): AsyncGenerator<Buffer> {
+  yield* createReadStream(path, { highWaterMark: PIECE_BYTES });
+}
+
 /** Judges a file by its bytes, never by its name or declared type, and makes a picture safe to show. */
-export async function prepareFile({ name, bytes }: Upload, accepted: Accepted): Promise<PreparedFile> {
-  if (accepted !== 'image' && bytes.subarray(0, 16).toString().trimStart().startsWith('%PDF-')) {
-    return { name: renamed(name, 'pdf'), mediaType: 'application/pdf', bytes, thumbnail: null };
+export async function prepareFile({ name, path, size }: Upload, accepted: Accepted): Promise<PreparedFile> {
+  const start = await startOf(path);
+  if (accepted !== 'image' && start.toString().trimStart().startsWith('%PDF-')) {
+    const content = piecesOf(path);
+    return { name: renamed(name, 'pdf'), mediaType: 'application/pdf', size, content, thumbnail: null };
   }
-  if (accepted === 'pdf' || !PICTURE_START.test(bytes.toString('hex', 0, 12)))
+  if (accepted === 'pdf' || !PICTURE_START.test(start.toString('hex')))
     throw invalidField('file', expected[accepted]);
-  try {
-    const picture = await reencode(bytes, FULL_SIDE);
-    const thumbnail = await reencode(picture, THUMBNAIL_SIDE);
-    return { name: renamed(name, 'jpg'), mediaType: 'image/jpeg', bytes: picture, thumbnail };
-  } catch {
-    throw invalidField('file', expected[accepted]);
-  }
+  const made = await runTool('makeJpegs', path);
+  if (typeof made === 'string')
+    throw invalidField('file', made === 'too-large' ? tooLarge : expected[accepted]);
+  const { full, thumbnail } = made;
+  return { name: renamed(name, 'jpg'), mediaType: 'image/jpeg', size: full.length, content: full, thumbnail };
 }

@@ -1,9 +1,20 @@
+import { Readable } from 'node:stream';
 import { found, invalidField } from '@belfry/core/api/refusal';
 import { fileUrlOf, type FileSize, type StoredFile } from '@belfry/core/files/api';
-import contentDisposition from 'content-disposition';
-import type { Context } from '../context';
+import { inTransaction, type Context } from '../context';
 import type { Db } from '../db/database';
-import type { PreparedFile } from './prepare';
+import { download } from './download';
+
+/** pg holds several copies of a value that it sends or receives, so a large file travels in pieces. */
+export const PIECE_BYTES = 60 * 1024;
+
+export interface PreparedFile {
+  name: string;
+  mediaType: string;
+  size: number;
+  content: Buffer | AsyncIterable<Buffer>;
+  thumbnail: Buffer | null;
+}
 
 interface Ownership {
   /** A private file is served only by its feature's own route, which checks the reader and calls `sendFile`. */
@@ -13,29 +24,30 @@ interface Ownership {
   uploaderId?: string;
 }
 
-export async function storeFile(
-  { db, now }: Context,
-  file: PreparedFile,
-  ownership: Ownership,
-): Promise<StoredFile> {
-  const { name, mediaType, bytes, thumbnail } = file;
-  const { id } = await db.one<{ id: string }>(
-    `insert into files (public, feature, uploader_id, name, media_type, size, bytes, thumbnail, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9) returning id`,
-    [
-      ownership.public,
-      ownership.feature,
-      ownership.uploaderId,
-      name,
-      mediaType,
-      bytes.length,
-      bytes,
-      thumbnail,
-      now,
-    ],
+/** PostgreSQL joins the pieces: adding each to the row would write the whole file again every time. */
+async function fillFile(db: Db, id: string, pieces: AsyncIterable<Buffer>): Promise<void> {
+  await db.run(`create temporary table file_pieces (position serial, piece bytea)`);
+  for await (const piece of pieces) await db.run(`insert into file_pieces (piece) values ($1)`, [piece]);
+  await db.run(
+    `update files set bytes = (select string_agg(piece, '' order by position) from file_pieces) where id = $1`,
+    [id],
   );
-  return { id, url: fileUrlOf(id), name, mediaType, size: bytes.length };
+  await db.run(`drop table file_pieces`);
 }
+
+export const storeFile = (context: Context, file: PreparedFile, ownership: Ownership): Promise<StoredFile> =>
+  inTransaction(context, async ({ db, now }) => {
+    const { name, mediaType, size, content, thumbnail } = file;
+    const { feature, uploaderId } = ownership;
+    const isWhole = Buffer.isBuffer(content);
+    const { id } = await db.one<{ id: string }>(
+      `insert into files (public, feature, uploader_id, name, media_type, size, bytes, thumbnail, created_at)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9) returning id`,
+      [ownership.public, feature, uploaderId, name, mediaType, size, isWhole ? content : '', thumbnail, now],
+    );
+    if (!isWhole) await fillFile(db, id, content);
+    return { id, url: fileUrlOf(id), name, mediaType, size };
+  });
 
 /** Refuses `field` unless this caller uploaded each file, so that nobody attaches, and then reads, another's. */
 export async function requireOwnUploads(
@@ -54,34 +66,27 @@ export async function requireOwnUploads(
   }
 }
 
-/** The answer of a `download` route. */
-export function download(
-  name: string,
-  mediaType: string,
-  content: Buffer | string,
-  cacheControl = 'no-store',
-): Response {
-  return new Response(content, {
-    headers: {
-      'Content-Type': mediaType,
-      'Content-Disposition': contentDisposition(name, {
-        type: mediaType.startsWith('image/') ? 'inline' : 'attachment',
-        fallback: name.replace(/[^ -~]/g, '_'),
-      }),
-      'Content-Security-Policy': "default-src 'none'; sandbox",
-      'X-Content-Type-Options': 'nosniff',
-      'Cache-Control': cacheControl,
-    },
-  });
-}
+type Piece = Pick<PreparedFile, 'name' | 'mediaType' | 'size'> & { bytes: Buffer };
 
-/** Answers with a stored file. The caller has checked who is asking. */
-export async function sendFile(db: Db, id: string, size: FileSize, cacheControl?: string): Promise<Response> {
-  const file = found(
-    await db.first<PreparedFile>(
-      `select name, media_type, coalesce(case when $2 then thumbnail end, bytes) as bytes from files where id = $1`,
-      [id, size === 'thumbnail'],
+/** The columns are stored uncompressed, so PostgreSQL reads only the part that is asked for. */
+const selectPiece = async (db: Db, id: string, size: FileSize, start: number): Promise<Piece> =>
+  found(
+    await db.first<Piece>(
+      `select name, media_type, length(content) as size, substring(content from $3::int for $4::int) as bytes
+       from (select *, coalesce(case when $2 then thumbnail end, bytes) as content from files where id = $1) as file`,
+      [id, size === 'thumbnail', start + 1, PIECE_BYTES],
     ),
   );
-  return download(file.name, file.mediaType, file.bytes, cacheControl);
+
+/** Answers with a stored file. The caller has checked who is asking. A slow reader holds no connection. */
+export async function sendFile(db: Db, id: string, size: FileSize, cacheControl?: string): Promise<Response> {
+  const first = await selectPiece(db, id, size, 0);
+  async function* pieces(): AsyncGenerator<Buffer> {
+    yield first.bytes;
+    for (let start = PIECE_BYTES; start < first.size; start += PIECE_BYTES)
+      yield (await selectPiece(db, id, size, start)).bytes;
+  }
+  const content =
+    first.size <= PIECE_BYTES ? first.bytes : { size: first.size, stream: Readable.from(pieces()) };
+  return download(first.name, first.mediaType, content, cacheControl);
 }

@@ -7,9 +7,13 @@ export async function deleteUnattachedFiles(db: Db, uploadedBy: string | null, b
      from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
      where confrelid = 'files'::regclass`,
   );
+  // An upload that is sent again must then be stored again, and not answered with the id of a file that is gone.
   await db.run(
-    `delete from files where ($1::uuid is null or uploader_id = $1) and created_at <= $2
-     ${uses.map((use) => use.unused).join(' ')}`,
+    `with deleted as (
+       delete from files where ($1::uuid is null or uploader_id = $1) and created_at <= $2
+       ${uses.map((use) => use.unused).join(' ')} returning id
+     )
+     delete from idempotent_results where result ->> 'id' in (select id::text from deleted)`,
     [uploadedBy, before],
   );
 }

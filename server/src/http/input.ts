@@ -3,6 +3,8 @@ import { invalidField, Refusal, validate } from '@belfry/core/api/refusal';
 import { MEGABYTE } from '@belfry/core/files/api';
 import type { HonoRequest, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { receiveFile } from '../files/receive';
+import { withTemporaryPath } from '../files/temporary';
 import type { Upload } from './route';
 
 const JSON_MAX_BYTES = MEGABYTE;
@@ -16,16 +18,29 @@ function tooLarge(maxBytes: number): Refusal {
   });
 }
 
+const limit = bodyLimit({
+  maxSize: JSON_MAX_BYTES,
+  onError: () => {
+    throw tooLarge(JSON_MAX_BYTES);
+  },
+});
+
+const declaredLength = (request: HonoRequest): number => Number(request.header('content-length'));
+
+const uploadPaths = new WeakMap<HonoRequest, string>();
+
+/** Holds a body to its size, and gives an upload its room on disk for as long as the request lasts. */
 export function sizeLimitOf({ upload }: Endpoint): MiddlewareHandler {
-  const maxSize = upload ? upload.maxBytes + MULTIPART_OVERHEAD : JSON_MAX_BYTES;
-  const limit = bodyLimit({
-    maxSize,
-    onError: () => {
-      throw tooLarge(upload?.maxBytes ?? JSON_MAX_BYTES);
-    },
-  });
   // Node holds a body to its declared length, and `bodyLimit` builds a costly web stream only to read that header.
-  return (http, next) => (Number(http.req.header('content-length')) <= maxSize ? next() : limit(http, next));
+  if (!upload)
+    return (http, next) => (declaredLength(http.req) <= JSON_MAX_BYTES ? next() : limit(http, next));
+  return ({ req }, next) => {
+    if (declaredLength(req) > upload.maxBytes + MULTIPART_OVERHEAD) throw tooLarge(upload.maxBytes);
+    return withTemporaryPath((path) => {
+      uploadPaths.set(req, path);
+      return next();
+    });
+  };
 }
 
 const readJson = (request: HonoRequest): Promise<unknown> =>
@@ -36,13 +51,28 @@ const readJson = (request: HonoRequest): Promise<unknown> =>
     });
   });
 
+async function* bodyOf(request: HonoRequest, maxBytes: number): AsyncGenerator<Uint8Array> {
+  let size = 0;
+  for await (const piece of (request.raw.body ?? []) as AsyncIterable<Uint8Array>) {
+    size += piece.length;
+    if (size > maxBytes + MULTIPART_OVERHEAD) throw tooLarge(maxBytes);
+    yield piece;
+  }
+}
+
+/** A malformed or broken-off form has no file. A failed system call, as on a full disk, is not the sender's fault. */
+function unlessMalformed(error: NodeJS.ErrnoException): undefined {
+  if (error instanceof Refusal || error.syscall) throw error;
+}
+
 async function readUpload(request: HonoRequest, maxBytes: number): Promise<Upload> {
-  const form = await request.formData().catch(() => undefined);
-  const file = form?.get('file');
-  if (!(file instanceof File))
-    throw invalidField('file', { en: 'Choose a file.', fr: 'Choisissez un fichier.' });
+  const path = uploadPaths.get(request);
+  if (!path) throw new Error('An upload must pass through sizeLimitOf.');
+  const body = bodyOf(request, maxBytes);
+  const file = await receiveFile(body, request.header('content-type'), path).catch(unlessMalformed);
+  if (!file) throw invalidField('file', { en: 'Choose a file.', fr: 'Choisissez un fichier.' });
   if (file.size > maxBytes) throw tooLarge(maxBytes);
-  return { name: file.name, bytes: Buffer.from(await file.arrayBuffer()) };
+  return file;
 }
 
 export type Input = Record<'params' | 'query' | 'body' | 'file', unknown>;

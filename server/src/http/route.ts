@@ -4,9 +4,11 @@ import type { Language } from '@belfry/core/i18n/language';
 import type { Context } from '../context';
 import type { Counted } from './limits';
 
+/** A file that stays on disk until its request is answered. */
 export interface Upload {
   name: string;
-  bytes: Buffer;
+  path: string;
+  size: number;
 }
 
 /** A request that has passed its route's guards, typed from its endpoint. */

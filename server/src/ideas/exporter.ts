@@ -13,10 +13,9 @@ export const ideasExporter = csvExporter({
     supportCount: column('Supporters', 'Soutiens'),
     answer: column('Answer', 'Réponse'),
   },
-  rows: async (context) =>
-    (await allIdeas(context.db)).map((idea) => ({
-      ...idea,
-      createdAt: onTownClocks(idea.createdAt, context),
-      status: statusLabels[idea.status][context.language],
-    })),
+  items: ({ db }) => allIdeas(db),
+  cells: (idea, context) => ({
+    createdAt: onTownClocks(idea.createdAt, context),
+    status: statusLabels[idea.status][context.language],
+  }),
 });

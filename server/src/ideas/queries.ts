@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import type { Idea, IdeasQuery, Proposal } from '@belfry/core/ideas/api';
 import type { ProposalsQuery, Review } from '@belfry/core/ideas/staffApi';
 import type { Context } from '../context';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -34,7 +35,8 @@ export const searchIdeas = (db: Db, query: ProposalsQuery): Promise<Page<Idea>> 
     query,
   );
 
-export const allIdeas = (db: Db): Promise<Idea[]> => db.rows(`select * from ideas order by created_at, id`);
+export const allIdeas = (db: Db): AsyncIterable<Idea> =>
+  cursor(db, `select * from ideas order by created_at, id`);
 
 export const findIdea = (db: Db, id: string): Promise<StoredIdea | undefined> =>
   db.first(`select * from ideas where id = $1`, [id]);

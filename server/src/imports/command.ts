@@ -1,10 +1,11 @@
-import { readFile, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { MEGABYTE } from '@belfry/core/files/api';
 import { IMPORT_MAX_BYTES, type ImportOptions, type ImportReport } from '@belfry/core/imports/staffApi';
 import type { AdminCommand } from '../admin/command';
 import { openContext } from '../context';
+import { startOf } from '../files/temporary';
 import { OperatorError } from '../settings';
 import { runImport } from './runImport';
 import { Undecided } from './session';
@@ -43,7 +44,7 @@ function readArguments(args: readonly string[]): { feature: string; path: string
   }
 }
 
-async function readGivenFile(given: string): Promise<Buffer> {
+async function readablePath(given: string): Promise<string> {
   // npm runs a script in the project's root, and tells in INIT_CWD where the operator was.
   const path = resolve(process.env.INIT_CWD ?? '', given);
   const unreadable = ({ code }: NodeJS.ErrnoException): never => {
@@ -53,7 +54,8 @@ async function readGivenFile(given: string): Promise<Buffer> {
   };
   if ((await stat(path).catch(unreadable)).size > IMPORT_MAX_BYTES)
     throw new OperatorError(`${path} is too large. The limit is ${IMPORT_MAX_BYTES / MEGABYTE} MB.`);
-  return readFile(path).catch(unreadable);
+  await startOf(path).catch(unreadable);
+  return path;
 }
 
 function describe(report: ImportReport, dryRun: boolean): string {
@@ -80,7 +82,7 @@ export const importCommand: AdminCommand = {
     const { feature, path, options } = readArguments(args);
     const context = { ...(await openContext(runtime)), language: 'en' } as const;
     try {
-      return describe(await runImport(context, feature, await readGivenFile(path), options), options.dryRun);
+      return describe(await runImport(context, feature, await readablePath(path), options), options.dryRun);
     } catch (error) {
       throw error instanceof Undecided ? new OperatorError(`${error.message}\n${HOW_TO}`) : error;
     }

@@ -1,10 +1,13 @@
 import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import type { Language, Localized } from '@belfry/core/i18n/language';
 import { clockTimeOf, dayOf } from '@belfry/core/time/days';
+import pLimit from 'p-limit';
 import Papa from 'papaparse';
-import type { Context } from '../context';
+import { inTransaction, type Context } from '../context';
+import type { Streamed } from '../files/download';
+import { throughDisk } from '../files/temporary';
 import { guardText } from './cells/text';
-import { piecesOf } from './turns';
+import { inBatches, type Many } from './turns';
 
 export type Cell = string | number | boolean | readonly string[] | null | undefined;
 export type ExportContext = Context & { language: Language };
@@ -13,7 +16,7 @@ export interface Exporter {
   feature: FeatureKey;
   /** For a feature with several lists. */
   kind?: string;
-  csv(context: ExportContext): Promise<Buffer>;
+  csv(context: ExportContext): Promise<Streamed>;
 }
 
 /** A moment as a spreadsheet reads it. */
@@ -44,28 +47,48 @@ function csvLines(rows: readonly (readonly Cell[])[], language: Language): strin
 /** Without the byte-order mark, Excel does not take the file for UTF-8. */
 export const writeCsv: typeof csvLines = (rows, language) => `\uFEFF${csvLines(rows, language)}`;
 
-/** Given its importer's columns, the export imports back. */
-export function csvExporter<Key extends string>({
-  columns,
-  rows,
-  ...list
-}: Omit<Exporter, 'csv'> & {
+type Cells<Key extends string> = Partial<Record<Key, Cell>>;
+
+interface CsvExport<Key extends string, Item extends object> extends Omit<Exporter, 'csv'> {
   columns: Partial<Record<Key, { label: Localized }>>;
-  /** A column that the rows lack is left out of the file. */
-  rows(context: ExportContext): Promise<readonly Partial<Record<NoInfer<Key>, Cell>>[]>;
-}): Exporter {
-  return {
-    ...list,
-    async csv(context) {
-      const items = await rows(context);
-      const keys = (Object.keys(columns) as Key[]).filter((key) => key in (items[0] ?? columns));
-      const header = keys.map((key) => columns[key]?.label[context.language]);
-      const parts = [Buffer.from(writeCsv([header], context.language))];
-      for await (const batch of piecesOf(items)) {
-        const cells = batch.map((item) => keys.map((key) => item[key]));
-        parts.push(Buffer.from(csvLines(cells, context.language)));
-      }
-      return Buffer.concat(parts);
-    },
-  };
+  /** A list that imports or residents can make long comes from a `cursor`. */
+  items(context: ExportContext): Many<Item> | Promise<Many<Item>>;
+  /** The cells that are not simply the item's field of the same name. A column that has neither is left out. */
+  cells?(item: Item, context: ExportContext): Cells<NoInfer<Key>>;
 }
+
+async function* textOf<Key extends string, Item extends object>(
+  { columns, items, cells }: CsvExport<Key, Item>,
+  context: ExportContext,
+): AsyncGenerator<string> {
+  const { language } = context;
+  const allKeys = Object.keys(columns) as Key[];
+  const headerOf = (keys: Key[]): string =>
+    writeCsv([keys.map((key) => columns[key]?.label[language])], language);
+  let keys: Key[] = [];
+  for await (const batch of inBatches(await items(context))) {
+    const rows = batch.map((item): Cells<Key> => Object.assign({}, item, cells?.(item, context)));
+    if (keys.length === 0) {
+      keys = allKeys.filter((key) => rows.some((row) => key in row));
+      yield headerOf(keys);
+    }
+    yield csvLines(
+      rows.map((row) => keys.map((key) => row[key])),
+      language,
+    );
+  }
+  if (keys.length === 0) yield headerOf(allKeys);
+}
+
+/** Each holds a connection to the database, though not while a slow reader downloads it. */
+const fewAtATime = pLimit(2);
+
+/** Given its importer's columns, the export imports back. */
+export const csvExporter = <Key extends string, Item extends object>(
+  definition: CsvExport<Key, Item>,
+): Exporter => ({
+  feature: definition.feature,
+  kind: definition.kind,
+  csv: (context) =>
+    fewAtATime(() => inTransaction(context, (within) => throughDisk(textOf(definition, within)))),
+});

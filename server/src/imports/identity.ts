@@ -1,37 +1,23 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { fold } from '@belfry/core/text/search';
+import { KeyIndex } from './keyIndex';
+import type { Lined } from './readEach';
 import type { Session } from './session';
-import { eachInTurns } from './turns';
+import type { List, Spool } from './spool';
+import { inTurns } from './turns';
 
 /** Values that together name an item, whatever their case and accents. Null when they say too little about this one. */
 export type Identity<Item> = (item: Item) => readonly unknown[] | null;
 
-export type Lined<Item> = Item & { line: number };
 export type Stored<Item> = Partial<Item> & { id: string };
 export type Matched<Item> = Lined<Item> & { id: string; isNew: boolean; before?: Partial<Item> };
-
-/** Node 20 has no `Map.groupBy`. */
-export function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  keyOfItem: (item: Item) => Key,
-): Map<Key, [Item, ...Item[]]> {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOfItem(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /** Five decimals of a degree are about a metre, so a position survives a spreadsheet's rounding. */
 const comparable = (value: unknown): string =>
   typeof value === 'number' ? value.toFixed(5) : fold(String(value ?? ''));
 
-/** A digest, since the values of 50,000 items would be one more copy of the file. */
-function keyOf<Item>(identity: Identity<Item>, item: Item): string | undefined {
-  const values = identity(item);
-  return values ? hash('sha256', values.map(comparable).join('\0'), 'base64') : undefined;
-}
+const keyOf = <Item>(identity: Identity<Item>, item: Item): string | undefined =>
+  identity(item)?.map(comparable).join('\0');
 
 const isBlank = (value: unknown): boolean =>
   value === null || value === undefined || value === '' || (Array.isArray(value) && value.length === 0);
@@ -46,29 +32,31 @@ function laidOver<Item extends object>(stored: object, item: Item): Item {
 }
 
 /**
- * The stored item that each item stands for. A stored item is taken only once, so twins stay two;
+ * By index, the stored item that each item stands for. A stored item is taken only once, so twins stay two;
  * those that nothing tells apart pair up in order.
  */
 export async function pairItems<Item extends object>(
-  items: readonly Item[],
-  stored: readonly Stored<Item>[],
+  items: List<Item>,
+  stored: List<Stored<Item>>,
   identities: readonly Identity<Item>[],
-): Promise<Map<Item, Stored<Item>>> {
-  const free = new Set(stored.toReversed());
-  const pairs = new Map<Item, Stored<Item>>();
+): Promise<Map<number, number>> {
+  const pairs = new Map<number, number>();
+  const taken = new Uint8Array(stored.length);
   for (const identity of identities) {
-    if (free.size === 0 || pairs.size === items.length) break;
-    const candidates = new Map<string | undefined, Stored<Item>[]>();
-    await eachInTurns(free, (candidate) => {
-      const key = keyOf(identity, candidate as Partial<Item> as Item);
-      if (key && !candidates.get(key)?.push(candidate)) candidates.set(key, [candidate]);
-    });
-    await eachInTurns(items, (item) => {
-      const match = pairs.has(item) ? undefined : candidates.get(keyOf(identity, item))?.pop();
-      if (!match) return;
-      pairs.set(item, match);
-      free.delete(match);
-    });
+    if (pairs.size === Math.min(items.length, stored.length)) break;
+    const waiting = await KeyIndex.of(items, (item, at) =>
+      pairs.has(at) ? undefined : keyOf(identity, item),
+    );
+    let index = 0;
+    for await (const candidate of inTurns(stored)) {
+      const key = taken[index] ? undefined : keyOf(identity, candidate as Partial<Item> as Item);
+      const match = key === undefined ? undefined : waiting.take(key);
+      if (match !== undefined) {
+        pairs.set(match, index);
+        taken[index] = 1;
+      }
+      index += 1;
+    }
   }
   return pairs;
 }
@@ -80,22 +68,25 @@ export const matched = <Item extends object>(item: Lined<Item>, before?: Stored<
     : Object.assign({}, item, { id: randomUUID(), isNew: true });
 
 export async function withoutRepeats<Item>(
-  items: readonly Lined<Item>[],
+  items: List<Lined<Item>>,
   identity: Identity<Item>,
   session: Session,
-): Promise<Lined<Item>[]> {
-  const firstLines = new Map<string | undefined, number>();
-  const kept: Lined<Item>[] = [];
-  await eachInTurns(items, (item) => {
-    const key = keyOf(identity, item);
-    const first = firstLines.get(key);
-    if (first)
-      return session.leaveOut(item.line, {
-        en: `It repeats line ${first}.`,
-        fr: `Doublon de la ligne ${first}.`,
-      });
-    if (key) firstLines.set(key, item.line);
-    kept.push(item);
+): Promise<Spool<Lined<Item>>> {
+  const lines = new Int32Array(items.length);
+  const alike = await KeyIndex.of(items, (item, index) => {
+    lines[index] = item.line;
+    return keyOf(identity, item);
   });
+  const kept = session.newSpool<Lined<Item>>();
+  let index = 0;
+  for await (const item of inTurns(items)) {
+    const first = alike.firstLike(index);
+    if (first === index++) kept.push(item);
+    else
+      session.leaveOut(item.line, {
+        en: `It repeats line ${lines[first]}.`,
+        fr: `Doublon de la ligne ${lines[first]}.`,
+      });
+  }
   return kept;
 }

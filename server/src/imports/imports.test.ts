@@ -9,6 +9,8 @@ import fc from 'fast-check';
 import { expect, onTestFinished, vi } from 'vitest';
 import { importCommand } from './command';
 import { matched, pairItems } from './identity';
+import { KeyIndex } from './keyIndex';
+import { withSpools } from './spool';
 import { column, required } from './table/columns';
 import { tableImporter } from './table/tableImporter';
 
@@ -90,14 +92,13 @@ test("the command reads from the operator's folder, takes answers, and saves all
   const failing = tableImporter({
     feature: 'polls',
     columns: { town: required(column('Town', 'Commune')), name: column('Name', 'Nom') },
-    prepare: (rows, { ask }) =>
-      ask({
-        key: 'town',
-        text: { en: 'Which town?' },
-        choices: rows.map((row) => ({ value: row.text('town'), label: row.text('town') })),
-      }),
+    async prepare(rows, { ask }) {
+      const choices = [];
+      for await (const row of rows) choices.push({ value: row.text('town'), label: row.text('town') });
+      return ask({ key: 'town', text: { en: 'Which town?' }, choices });
+    },
     read: (row, chosen) => (row.text('town') === chosen ? { name: row.text('name') } : null),
-    stored: async () => [],
+    stored: () => [],
     identities: [({ name }) => [name]],
     describe: ({ name }) => name,
     save: ({ db }) => db.run('delete from useful_numbers').then(() => db.run('select 1 / 0')),
@@ -127,9 +128,10 @@ test('whatever the rows and their order, a second import pairs each with its own
   await fc.assert(
     fc.asyncProperty(fc.array(row), async (rows) => {
       const stored = rows.map((item) => matched(item));
-      const pairs = await pairItems(rows.toReversed(), stored, identities);
-      expect(new Set(pairs.values())).toEqual(new Set(stored));
-      expect([...pairs].every(([item, before]) => item.role === before.role)).toBe(true);
+      const items = rows.toReversed();
+      const pairs = await pairItems(items, stored, identities);
+      expect(new Set(pairs.values())).toEqual(new Set(stored.keys()));
+      expect([...pairs].every(([item, before]) => items[item].role === stored[before].role)).toBe(true);
     }),
   );
 });
@@ -154,4 +156,48 @@ test('a long import tells how many rows it has saved, and shows none of them bef
   });
   expect((await importing).body).toMatchObject({ created: 599, updated: 1, problems: [{ line: 1202 }] });
   expect(await progress()).toBeNull();
+  const exported = await town.staff.call(exportList, { params });
+  expect((await send(town, exported, { dryRun: true })).body).toMatchObject({ created: 0, updated: 600 });
+});
+
+test('spools that share a file give back what each was given, in turn or by index', async () => {
+  const text = fc
+    .tuple(fc.string({ unit: 'binary' }), fc.nat(900))
+    .map(([part, times]) => part.repeat(times));
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(fc.nat(1), text), { maxLength: 40, size: 'max' }), (pushes) =>
+      withSpools(async (newSpool) => {
+        const spools = [newSpool(), newSpool()];
+        for (const [which, item] of pushes) spools[which].push(item);
+        spools.forEach((spool, index) => {
+          const given = pushes.filter(([which]) => which === index).map(([, item]) => item);
+          expect([...spool]).toEqual(given);
+          expect([...given.keys()].reverse().map((at) => spool.at(at))).toEqual(given.toReversed());
+        });
+      }),
+    ),
+    { numRuns: 30 },
+  );
+});
+
+test('the first thousand problems in the file are listed, whichever step found them', async ({ town }) => {
+  const rows = ['Name;Phone', 'Desk;3949', 'Desk;3949', ...Array(2500).fill('Pool;soon')];
+  const { problems, notes, leftOut } = (await send(town, rows.join('\n'), { dryRun: true })).body;
+  expect(problems.map(({ line }) => line)).toEqual(Array.from({ length: 1000 }, (_, index) => index + 3));
+  expect([leftOut, ...notes]).toEqual([2501, 'Only the first 1,000 of 2,501 problems are listed.']);
+});
+
+test('an index gives the places of each key in order, as a search of the list would', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.constantFrom('', 'a', 'b', 'é', undefined)), async (keys) => {
+      const index = await KeyIndex.of(keys, (key) => key);
+      for (const key of ['', 'a', 'b', 'é']) {
+        const places = [...keys.keys()].filter((at) => keys[at] === key);
+        expect([...index.get(key)]).toEqual(places);
+        for (const at of places)
+          expect([index.firstLike(at), index.isAlone(at)]).toEqual([places[0], places.length === 1]);
+        expect([...places, 0].map(() => index.take(key))).toEqual([...places, undefined]);
+      }
+    }),
+  );
 });

@@ -1,6 +1,6 @@
 import { found } from '@belfry/core/api/refusal';
 import { exportList, getImportProgress, importFile } from '@belfry/core/imports/staffApi';
-import { download } from '../files/store';
+import { download } from '../files/download';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
 import { importCommand } from './command';
@@ -13,7 +13,7 @@ export const importsModule: ServerModule = {
       importFile,
       (call) =>
         queueRun(call.query.run, (onProgress) =>
-          runImport({ ...call, onProgress }, call.params.featureKey, call.file.bytes, call.query),
+          runImport({ ...call, onProgress }, call.params.featureKey, call.file.path, call.query),
         ),
       {
         // No connection is held while the file is read.

@@ -1,12 +1,11 @@
 import { Refusal } from '@belfry/core/api/refusal';
 import type { ImportOptions, ImportReport } from '@belfry/core/imports/staffApi';
 import type { Context } from '../context';
-import { openFile, type ImportFile } from './files/openFile';
+import type { ImportFile } from './files/openFile';
 import { badFile } from './files/refusals';
 import type { Importer } from './importer';
-import { openSession, Undecided, type ImportContext, type Session } from './session';
-
-const PROBLEMS_LISTED = 1000;
+import { finalReport, openSession, Undecided, type ImportContext, type Session } from './session';
+import { withSpools } from './spool';
 
 function importersOf({ modules }: Context, feature: string): Importer[] {
   const all = modules.flatMap((module) => module.importers ?? []);
@@ -27,8 +26,8 @@ const wrongFormat = {
   },
 };
 
-function askKind(importers: Importer[], file: ImportFile, session: Session): string {
-  const fits = importers.map((importer) => importer.fit?.(file) ?? 0);
+async function askKind(importers: Importer[], file: ImportFile, session: Session): Promise<string> {
+  const fits = await Promise.all(importers.map(async (importer) => importer.fit?.(file) ?? 0));
   const [best, asGood] = importers.filter((_, index) => fits[index] === Math.max(...fits));
   return session.ask({
     key: 'kind',
@@ -40,46 +39,39 @@ function askKind(importers: Importer[], file: ImportFile, session: Session): str
   });
 }
 
-function chooseImporter(importers: Importer[], file: ImportFile, session: Session): Importer {
-  const format = file.calendar === null ? 'table' : 'calendar';
+async function chooseImporter(importers: Importer[], file: ImportFile, session: Session): Promise<Importer> {
+  const format = file.calendar ? 'calendar' : 'table';
   const suited = importers.filter((importer) => importer.format === format);
-  const kind = suited.length > 1 ? askKind(suited, file, session) : suited[0]?.kind?.key;
+  const kind = suited.length > 1 ? await askKind(suited, file, session) : suited[0]?.kind?.key;
   const chosen = suited.find((importer) => importer.kind?.key === kind);
   if (!chosen) throw badFile(wrongFormat[format]);
   return chosen;
-}
-
-/** In the file's order, and each once: a repeating event has the same problem at every occurrence. */
-function listProblems({ report, note, formats }: Session): ImportReport['problems'] {
-  const distinct = new Map(report.problems.map((problem) => [`${problem.line} ${problem.message}`, problem]));
-  if (distinct.size > PROBLEMS_LISTED) {
-    const [listed, all] = [PROBLEMS_LISTED, distinct.size].map(formats.number);
-    note({
-      en: `Only the first ${listed} of ${all} problems are listed.`,
-      fr: `Seuls les ${listed} premiers problèmes sur ${all} sont listés.`,
-    });
-  }
-  return [...distinct.values()].sort((a, b) => a.line - b.line).slice(0, PROBLEMS_LISTED);
 }
 
 /** The whole flow, for the console, the API and the command alike. */
 export async function runImport(
   context: ImportContext,
   feature: string,
-  bytes: Buffer,
+  path: string,
   { kind, answers, ...options }: ImportOptions,
 ): Promise<ImportReport> {
   const importers = importersOf(context, feature);
-  const session = openSession(context, {
-    ...options,
-    answers: { ...(kind && { kind }), ...answers },
+  // The file formats' libraries are loaded by the first import.
+  const { openFile } = await import('./files/openFile');
+  return withSpools(async (newSpool) => {
+    const session = openSession(
+      context,
+      { ...options, answers: { ...(kind && { kind }), ...answers } },
+      newSpool,
+    );
+    const file = await openFile(path, newSpool);
+    try {
+      const importer = await chooseImporter(importers, file, session);
+      await importer.run(file, session);
+    } catch (error) {
+      if (!(error instanceof Undecided && options.dryRun)) throw error;
+      session.warn(error.line, error.text);
+    }
+    return finalReport(session);
   });
-  const file = await openFile(bytes);
-  try {
-    await chooseImporter(importers, file, session).run(file, session);
-  } catch (error) {
-    if (!(error instanceof Undecided && options.dryRun)) throw error;
-    session.warn(error.line, error.text);
-  }
-  return { ...session.report, problems: listProblems(session) };
 }

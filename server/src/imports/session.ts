@@ -4,9 +4,9 @@ import type { ImportOptions, ImportReport } from '@belfry/core/imports/staffApi'
 import { fold } from '@belfry/core/text/search';
 import { formatsFor, type Formats } from '@belfry/core/time/formats';
 import type { Context } from '../context';
-import type { Lined } from './identity';
+import { ProblemList } from './problemList';
 import type { OnProgress } from './runs';
-import { eachInTurns } from './turns';
+import type { NewSpool } from './spool';
 
 interface Asking {
   key: string;
@@ -25,7 +25,9 @@ export interface ImportContext extends Context {
 export interface Session extends ImportContext {
   formats: Formats;
   options: ImportOptions;
-  report: ImportReport;
+  report: Omit<ImportReport, 'problems'>;
+  problems: ProblemList;
+  newSpool: NewSpool;
   /** The value of the clerk's choice. With one choice nobody is asked; with no answer yet, the run stops here. */
   ask(question: Asking): string;
   warn(line: number, text: Localized): void;
@@ -42,11 +44,6 @@ export class Undecided extends Refusal {
   ) {
     super(400, 'import_undecided', text);
   }
-}
-
-/** Throw it while reading a row or an event. It is no Error, whose stack would cost more than reading the row. */
-export class LeftOut {
-  constructor(readonly text: Localized) {}
 }
 
 const CHOICES_NAMED = 12;
@@ -67,55 +64,46 @@ function ask({ options, report, language }: Session, { key, text, choices, sugge
   return answer;
 }
 
-export function openSession(context: ImportContext, options: ImportOptions): Session {
+export function openSession(context: ImportContext, options: ImportOptions, newSpool: NewSpool): Session {
   const { language } = context;
   const counts = { created: 0, updated: 0, leftOut: 0 };
-  const report: ImportReport = {
+  const report: Session['report'] = {
     ...counts,
-    problems: [],
     samples: [],
     notes: [],
     questions: [],
     columns: [],
     fields: [],
   };
+  const problems = new ProblemList();
   const session: Session = {
     ...context,
     formats: formatsFor(language, context.town.timeZone),
     options,
     report,
+    problems,
+    newSpool,
     ask: (question) => ask(session, question),
-    warn: (line, text) => void report.problems.push({ line, message: text[language], leftOut: false }),
+    warn: (line, text) => problems.add({ line, message: text[language], leftOut: false }),
     leaveOut(line, text) {
       report.leftOut += 1;
-      report.problems.push({ line, message: text[language], leftOut: true });
+      problems.add({ line, message: text[language], leftOut: true });
+      problems.confirm();
     },
     note: (text) => void report.notes.push(text[language]),
   };
   return session;
 }
 
-/** Reads each row or event. One that gives null is passed over; one that throws `LeftOut` is reported. */
-export async function readEach<Source extends { line: number }, Item extends object>(
-  sources: readonly Source[],
-  session: Session,
-  read: (source: Source) => Item | null,
-): Promise<Lined<Item>[]> {
-  const { problems } = session.report;
-  const items: Lined<Item>[] = [];
-  let done = 0;
-  await eachInTurns(sources, (source) => {
-    session.onProgress?.({ step: 'reading', done: ++done, total: sources.length });
-    const problemsBefore = problems.length;
-    try {
-      const item = read(source);
-      if (item) items.push({ line: source.line, ...item });
-    } catch (thrown) {
-      if (!(thrown instanceof LeftOut)) throw thrown;
-      // Its lesser problems no longer matter.
-      problems.length = problemsBefore;
-      session.leaveOut(source.line, thrown.text);
-    }
-  });
-  return items;
+export function finalReport({ report, problems, note, formats }: Session): ImportReport {
+  problems.confirm();
+  const first = problems.first();
+  if (problems.count > first.length) {
+    const [listed, all] = [first.length, problems.count].map(formats.number);
+    note({
+      en: `Only the first ${listed} of ${all} problems are listed.`,
+      fr: `Seuls les ${listed} premiers problèmes sur ${all} sont listés.`,
+    });
+  }
+  return { ...report, problems: first };
 }

@@ -1,23 +1,35 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 
-/** Milliseconds of work after which residents' requests get their turn. */
-const TURN = 10;
+export type Many<Item> = Iterable<Item> | AsyncIterable<Item>;
 
-export async function eachInTurns<Item>(items: Iterable<Item>, work: (item: Item) => void): Promise<void> {
-  let turnStart = performance.now();
-  for (const item of items) {
-    if (performance.now() - turnStart > TURN) turnStart = await breathe().then(() => performance.now());
-    work(item);
+/** Milliseconds of work after which residents' requests get their turn. */
+const TURN = 5;
+
+export const inTurns = <Item>(items: Many<Item>): AsyncIterable<Item> => ({
+  async *[Symbol.asyncIterator]() {
+    let turnStart = performance.now();
+    for await (const item of items) {
+      if (performance.now() - turnStart > TURN) turnStart = await breathe().then(() => performance.now());
+      yield item;
+    }
+  },
+});
+
+/** Few enough to die young: what outlives two of V8's minor collections stays until a full one. */
+const BATCH = 100;
+
+export async function* inBatches<Item>(items: Many<Item>): AsyncGenerator<Item[]> {
+  const batch: Item[] = [];
+  for await (const item of inTurns(items)) {
+    if (batch.push(item) === BATCH) yield batch.splice(0);
   }
+  if (batch.length > 0) yield batch;
 }
 
-/** What is made from one piece is freed before the next, and residents' requests get their turn between two. */
-export async function* piecesOf<Whole extends { length: number; slice(start: number, end: number): Whole }>(
-  whole: Whole,
-  size = 500,
-): AsyncGenerator<Whole> {
-  for (let start = 0; start < whole.length; start += size) {
-    yield whole.slice(start, start + size);
-    await breathe();
-  }
+export async function some<Item>(
+  items: AsyncIterable<Item>,
+  test: (item: Item) => boolean,
+): Promise<boolean> {
+  for await (const item of items) if (test(item)) return true;
+  return false;
 }

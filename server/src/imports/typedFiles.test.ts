@@ -72,3 +72,28 @@ test("every feature's list exports, with times on the town's clocks", async ({ t
   );
   expect(await exported(town, 'rooms', 'offers')).toContain('Hall,,,,80,,');
 });
+
+test('hours in a column for each weekday are read, or the preview says why not', async ({ town }) => {
+  const send = (...lines) =>
+    town.staff.call(importFile, {
+      params: { featureKey: 'shops' },
+      file: new File([lines.join('\n')], 'list'),
+    });
+
+  await send(
+    'Nom;Adresse;Lundi;Horaires du mardi;Mer.;Samedi;Horaires',
+    'Fournil;1 rue Haute;Fermé;"9h-12h\n14h-18h";9h-12h 14h-18h;;',
+    'Kiosque;2 rue Haute;x;non;;oui;8h-13h',
+    'Salon;3 rue Haute;sur rendez-vous;9h-12h;;;',
+  );
+  const { notes } = await send(
+    'Nom;Adresse;Lundi (matin);Horaires lundi soir',
+    'Cave;4 rue Haute;7h-11h;15h-19h',
+  );
+  const csv = await exported(town, 'shops');
+  expect(csv).toMatch(/Fournil.*"Tu,We 09:00-12:00, Tu,We 14:00-18:00"/);
+  expect(csv).toMatch(/Kiosque.*"Mo,Sa 08:00-13:00"/);
+  expect(csv).toMatch(/Salon.*,,"\w+ sur rendez-vous; \w+ 9h-12h"/);
+  expect(csv).toMatch(/Cave,+4 rue Haute,+[\da-f-]{36}/);
+  expect(notes).toEqual([expect.stringContaining('because of the column “Horaires lundi soir”')]);
+});

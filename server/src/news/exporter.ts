@@ -9,9 +9,8 @@ export const newsExporter = csvExporter({
     title: column('Title', 'Titre'),
     body: column('Text', 'Texte'),
   },
-  rows: async (context) =>
-    (await allNews(context.db)).map((item) => ({
-      ...item,
-      publishedAt: onTownClocks(item.publishedAt, context),
-    })),
+  items: ({ db }) => allNews(db),
+  cells: (item, context) => ({
+    publishedAt: onTownClocks(item.publishedAt, context),
+  }),
 });

@@ -1,6 +1,7 @@
 import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { NewsItem } from '@belfry/core/news/api';
 import type { NewsInput, StaffNewsItem } from '@belfry/core/news/staffApi';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -25,8 +26,8 @@ export const searchNews = (db: Db, query: SearchQuery): Promise<Page<StaffNewsIt
     query,
   );
 
-export const allNews = (db: Db): Promise<StaffNewsItem[]> =>
-  db.rows(`select ${COLUMNS} from news_items order by published_at, id`);
+export const allNews = (db: Db): AsyncIterable<StaffNewsItem> =>
+  cursor(db, `select ${COLUMNS} from news_items order by published_at, id`);
 
 export const findNewsItem = (db: Db, id: string): Promise<StaffNewsItem | undefined> =>
   db.first(`select ${COLUMNS} from news_items where id = $1`, [id]);

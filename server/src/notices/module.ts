@@ -4,6 +4,7 @@ import { staffNotices } from '@belfry/core/notices/staffApi';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
+import { noticesExporter } from './exporter';
 import { publishNotice } from './publish';
 import {
   countUnexpired,
@@ -14,7 +15,6 @@ import {
   selectShown,
   updateNotice,
 } from './queries';
-import { noticesExporter } from './transfer';
 
 export const noticesModule: ServerModule = {
   routes: [

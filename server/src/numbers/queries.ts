@@ -1,5 +1,6 @@
 import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { NumberInput, UsefulNumber } from '@belfry/core/numbers/api';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -14,8 +15,8 @@ const ORDER = ['ordinary', 'unfiled', 'shelf', 'sort_name', 'id'];
 export const selectNumbers = (db: Db, query: SearchQuery): Promise<Page<UsefulNumber>> =>
   selectPage(db, { sql: LISTED, values: [query.q], orderBy: ORDER }, query);
 
-export const allNumbers = (db: Db): Promise<UsefulNumber[]> =>
-  db.rows(`${LISTED} order by ${ORDER.join()}`, [null]);
+export const allNumbers = (db: Db): AsyncIterable<UsefulNumber> =>
+  cursor(db, `${LISTED} order by ${ORDER.join()}`, [null]);
 
 export const countNumbers = (db: Db): Promise<{ contentCount: number }> =>
   db.one(`select count(*) as content_count from useful_numbers`);

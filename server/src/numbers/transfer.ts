@@ -45,4 +45,8 @@ export const numbersImporter = tableImporter({
     ),
 });
 
-export const numbersExporter = csvExporter({ feature: 'numbers', columns, rows: ({ db }) => allNumbers(db) });
+export const numbersExporter = csvExporter({
+  feature: 'numbers',
+  columns,
+  items: ({ db }) => allNumbers(db),
+});

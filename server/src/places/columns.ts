@@ -2,16 +2,7 @@ import type { PlacesManifest } from '@belfry/core/places/manifest';
 import { column, positionColumns, usualColumns, type Columns } from '../imports/table/columns';
 import { streetColumns } from '../imports/table/street';
 import { attributeColumns } from './attributeColumns';
-
-const hoursColumns = {
-  hours: column(
-    'Hours',
-    'Horaires',
-    'opening_hours, horaires, horaires d’ouverture, heures d’ouverture, jours et horaires, ouverture, horaire*',
-  ),
-  days: column('Days', 'Jours', 'jour, day, jour* d’ouverture, jour* de marché, jour* de tenue'),
-  hoursNote: column('Note on the hours', 'Précision sur les horaires'),
-};
+import { hoursColumns } from './hoursColumns';
 
 export function columnsOf({ key, name, attributes, hours, unnamed }: PlacesManifest): Columns {
   // A list of shops often heads its names with "Shop".

@@ -21,7 +21,7 @@ export function placesExporter(feature: PlacesKey): Exporter {
   return csvExporter({
     feature,
     columns: columnsOf(manifest),
-    rows: async ({ db, language }) =>
-      (await allPlaces(db, feature)).map((place) => cellsOf(place, manifest, language)),
+    items: ({ db }) => allPlaces(db, feature),
+    cells: (place, { language }) => cellsOf(place, manifest, language),
   });
 }

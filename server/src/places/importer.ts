@@ -1,16 +1,18 @@
 import type { AttributeValues } from '@belfry/core/attributes/attribute';
 import { placeFields, placesManifestOf, type PlaceFields, type PlacesKey } from '@belfry/core/places/api';
-import { readHours } from '@belfry/core/places/hoursText';
 import type { PlacesManifest } from '@belfry/core/places/manifest';
 import { fold } from '@belfry/core/text/search';
 import { line, optional } from '@belfry/core/validation/fields';
 import type { Destination, Importer } from '../imports/importer';
+import { KeyIndex } from '../imports/keyIndex';
+import { mapped } from '../imports/spool';
 import type { Row } from '../imports/table/row';
 import { streetOf } from '../imports/table/street';
 import { tableImporter } from '../imports/table/tableImporter';
 import { upsertById } from '../imports/upsert';
 import { attributesReader } from './attributeColumns';
 import { columnsOf } from './columns';
+import { hoursIn, hoursTextFor, type HoursText } from './hoursColumns';
 import { allPlaces } from './queries';
 
 const rowFields = placeFields
@@ -26,28 +28,8 @@ interface ImportedPlace extends ReturnType<typeof rowFields.parse> {
   sharesName?: boolean;
 }
 
-const LONGEST_HOURS = 2000;
 /** A shorter identifier is a row number, which another file gives to another place. */
 const SHORTEST_IDENTIFIER = 7;
-
-const TIMES_ALONE = /^(?:[\d\s:,.–h-]|de|à|et|from|to|and|[ap]m)+$/i;
-
-function hoursIn(row: Row, manifest: PlacesManifest): Pick<PlaceFields, 'hours' | 'hoursNote'> {
-  const text = `${row.text('days')} ${row.paragraphs('hours')}`.trim();
-  // Times alone mean every day, which a market hardly ever is.
-  if (manifest.hours === 'sessions' && TIMES_ALONE.test(text.slice(0, LONGEST_HOURS))) {
-    row.warn({
-      en: 'Its hours name no day, so they are kept as a note. Choose the column that holds the days.',
-      fr: 'Ses horaires ne citent aucun jour et sont gardés en précision. Choisissez la colonne des jours.',
-    });
-    return { hours: [], hoursNote: text.replaceAll('\n', '; ') };
-  }
-  const { hours, complete } = readHours(text.length > LONGEST_HOURS ? '' : text);
-  return {
-    hours,
-    hoursNote: [...(complete ? [] : text.split('\n')), row.text('hoursNote')].filter(Boolean).join('; '),
-  };
-}
 
 function whereaboutsIn(row: Row, { mayBeNowhere }: PlacesManifest): Partial<PlaceFields> {
   const street = streetOf(row);
@@ -62,7 +44,11 @@ function whereaboutsIn(row: Row, { mayBeNowhere }: PlacesManifest): Partial<Plac
   return { address: street, ...position };
 }
 
-function fieldsIn(row: Row, manifest: PlacesManifest): ReturnType<typeof rowFields.parse> {
+function fieldsIn(
+  row: Row,
+  manifest: PlacesManifest,
+  hoursText: HoursText | null,
+): ReturnType<typeof rowFields.parse> {
   // The register of associations writes 0001-01-01 for those that go on.
   if (!/^(0001-|$)/.test(row.text('closedOn')) && row.day('closedOn'))
     row.leaveOut({
@@ -78,19 +64,13 @@ function fieldsIn(row: Row, manifest: PlacesManifest): ReturnType<typeof rowFiel
     website: row.webAddress('website'),
     sourceId: sourceId.length < SHORTEST_IDENTIFIER ? null : sourceId,
     ...whereaboutsIn(row, manifest),
-    ...(manifest.hours !== 'none' && hoursIn(row, manifest)),
+    ...(hoursText && hoursIn(row, hoursText(row), manifest)),
   });
 }
 
-const markSharedNames: Destination<ImportedPlace>['combine'] = (places) => {
-  const byName = new Map<string, ImportedPlace>();
-  for (const place of places) {
-    const name = fold(place.name ?? '');
-    const namesake = byName.get(name);
-    if (namesake) place.sharesName = namesake.sharesName = true;
-    else byName.set(name, place);
-  }
-  return places;
+const markSharedNames: Destination<ImportedPlace>['combine'] = async (places) => {
+  const names = await KeyIndex.of(places, ({ name }) => fold(name ?? ''));
+  return mapped(places, (place, index) => Object.assign(place, { sharesName: !names.isAlone(index) }));
 };
 
 const identitiesOf = ({ unnamed }: PlacesManifest): Destination<ImportedPlace>['identities'] => [
@@ -106,10 +86,11 @@ const identitiesOf = ({ unnamed }: PlacesManifest): Destination<ImportedPlace>['
 export function placesImporter(feature: PlacesKey): Importer {
   const manifest = placesManifestOf(feature);
   const readAttributes = attributesReader(manifest.attributes);
-  return tableImporter<string, ImportedPlace>({
+  return tableImporter<string, ImportedPlace, HoursText | null>({
     feature,
     columns: columnsOf(manifest),
-    read: (row) => Object.assign(fieldsIn(row, manifest), readAttributes(row)),
+    prepare: (_rows, session) => (manifest.hours === 'none' ? null : hoursTextFor(session)),
+    read: (row, hoursText) => Object.assign(fieldsIn(row, manifest, hoursText), readAttributes(row)),
     combine: markSharedNames,
     stored: ({ db }) => allPlaces(db, feature),
     identities: identitiesOf(manifest),

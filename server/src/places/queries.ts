@@ -1,5 +1,6 @@
 import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { Place, PlaceFields, PlacesKey } from '@belfry/core/places/api';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -31,8 +32,9 @@ export const selectPlaces = (db: Db, feature: PlacesKey, query: SearchQuery): Pr
   );
 
 /** One that came from no file goes by its own id, so that an export imports back even with names corrected. */
-export const allPlaces = (db: Db, feature: PlacesKey): Promise<(Place & { sourceId: string })[]> =>
-  db.rows(
+export const allPlaces = (db: Db, feature: PlacesKey): AsyncIterable<Place & { sourceId: string }> =>
+  cursor(
+    db,
     `select id, ${FIELDS}, coalesce(source_id, id::text) as source_id from places where feature = $1 order by name, id`,
     [feature],
   );

@@ -11,9 +11,8 @@ export const pollsExporter = csvExporter({
     label: column('Answer', 'Réponse'),
     votes: column('Votes', 'Voix'),
   },
-  rows: async (context) =>
-    (await allPollAnswers(context.db)).map((answer) => ({
-      ...answer,
-      closesAt: onTownClocks(answer.closesAt, context),
-    })),
+  items: ({ db }) => allPollAnswers(db),
+  cells: (answer, context) => ({
+    closesAt: onTownClocks(answer.closesAt, context),
+  }),
 });

@@ -14,9 +14,8 @@ export const proceduresExporter = csvExporter({
     url: column('Link', 'Lien'),
     byAppointment: column('By appointment', 'Sur rendez-vous'),
   },
-  rows: async ({ db, language }) =>
-    (await allProcedures(db)).map((procedure) => ({
-      ...procedure,
-      situation: situations[procedure.situation].name[language],
-    })),
+  items: ({ db }) => allProcedures(db),
+  cells: (procedure, { language }) => ({
+    situation: situations[procedure.situation].name[language],
+  }),
 });

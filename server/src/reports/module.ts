@@ -1,9 +1,9 @@
 import { recurringJob } from '../jobs/job';
 import type { ServerModule } from '../module';
 import { anonymiseOldReports, anonymiseReportsOf } from './anonymise';
+import { reportsExporter } from './exporter';
 import { countOpenReports } from './queries';
 import { reportsRoutes } from './routes';
-import { reportsExporter } from './transfer';
 
 export const reportsModule: ServerModule = {
   routes: reportsRoutes,

@@ -6,6 +6,7 @@ import type { InboxQuery, StaffReport } from '@belfry/core/reports/staffApi';
 import { fold } from '@belfry/core/text/search';
 import { dayOf } from '@belfry/core/time/days';
 import type { Context } from '../context';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -110,10 +111,5 @@ export const countOpenReports = async (db: Db): Promise<number> =>
   (await db.one<{ count: number }>(`select count(*) from reports where is_open`)).count;
 
 /** For a spreadsheet, so its two dates are the town's days. */
-export const allReports = (db: Db, timeZone: string): Promise<Omit<Report, 'id' | 'photoUrls'>[]> =>
-  db.rows(
-    `select ref, kind, category, status, text, lat, lng, contact_email, staff_note,
-       (created_at at time zone $1)::date as created_at, (updated_at at time zone $1)::date as updated_at
-     from reports order by reports.created_at desc, id desc`,
-    [timeZone],
-  );
+export const allReports = (db: Db): AsyncIterable<Omit<Report, 'photoUrls'>> =>
+  cursor(db, `select * from reports order by created_at desc, id desc`);

@@ -23,15 +23,14 @@ const requestsExporter = (feature: RequestsKey): Exporter =>
       note: column('Message', 'Message'),
       answer: column('Answer', 'Réponse'),
     },
-    rows: async (context) =>
-      (await allRequests(context.db, feature)).map((request) => ({
-        ...request,
-        offer: request.offer.name,
-        createdAt: onTownClocks(request.createdAt, context),
-        startsAt: onTownClocks(request.startsAt, context),
-        endsAt: onTownClocks(request.endsAt, context),
-        status: statusLabels[request.status][context.language],
-      })),
+    items: ({ db }) => allRequests(db, feature),
+    cells: (request, context) => ({
+      offer: request.offer.name,
+      createdAt: onTownClocks(request.createdAt, context),
+      startsAt: onTownClocks(request.startsAt, context),
+      endsAt: onTownClocks(request.endsAt, context),
+      status: statusLabels[request.status][context.language],
+    }),
   });
 
 const offersExporter = (feature: RequestsKey): Exporter =>
@@ -47,7 +46,7 @@ const offersExporter = (feature: RequestsKey): Exporter =>
       price: column('Price', 'Tarif'),
       instructions: { label: requestsManifest(feature).texts.instructions },
     },
-    rows: ({ db }) => allOffers(db, feature),
+    items: ({ db }) => allOffers(db, feature),
   });
 
 export const exportersOf = (feature: RequestsKey): Exporter[] => [

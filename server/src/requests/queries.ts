@@ -3,6 +3,7 @@ import type { Language } from '@belfry/core/i18n/language';
 import type { Period, TownRequest } from '@belfry/core/requests/api';
 import type { RequestsQuery, StaffRequest } from '@belfry/core/requests/staffApi';
 import type { Context } from '../context';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { NEWEST_FIRST, selectPage, type Listing } from '../db/pages';
 
@@ -66,8 +67,8 @@ export function searchRequests(
   return selectPage(db, listings[query.filter], query);
 }
 
-export const allRequests = (db: Db, feature: string): Promise<StaffRequest[]> =>
-  db.rows(`${SELECT} where feature = $1 order by created_at, id`, [feature]);
+export const allRequests = (db: Db, feature: string): AsyncIterable<StaffRequest> =>
+  cursor(db, `${SELECT} where feature = $1 order by created_at, id`, [feature]);
 
 /** A request is looked up on behalf of its device, or of the staff of its feature. */
 export type Lookup = { id: string } & ({ deviceId: string } | { feature: string });

@@ -1,11 +1,12 @@
 import { rotasManifestOf, type RotasKey } from '@belfry/core/rotas/api';
 import { calendarOf } from '@belfry/core/rotas/recurrence';
-import { addDays, dayOf } from '@belfry/core/time/days';
+import { addDays, dayOf, type Day } from '@belfry/core/time/days';
 import type { Context } from '../context';
-import { csvExporter, type Cell, type Exporter } from '../imports/exporter';
+import { csvExporter, type Exporter } from '../imports/exporter';
 import { column, usualColumns, type Columns } from '../imports/table/columns';
+import { inTurns } from '../imports/turns';
 import { changesBetween, changesTo } from './changes';
-import { allRotas } from './rotas';
+import { eachRota } from './rotas';
 
 const ALL_TIME = ['1900-01-01', '2199-12-31'] as const;
 
@@ -20,17 +21,20 @@ const ownColumns = {
 };
 
 /** One row for each day: all those that are listed, and a year of those that repeat. */
-async function datedRows({ db, now, town }: Context, feature: RotasKey): Promise<Record<string, Cell>[]> {
+async function* datedRows({ db, now, town }: Context, feature: RotasKey): AsyncGenerator<object> {
   const today = dayOf(now, town.timeZone);
   const changes = await changesBetween(db, feature, ...ALL_TIME);
-  return (await allRotas(db, feature))
-    .flatMap((rota) => {
-      const { name, zoneName, startTime, endTime, address, phone, note } = rota;
-      const [from, to] = rota.repeats === 'dates' ? ALL_TIME : [today, addDays(today, 365)];
-      const cells = { name, zoneName, startTime, endTime, address, phone, note };
-      return calendarOf(rota, changesTo(rota, changes), from, to).days.map((day) => ({ ...cells, day }));
-    })
-    .sort((one, other) => one.day.localeCompare(other.day));
+  const byDay = new Map<Day, object[]>();
+  for await (const rota of inTurns(eachRota(db, feature))) {
+    const { name, zoneName, startTime, endTime, address, phone, note } = rota;
+    const [from, to] = rota.repeats === 'dates' ? ALL_TIME : [today, addDays(today, 365)];
+    const cells = { name, zoneName, startTime, endTime, address, phone, note };
+    for (const day of calendarOf(rota, changesTo(rota, changes), from, to).days)
+      if (!byDay.get(day)?.push(cells)) byDay.set(day, [cells]);
+  }
+  for (const day of [...byDay.keys()].sort()) {
+    for (const cells of byDay.get(day) ?? []) yield { day, ...cells };
+  }
 }
 
 export function rotasExporter(feature: RotasKey): Exporter {
@@ -41,5 +45,5 @@ export function rotasExporter(feature: RotasKey): Exporter {
     ...ownColumns[shape],
     note: column('Note', 'Précision'),
   };
-  return csvExporter({ feature, columns, rows: (context) => datedRows(context, feature) });
+  return csvExporter({ feature, columns, items: (context) => datedRows(context, feature) });
 }

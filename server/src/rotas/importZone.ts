@@ -22,7 +22,7 @@ export type ZoneFinder = (occurrence: Occurrence) => string | null;
 export async function askZone(
   session: Session,
   feature: RotasKey,
-  occurrences: readonly Occurrence[],
+  occurrences: AsyncIterable<Occurrence>,
   calendarName: string,
 ): Promise<ZoneFinder> {
   const zones = await allZoneNames(session.db, feature);
@@ -36,9 +36,11 @@ export async function askZone(
     return name ?? null;
   }
 
-  const locations = [...new Set(occurrences.map(({ location }) => location).filter(Boolean))];
-  const general = locations.length > 1 ? ([WHOLE_TOWN, BY_LOCATION] as const) : ([WHOLE_TOWN] as const);
-  const own = zoneCalled(calendarName || (locations[0] ?? ''));
+  const locations = new Set<string>();
+  for await (const { location } of occurrences) if (location && locations.add(location).size > 1) break;
+  const [firstLocation = ''] = locations;
+  const general = locations.size > 1 ? ([WHOLE_TOWN, BY_LOCATION] as const) : ([WHOLE_TOWN] as const);
+  const own = zoneCalled(calendarName || firstLocation);
   const answer = session.ask({
     key: 'zone',
     text: { en: 'Which zone is this calendar for?', fr: 'À quel secteur ce calendrier s’applique-t-il ?' },
@@ -46,7 +48,7 @@ export async function askZone(
       ...general.map((value) => ({ value, label: labels[value][session.language] })),
       ...[...new Set(known.values())].map((name) => ({ value: name, label: name })),
     ],
-    suggested: locations.length > 1 ? BY_LOCATION : (own ?? WHOLE_TOWN),
+    suggested: locations.size > 1 ? BY_LOCATION : (own ?? WHOLE_TOWN),
   });
   return ({ location }) =>
     answer === BY_LOCATION ? zoneCalled(location) : answer === WHOLE_TOWN ? null : answer;

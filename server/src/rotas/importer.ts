@@ -3,14 +3,17 @@ import { binColours, rotaDetails, type BinColour, type RotasKey } from '@belfry/
 import { MOST_DATES } from '@belfry/core/rotas/staffApi';
 import { fold } from '@belfry/core/text/search';
 import { dayOf, type Day } from '@belfry/core/time/days';
-import type { Db } from '../db/database';
 import { calendarImporter } from '../imports/calendar/calendarImporter';
 import type { Occurrence } from '../imports/calendar/occurrences';
 import type { Importer } from '../imports/importer';
-import { LeftOut } from '../imports/session';
+import { KeyIndex } from '../imports/keyIndex';
+import { LeftOut } from '../imports/readEach';
+import type { Session } from '../imports/session';
+import type { List } from '../imports/spool';
+import { inBatches, inTurns, some } from '../imports/turns';
 import { upsertById } from '../imports/upsert';
 import { askZone, type ZoneFinder } from './importZone';
-import { allRotas } from './rotas';
+import { eachRota, type SourcedRota } from './rotas';
 import { ensureZones } from './zones';
 
 /** One bin on one day. */
@@ -48,38 +51,57 @@ function readCollection(occurrence: Occurrence, zoneOf: ZoneFinder): Collection 
 }
 
 /** One rota for each bin. Over the period that the file covers, its dates replace the old ones: a day may have moved. */
-async function saveCollections(db: Db, feature: RotasKey, collections: readonly Collection[]): Promise<void> {
-  const days = collections.map(({ day }) => day).sort();
-  const isBeyondFile = (day: Day): boolean => day < (days[0] ?? '') || day > (days.at(-1) ?? '');
+async function saveCollections(
+  { db, newSpool }: Session,
+  feature: RotasKey,
+  collections: List<Collection>,
+): Promise<void> {
   const bins = new Map<string, Collection & { days: Day[] }>();
-  for (const collection of collections) {
-    const bin = bins.get(binOf(collection)) ?? { ...collection, days: [] };
-    bin.days.push(collection.day);
-    bins.set(binOf(collection), bin);
+  let [first, last] = ['9999', ''];
+  for await (const collection of inTurns(collections)) {
+    const [{ day }, key] = [collection, binOf(collection)];
+    if (!bins.get(key)?.days.push(day)) bins.set(key, { days: [day], ...collection });
+    [first, last] = [day < first ? day : first, day > last ? day : last];
   }
+  const isBeyondFile = (day: Day): boolean => day < first || day > last;
 
-  const zoneIds = await ensureZones(
-    db,
-    feature,
-    [...bins.values()].flatMap(({ zoneName }) => zoneName ?? []),
-  );
-  const stored = new Map((await allRotas(db, feature)).map((rota) => [binOf(rota), rota]));
-  const rotas = [...bins].map(([key, { zoneName, sourceName, days: imported }]) => {
-    const rota = stored.get(key) ?? {
-      id: randomUUID(),
-      name: sourceName,
-      colour: colourIn(sourceName),
-      dates: [],
-    };
-    const dates = [...rota.dates.filter(isBeyondFile), ...imported].sort().slice(-MOST_DATES);
-    return { ...rota, feature, zoneId: zoneIds.get(zoneName), sourceName, repeats: 'dates', dates };
-  });
-  await upsertById(
-    db,
-    'rotas',
-    ['feature', 'zoneId', 'name', 'sourceName', 'colour', 'repeats', 'dates'],
-    rotas,
-  );
+  const stored = await newSpool<SourcedRota>().fill(eachRota(db, feature));
+  const storedByBin = await KeyIndex.of(stored, binOf);
+  for await (const batch of inBatches(bins)) {
+    const zoneIds = await ensureZones(
+      db,
+      feature,
+      batch.flatMap(([, { zoneName }]) => zoneName ?? []),
+    );
+    const rotas = batch.map(([key, { zoneName, sourceName, days }]) => {
+      const index = [...storedByBin.get(key)].at(-1);
+      const {
+        id,
+        name,
+        colour,
+        dates: before,
+      } = index === undefined
+        ? { id: randomUUID(), name: sourceName, colour: colourIn(sourceName), dates: [] }
+        : stored.at(index);
+      const dates = [...before.filter(isBeyondFile), ...days].sort().slice(-MOST_DATES);
+      return {
+        id,
+        name,
+        colour,
+        feature,
+        zoneId: zoneIds.get(zoneName),
+        sourceName,
+        repeats: 'dates',
+        dates,
+      };
+    });
+    await upsertById(
+      db,
+      'rotas',
+      ['feature', 'zoneId', 'name', 'sourceName', 'colour', 'repeats', 'dates'],
+      rotas,
+    );
+  }
 }
 
 const allPast = {
@@ -90,19 +112,18 @@ const allPast = {
 export const roundsImporter = (feature: RotasKey): Importer =>
   calendarImporter<Collection, ZoneFinder>({
     feature,
-    prepare(occurrences, session, calendarName) {
+    async prepare(occurrences, session, calendarName) {
       const today = dayOf(session.now, session.town.timeZone);
-      if (occurrences.every(({ day }) => day < today)) session.note(allPast);
+      if (!(await some(occurrences, ({ day }) => day >= today))) session.note(allPast);
       return askZone(session, feature, occurrences, calendarName);
     },
     read: readCollection,
-    stored: async ({ db }) =>
-      (await allRotas(db, feature)).flatMap(({ id, zoneName, sourceName, dates }) =>
-        dates.map((day) => ({ id, zoneName, sourceName, day })),
-      ),
+    async *stored({ db }) {
+      for await (const { id, zoneName, sourceName, dates } of eachRota(db, feature))
+        yield* dates.map((day) => ({ id, zoneName, sourceName, day }));
+    },
     identities: [({ zoneName, sourceName, day }) => [zoneName, sourceName, day]],
     unique: true,
     describe: ({ sourceName, day }, { formats }) => `${sourceName} · ${formats.day(day)}`,
-    save: ({ db }, collections) => saveCollections(db, feature, collections),
-    batchSize: Infinity,
+    saveAll: (session, collections) => saveCollections(session, feature, collections),
   });

@@ -1,6 +1,7 @@
 import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { RotasItemKey, RotasKey } from '@belfry/core/rotas/api';
 import type { RotaInput, StaffRota } from '@belfry/core/rotas/staffApi';
+import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 
@@ -36,11 +37,13 @@ export const selectRotas = (
     query,
   );
 
-export const allRotas = (db: Db, feature: RotasKey): Promise<(StaffRota & { sourceName: string })[]> =>
-  db.rows(
-    `select ${COLUMNS}, coalesce(source_name, name) as source_name from rotas where feature = $1 order by name, id`,
-    [feature],
-  );
+export type SourcedRota = StaffRota & { sourceName: string };
+
+const ALL = `select ${COLUMNS}, coalesce(source_name, name) as source_name from rotas where feature = $1 order by name, id`;
+
+export const allRotas = (db: Db, feature: RotasKey): Promise<SourcedRota[]> => db.rows(ALL, [feature]);
+
+export const eachRota = (db: Db, feature: RotasKey): AsyncIterable<SourcedRota> => cursor(db, ALL, [feature]);
 
 export const findRota = (db: Db, { feature, id }: RotasItemKey): Promise<StaffRota | undefined> =>
   db.first(`select ${COLUMNS} from rotas where feature = $1 and id = $2`, [feature, id]);

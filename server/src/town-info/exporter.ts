@@ -5,5 +5,5 @@ import { allInfoPages } from './queries';
 export const infoPagesExporter = csvExporter({
   feature: 'town-info',
   columns: { title: column('Title', 'Titre'), body: column('Text', 'Texte'), phone: usualColumns.phone },
-  rows: ({ db }) => allInfoPages(db),
+  items: ({ db }) => allInfoPages(db),
 });

@@ -1,8 +1,10 @@
 import { bookingStatusLabels, serviceLabels } from '@belfry/core/family/labels';
-import { bookingInput } from '@belfry/core/family/staffApi';
+import { bookingInput, type ChildInput } from '@belfry/core/family/staffApi';
 import { fold } from '@belfry/core/text/search';
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { csvExporter } from '../../imports/exporter';
+import { KeyIndex } from '../../imports/keyIndex';
+import type { Session } from '../../imports/session';
 import { column, required } from '../../imports/table/columns';
 import { tableImporter } from '../../imports/table/tableImporter';
 import { allBookings } from '../bookings';
@@ -36,10 +38,12 @@ const statusWords = wordsFor(bookingStatusLabels, {
 
 const childKey = (email: string | null, name: string): string => `${email} ${fold(name)}`;
 
-const childIds = async (context: Context): Promise<Map<string, string>> =>
-  new Map(
-    (await allChildren(context)).map((child) => [childKey(child.parentEmail, child.firstName), child.id]),
-  );
+/** Makes the function that gives a child's id from its `childKey`. */
+async function childFinder(session: Session): Promise<(key: string) => string | undefined> {
+  const children = await session.newSpool<ChildInput & { id: string }>().fill(allChildren(session));
+  const keys = await KeyIndex.of(children, (child) => childKey(child.parentEmail, child.firstName));
+  return (key) => [...keys.get(key)].map((index) => children.at(index).id).at(-1);
+}
 
 const unknownChild = {
   en: 'This parent has no child of this name. Import or add the children first.',
@@ -62,12 +66,12 @@ export const bookingsImporter = tableImporter({
   feature: 'family',
   kind: { key: 'bookings', label: { en: 'Bookings', fr: 'Réservations' } },
   columns,
-  prepare: (_rows, session) => childIds(session),
-  read: (row, children) => ({
+  prepare: (_rows, session) => inTransaction(session, childFinder),
+  read: (row, findChild) => ({
     firstName: row.text('firstName'),
     ...row.valid(whatAndWhen, {
       childId:
-        children.get(childKey(row.email('parentEmail'), row.text('firstName'))) ?? row.leaveOut(unknownChild),
+        findChild(childKey(row.email('parentEmail'), row.text('firstName'))) ?? row.leaveOut(unknownChild),
       service: row.choice('service', serviceWords),
       date: row.day('date'),
     }),
@@ -78,17 +82,16 @@ export const bookingsImporter = tableImporter({
   unique: true,
   describe: (booking, { formats, language }) =>
     `${booking.firstName} · ${serviceLabels[booking.service][language]} · ${formats.day(booking.date)}`,
-  save: (context, bookings) => saveBookings(context, bookings),
+  save: saveBookings,
 });
 
 export const bookingsExporter = csvExporter({
   feature: 'family',
   kind: 'bookings',
   columns,
-  rows: async ({ db, language }) =>
-    (await allBookings(db)).map((booking) => ({
-      ...booking,
-      service: serviceLabels[booking.service][language],
-      status: bookingStatusLabels[booking.status][language],
-    })),
+  items: ({ db }) => allBookings(db),
+  cells: (booking, { language }) => ({
+    service: serviceLabels[booking.service][language],
+    status: bookingStatusLabels[booking.status][language],
+  }),
 });

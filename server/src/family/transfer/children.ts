@@ -1,5 +1,6 @@
 import { childInput, type ChildInput } from '@belfry/core/family/staffApi';
 import type { Context } from '../../context';
+import { cursor } from '../../db/cursor';
 import { csvExporter } from '../../imports/exporter';
 import { column } from '../../imports/table/columns';
 import { tableImporter } from '../../imports/table/tableImporter';
@@ -12,8 +13,8 @@ const columns = {
   school: column('School', 'École', 'école*, établissement*, school*'),
 };
 
-export const allChildren = ({ db }: Context): Promise<(ChildInput & { id: string })[]> =>
-  db.rows(`select * from children order by parent_email, first_name`);
+export const allChildren = ({ db }: Context): AsyncIterable<ChildInput & { id: string }> =>
+  cursor(db, `select * from children order by parent_email, first_name`);
 
 export const childrenImporter = tableImporter({
   feature: 'family',
@@ -36,5 +37,5 @@ export const childrenExporter = csvExporter({
   feature: 'family',
   kind: 'children',
   columns,
-  rows: allChildren,
+  items: allChildren,
 });

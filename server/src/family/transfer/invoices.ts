@@ -3,13 +3,16 @@ import { isPayable } from '@belfry/core/family/rules';
 import { invoiceInput, type InvoiceInput, type StaffInvoice } from '@belfry/core/family/staffApi';
 import { fold } from '@belfry/core/text/search';
 import { dayOf, instantAt } from '@belfry/core/time/days';
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
+import { cursor } from '../../db/cursor';
 import { readBoolean } from '../../imports/cells/values';
 import { csvExporter } from '../../imports/exporter';
+import { KeyIndex } from '../../imports/keyIndex';
 import type { Session } from '../../imports/session';
 import { column, required } from '../../imports/table/columns';
 import type { Row } from '../../imports/table/row';
 import { tableImporter } from '../../imports/table/tableImporter';
+import { inTurns, some } from '../../imports/turns';
 import { parentEmail, wordsFor } from './columns';
 
 const columns = {
@@ -45,25 +48,24 @@ const statusWords = wordsFor(invoiceStatusLabels, {
 type Stored = Pick<StaffInvoice, 'id' | keyof typeof columns | 'paymentRef'>;
 type Listed = InvoiceInput & { status: Stored['status'] | null; paidAt: string | null; numbered: boolean };
 
-const allInvoices = ({ db }: Context): Promise<Stored[]> =>
-  db.rows(`select * from invoices order by created_at, ref`);
+const allInvoices = ({ db }: Context): AsyncIterable<Stored> =>
+  cursor(db, `select * from invoices order by created_at, ref`);
 
-async function invoicesByNumber(session: Session): Promise<Map<string, Stored>> {
-  const invoices = await allInvoices(session);
-  if (!invoices.every(isPayable)) {
+type InvoiceFinder = (ref: string) => Stored | undefined;
+
+async function invoiceFinder(session: Session): Promise<InvoiceFinder> {
+  const invoices = await session.newSpool<Stored>().fill(allInvoices(session));
+  if (await some(inTurns(invoices), (invoice) => !isPayable(invoice))) {
     session.note({
       en: 'Invoices that are paid, withdrawn or being paid stay as they are, whatever the file says.',
       fr: 'Les factures payées, annulées ou en cours de paiement restent telles quelles, quoi que dise le fichier.',
     });
   }
-  return new Map(invoices.map((invoice) => [fold(invoice.ref), invoice]));
+  const numbers = await KeyIndex.of(invoices, ({ ref }) => fold(ref));
+  return (ref) => [...numbers.get(fold(ref))].map((index) => invoices.at(index)).at(-1);
 }
 
-function readInvoice(
-  row: Row<keyof typeof columns>,
-  byNumber: Map<string, Stored>,
-  { town }: Session,
-): Listed {
+function readInvoice(row: Row<keyof typeof columns>, findInvoice: InvoiceFinder, { town }: Session): Listed {
   const invoice = row.valid(invoiceInput, {
     ref: row.text('ref'),
     parentEmail: row.email('parentEmail'),
@@ -72,7 +74,7 @@ function readInvoice(
     amountCents: row.cents('amountCents'),
   });
   // Numbering that starts again each year must not overwrite last year's invoices.
-  const holder = byNumber.get(fold(invoice.ref ?? ''));
+  const holder = findInvoice(invoice.ref ?? '');
   if (
     holder &&
     (holder.parentEmail !== invoice.parentEmail || fold(holder.period) !== fold(invoice.period))
@@ -121,7 +123,7 @@ export const invoicesImporter = tableImporter({
   feature: 'family',
   kind: { key: 'invoices', label: { en: 'Invoices', fr: 'Factures' } },
   columns,
-  prepare: (_rows, session) => invoicesByNumber(session),
+  prepare: (_rows, session) => inTransaction(session, invoiceFinder),
   read: readInvoice,
   stored: allInvoices,
   identities: [({ ref }) => (ref ? [ref] : null), (invoice) => billed(invoice, invoice.amountCents), billed],
@@ -135,11 +137,10 @@ export const invoicesExporter = csvExporter({
   feature: 'family',
   kind: 'invoices',
   columns: { ...columns, paymentRef: column('Card payment reference', 'Référence du paiement par carte') },
-  rows: async (context) =>
-    (await allInvoices(context)).map((invoice) => ({
-      ...invoice,
-      amountCents: invoice.amountCents / 100,
-      status: invoiceStatusLabels[invoice.status][context.language],
-      paidAt: invoice.paidAt && dayOf(invoice.paidAt, context.town.timeZone),
-    })),
+  items: allInvoices,
+  cells: (invoice, context) => ({
+    amountCents: invoice.amountCents / 100,
+    status: invoiceStatusLabels[invoice.status][context.language],
+    paidAt: invoice.paidAt && dayOf(invoice.paidAt, context.town.timeZone),
+  }),
 });

@@ -1,12 +1,14 @@
+import { emptyFile } from '../files/refusals';
 import { deliver, type Destination, type Importer } from '../importer';
-import { readEach, type Session } from '../session';
-import { nameOf } from './events';
-import { readOccurrences, type Occurrence } from './occurrences';
+import { readEach } from '../readEach';
+import type { Session } from '../session';
+import { inTurns } from '../turns';
+import type { Occurrence } from './occurrences';
 
-interface CalendarImport<Item extends object, Prepared> extends Destination<Item> {
+interface CalendarReading<Item extends object, Prepared> {
   /** Runs once before the occurrences are read: to look things up, or to `session.ask` something. */
   prepare?(
-    occurrences: readonly Occurrence[],
+    occurrences: AsyncIterable<Occurrence>,
     session: Session,
     calendarName: string,
   ): Prepared | Promise<Prepared>;
@@ -16,16 +18,18 @@ interface CalendarImport<Item extends object, Prepared> extends Destination<Item
 
 /** An importer for iCalendar files. */
 export function calendarImporter<Item extends object, Prepared = undefined>(
-  definition: CalendarImport<Item, Prepared>,
+  definition: CalendarReading<Item, Prepared> & Destination<Item>,
 ): Importer {
   return {
     feature: definition.feature,
     kind: definition.kind,
     format: 'calendar',
-    async run(file, session) {
-      const calendar = file.calendar ?? '';
+    async run({ calendar }, session) {
+      if (!calendar?.events.length) throw emptyFile();
+      // Its libraries are loaded by the first calendar.
+      const { readOccurrences } = await import('./occurrences');
       const occurrences = await readOccurrences(calendar, session);
-      const prepared = (await definition.prepare?.(occurrences, session, nameOf(calendar))) as Prepared;
+      const prepared = (await definition.prepare?.(inTurns(occurrences), session, calendar.name)) as Prepared;
       const items = await readEach(occurrences, session, (occurrence) =>
         definition.read(occurrence, prepared, session),
       );

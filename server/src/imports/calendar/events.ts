@@ -1,39 +1,14 @@
 import type { Position } from '@belfry/core/geo/distance';
-import { IMPORT_MAX_ROWS } from '@belfry/core/imports/staffApi';
 import { compile } from 'html-to-text';
 import ICAL from 'ical.js';
 import { cleanText, oneLine } from '../cells/text';
 import { readWebAddress } from '../cells/values';
-import { tooManyRows } from '../files/refusals';
-
-export interface Block {
-  line: number;
-  text: string;
-}
-
-/** Each component of one name, with the line it starts on. They are parsed apart, so that one bad event spoils no other. */
-export function blocksIn(calendar: string, name: 'VEVENT' | 'VTIMEZONE'): Block[] {
-  const lines = calendar.split('\n');
-  const blocks: Block[] = [];
-  let open: Block | undefined;
-  lines.forEach((line, index) => {
-    const mark = line.trimEnd().toUpperCase();
-    if (mark === `BEGIN:${name}`) blocks.push((open = { line: index + 1, text: '' }));
-    // A space at the end belongs to the value only when the line goes on below.
-    if (open && mark) open.text += `${/^[ \t]/.test(lines[index + 1] ?? '') ? line : line.trimEnd()}\n`;
-    if (mark === `END:${name}`) open = undefined;
-  });
-  if (blocks.length > IMPORT_MAX_ROWS) throw tooManyRows();
-  return blocks;
-}
+import type { Block } from '../files/calendar';
 
 // Many calendars write DTSTART:20270131 and leave out VALUE=DATE.
 ICAL.design.strict = false;
 
 export const parseBlock = ({ text }: Block): ICAL.Component => ICAL.Component.fromString(text);
-
-export const nameOf = (calendar: string): string =>
-  cleanText(/^X-WR-CALNAME[^:\n]*:(.*)/im.exec(calendar)?.[1]?.replaceAll('\\', '') ?? '');
 
 /** What an event says, apart from when it is. */
 export interface Details {

@@ -1,21 +1,24 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { openSession } from '../session';
+import { readCalendar } from '../files/calendar';
+import { finalReport, openSession } from '../session';
+import { withSpools } from '../spool';
 import { readOccurrences } from './occurrences';
 
 const event = (...lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT'].join('\n');
 
-async function read(...components) {
-  const town = { timeZone: 'Europe/Paris', lat: 43.6, lng: 3.88 };
-  const session = openSession(
-    { town, now: new Date('2027-01-10T10:00:00Z'), language: 'en' },
-    { answers: {} },
-  );
-  const occurrences = await readOccurrences(
-    ['BEGIN:VCALENDAR', ...components, 'END:VCALENDAR'].join('\n'),
-    session,
-  );
-  return { ...session.report, occurrences, starts: occurrences.map(({ startsAt }) => startsAt.slice(0, 16)) };
-}
+const read = (...components) =>
+  withSpools(async (newSpool) => {
+    const town = { timeZone: 'Europe/Paris', lat: 43.6, lng: 3.88 };
+    const context = { town, now: new Date('2027-01-10T10:00:00Z'), language: 'en' };
+    const session = openSession(context, { answers: {} }, newSpool);
+    const text = ['BEGIN:VCALENDAR', ...components, 'END:VCALENDAR'].join('\n');
+    const occurrences = [...(await readOccurrences(await readCalendar([text], newSpool), session))];
+    return {
+      ...finalReport(session),
+      occurrences,
+      starts: occurrences.map(({ startsAt }) => startsAt.slice(0, 16)),
+    };
+  });
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -94,4 +97,23 @@ test('a bad, cancelled or explosive event is left out with its line, and spoils 
 test('a calendar of more than 50,000 dates is refused', async () => {
   const daily = event('DTSTART;VALUE=DATE:20200101', 'RRULE:FREQ=DAILY');
   await expect(read(...Array(1000).fill(daily))).rejects.toThrow('more than 50,000 dates');
+});
+
+test('a move may come before its event, and an enclosed file is passed over', async () => {
+  const { starts, occurrences } = await read(
+    event('UID:a', 'RECURRENCE-ID:20270102T100000Z', 'DTSTART:20270105T100000Z'),
+    event(
+      'UID:a',
+      `ATTACH;ENCODING=BASE64:${'QUJD\n '.repeat(250_000)}`,
+      'SUMMARY:Two \n words ',
+      'DTSTART:20270101T100000Z',
+      'RRULE:FREQ=DAILY;COUNT=2',
+    ),
+  );
+  expect(starts).toEqual(['2027-01-05T10:00', '2027-01-01T10:00']);
+  expect(occurrences[1].summary).toBe('Two words');
+});
+
+test('a day that begins before 1900 in UTC, which the API cannot carry, is left out', async () => {
+  expect(await read(event('DTSTART;VALUE=DATE:19000101'))).toMatchObject({ leftOut: 1, starts: [] });
 });

@@ -1,7 +1,7 @@
 import { DAY } from '@belfry/core/time/days';
 import type ICAL from 'ical.js';
 import { RRuleTemporal } from 'rrule-temporal';
-import { LeftOut } from '../session';
+import { LeftOut } from '../readEach';
 import type { Wall } from './times';
 
 /** Daily for more than ten years. */

@@ -1,7 +1,7 @@
 import { DAY } from '@belfry/core/time/days';
 import { day } from '@belfry/core/validation/fields';
 import ICAL from 'ical.js';
-import { LeftOut } from '../session';
+import { LeftOut } from '../readEach';
 import { expandRule } from './recurrence';
 import { wallAt, type Moment, type momentReader, type Wall } from './times';
 

@@ -1,7 +1,8 @@
 import { clockTimeOf, dayOf, instantAt, isTimeZone, millis } from '@belfry/core/time/days';
 import ICAL from 'ical.js';
+import type { Block } from '../files/calendar';
 import type { Session } from '../session';
-import { blocksIn, parseBlock } from './events';
+import { parseBlock } from './events';
 
 /**
  * What a clock shows, counted in milliseconds as though it hung in UTC. Rules repeat on the clock, so that
@@ -44,21 +45,20 @@ function definedZone(timezone: ICAL.Timezone): Zone {
 
 /** Makes the function that reads a time of this calendar. One with no zone is on the town's clocks. */
 export function momentReader(
-  calendar: string,
+  definitions: Iterable<Block>,
   { town: { timeZone: townZone }, note }: Session,
 ): (time: ICAL.Time, tzid?: string) => Moment {
-  // Clocks change yearly. Any other rule would be expanded without limit.
-  const definitions = blocksIn(calendar, 'VTIMEZONE').filter(
-    ({ text }) => !/FREQ=(?!YEARLY)|BY(HOUR|MINUTE|SECOND)/i.test(text),
-  );
   const zones = new Map([[townZone, namedZone(townZone)]]);
 
   function findZone(tzid: string): Zone {
     if (isTimeZone(tzid)) return namedZone(tzid);
-    const definition = definitions
-      .map(parseBlock)
-      .find((zone) => zone.getFirstPropertyValue('tzid') === tzid);
-    if (definition) return definedZone(new ICAL.Timezone(definition));
+    for (const block of definitions) {
+      // Clocks change yearly. Any other rule would be expanded without limit.
+      if (/FREQ=(?!YEARLY)|BY(HOUR|MINUTE|SECOND)/i.test(block.text)) continue;
+      const definition = parseBlock(block);
+      if (definition.getFirstPropertyValue('tzid') === tzid)
+        return definedZone(new ICAL.Timezone(definition));
+    }
     note({
       en: `The time zone “${tzid}” is unknown, so its times are read on the town’s clocks.`,
       fr: `Le fuseau « ${tzid} » est inconnu : ses horaires sont lus à l’heure de la commune.`,

@@ -47,11 +47,12 @@ test('any day reads back from its long spelling in either language', () => {
   );
 });
 
-test('one telling date settles the order of its column', () => {
-  expect(dateOrderOf(['01/02/2024', '13/02/2024'])).toEqual({ order: 'day-first' });
-  expect(dateOrderOf(['01/02/2024', '02/13/2024'])).toEqual({ order: 'month-first' });
-  expect(dateOrderOf(['02/02/2024', '01/02/2024'])).toEqual({ doubtfulAt: 1 });
-  expect(dateOrderOf(['2024-01-02'])).toEqual({});
+test('one telling date settles the order of its column', async () => {
+  const orderOf = (texts) => dateOrderOf(texts.map((text) => ({ text })));
+  expect(await orderOf(['01/02/2024', '13/02/2024'])).toEqual({ order: 'day-first' });
+  expect(await orderOf(['01/02/2024', '02/13/2024'])).toEqual({ order: 'month-first' });
+  expect(await orderOf(['02/02/2024', '01/02/2024'])).toEqual({ doubtful: { text: '01/02/2024' } });
+  expect(await orderOf(['2024-01-02'])).toEqual({});
 });
 
 test('months and times are read in both languages', () => {
@@ -75,7 +76,8 @@ test('a number that could be read two ways needs its column to tell', () => {
   );
   expect(readNumber(withoutUnit('1m90'))).toBe(1.9);
   expect(readNumber('1.234')).toBeUndefined();
-  expect(readNumber('1.234', decimalMarkOf(['1.234', '12,50 €']))).toBe(1234);
+  expect(decimalMarkOf('1.234')).toBeUndefined();
+  expect(readNumber('1.234', decimalMarkOf('12,50 €'))).toBe(1234);
   expect(['1,200', '12.0', '120 places', '1.5', 'NaN'].map(readInteger)).toEqual([
     1200,
     12,

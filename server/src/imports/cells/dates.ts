@@ -1,6 +1,7 @@
 import { fold } from '@belfry/core/text/search';
 import { addDays, clockTimeOf, dayOf, type ClockTime, type Day } from '@belfry/core/time/days';
 import { day as validDay } from '@belfry/core/validation/fields';
+import type { Many } from '../turns';
 
 export const dateOrders = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof dateOrders)[number];
@@ -48,17 +49,21 @@ export function readMonth(text: string): Day | undefined {
   return /^(?:\p{L}+\.? |\d\d?\/)\d{4}$/u.test(text) ? readDay(`1 ${text}`, 'day-first', 'UTC') : undefined;
 }
 
-/** The order that most of a column's dates demand, and else the index of the first that could be either. */
-export function dateOrderOf(texts: readonly string[]): { order?: DateOrder; doubtfulAt?: number } {
+/** The order that most of a column's dates demand, and else the first cell that could be either. */
+export async function dateOrderOf<Cell extends { text: string }>(
+  cells: Many<Cell>,
+): Promise<{ order?: DateOrder; doubtful?: Cell }> {
+  const seen = new Set<string>();
   let dayFirstLead = 0;
-  let doubtful: string | undefined;
-  for (const text of new Set(texts)) {
-    const [dayFirst, monthFirst] = dateOrders.map((order) => readDay(text, order, 'UTC'));
-    if (dayFirst && monthFirst && dayFirst !== monthFirst) doubtful ??= text;
+  let doubtful: Cell | undefined;
+  for await (const cell of cells) {
+    if (seen.has(cell.text)) continue;
+    const [dayFirst, monthFirst] = dateOrders.map((order) => readDay(cell.text, order, 'UTC'));
+    if (dayFirst ?? monthFirst) seen.add(cell.text);
+    if (dayFirst && monthFirst && dayFirst !== monthFirst) doubtful ??= cell;
     dayFirstLead += Number(Boolean(dayFirst)) - Number(Boolean(monthFirst));
   }
-  if (dayFirstLead !== 0) return { order: dayFirstLead > 0 ? 'day-first' : 'month-first' };
-  return { doubtfulAt: doubtful === undefined ? undefined : texts.indexOf(doubtful) };
+  return dayFirstLead === 0 ? { doubtful } : { order: dayFirstLead > 0 ? 'day-first' : 'month-first' };
 }
 
 /** 8:30, 08:30:00, 8h30, 8 h or 8:30 pm, alone or after a date. */

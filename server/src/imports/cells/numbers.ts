@@ -30,14 +30,11 @@ export const withoutUnit = (text: string): string =>
     .replace(/^(\d) ?m ?(?=\d\d$)/i, '$1,')
     .replace(/^(?:€|eur) ?| ?(?:€|eur|euros?|m|places?|spaces?)$/gi, '');
 
-/** The decimal mark that a column's values show, if any does. */
-export function decimalMarkOf(texts: readonly string[]): DecimalMark | undefined {
-  for (const text of texts) {
-    const digits = compact(withoutUnit(text));
-    const marks = (['.', ','] as const).filter((mark) => SPELLINGS[mark].test(digits));
-    if (marks.length === 1) return marks[0];
-  }
-  return undefined;
+/** The decimal mark that a value shows, if it shows one. */
+export function decimalMarkOf(text: string): DecimalMark | undefined {
+  const digits = compact(withoutUnit(text));
+  const marks = (['.', ','] as const).filter((mark) => SPELLINGS[mark].test(digits));
+  return marks.length === 1 ? marks[0] : undefined;
 }
 
 /** In a count, 1.200 and 1,200 are both twelve hundred. */

@@ -1,11 +1,14 @@
 import { Readable } from 'node:stream';
+import type { Refusal } from '@belfry/core/api/refusal';
 import Papa from 'papaparse';
-import { piecesOf } from '../turns';
-import { badFile, tooManyRows } from './refusals';
-import { MOST_ROWS, saysSomething, type Sheet, type SheetRow } from './sheet';
+import type { NewSpool } from '../spool';
+import { inTurns } from '../turns';
+import { requireSoundAccents } from './accents';
+import { badFile, tooManyCells } from './refusals';
+import { addRow, LONGEST_ROW, saysSomething, type Sheet, type SheetRow } from './sheet';
+import { wholeLines, type Text } from './text';
 
 const DELIMITERS = [';', '\t', ',', '|', '; ', ', '];
-const PIECE_LENGTH = 100_000;
 
 /** How many of the first rows this delimiter cuts cleanly into the same number of cells. */
 function agreement(sample: string, delimiter: string): number {
@@ -18,28 +21,52 @@ function agreement(sample: string, delimiter: string): number {
 }
 
 /** Papa Parse's own guess is misled by a title above the table, and by decimal commas. */
-function delimiterOf(text: string): string | undefined {
-  const scores = DELIMITERS.map((delimiter) => agreement(text.slice(0, PIECE_LENGTH), delimiter));
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+async function delimiterOf(sample: string): Promise<string> {
+  const scores: number[] = [];
+  for await (const delimiter of inTurns(DELIMITERS)) scores.push(agreement(sample, delimiter));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ';';
 }
 
-export async function readCsv(text: string): Promise<Sheet> {
-  const rows: SheetRow[] = [];
-  let line = 1;
+const openQuote = (line: number): Refusal =>
+  badFile({
+    en: `Line ${line} opens a quotation mark (") and does not close it properly. Correct it and try again.`,
+    fr: `La ligne ${line} ouvre un guillemet (") sans bien le refermer. Corrigez-la, puis réessayez.`,
+  });
+
+/** It stops counting once past `most`. */
+function countOf(part: string, text: string, most = Infinity): number {
+  let count = 0;
+  for (let at = text.indexOf(part); at >= 0 && count <= most; at = text.indexOf(part, at + 1)) count += 1;
+  return count;
+}
+
+export async function readCsv(text: Text, newSpool: NewSpool): Promise<Sheet> {
+  const delimiter = await delimiterOf(text.start);
+  const rows = newSpool<SheetRow>();
+  let [line, sinceRow] = [1, 0];
+
   function step({ data: cells, errors }: Papa.ParseStepResult<string[]>): void {
-    const content = cells.join();
     // The open quotation mark has swallowed the rows below it.
-    if (errors.length > 0 && content.trimEnd().includes('\n')) {
-      throw badFile({
-        en: `Line ${line} opens a quotation mark (") and does not close it properly. Correct it and try again.`,
-        fr: `La ligne ${line} ouvre un guillemet (") sans bien le refermer. Corrigez-la, puis réessayez.`,
-      });
-    }
-    if (saysSomething(cells) && rows.push({ line, cells }) > MOST_ROWS) throw tooManyRows();
-    line += content.split('\n').length;
+    if (errors.length > 0 && cells.join().trimEnd().includes('\n')) throw openQuote(line);
+    if (!text.isUnicode) requireSoundAccents({ line, cells });
+    if (saysSomething(cells)) addRow(rows, { line, cells });
+    line += cells.reduce((lines, cell) => lines + countOf('\n', cell), 1);
+    sinceRow = 0;
   }
-  const pieces = Readable.from(piecesOf(text, PIECE_LENGTH));
-  const format = { delimiter: delimiterOf(text), newline: '\n' } as const;
-  await new Promise((complete, error) => Papa.parse<string[]>(pieces, { ...format, step, complete, error }));
+
+  // Papa Parse reads an unfinished row again with each piece, and makes all of a row's cells before it shows one.
+  async function* bearablePieces(): AsyncGenerator<string> {
+    for await (const piece of inTurns(wholeLines(text))) {
+      if (sinceRow > LONGEST_ROW) throw openQuote(line);
+      if (countOf(delimiter, piece, LONGEST_ROW) > LONGEST_ROW) throw tooManyCells();
+      sinceRow += piece.length - piece.indexOf('\n');
+      yield piece;
+    }
+  }
+
+  const pieces = Readable.from(bearablePieces());
+  await new Promise((complete, error) => {
+    Papa.parse<string[]>(pieces.on('error', error), { delimiter, newline: '\n', step, complete, error });
+  }).finally(() => pieces.destroy());
   return { name: '', rows };
 }

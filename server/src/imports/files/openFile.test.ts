@@ -1,9 +1,15 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { asUpload } from '../../files/temporary';
+import { withSpools } from '../spool';
 import { openFile } from './openFile';
 
-const rowsOf = async (content) =>
-  (await openFile(Buffer.from(content))).sheets[0].rows.map(({ line, cells }) => [line, ...cells]);
+const rowsOf = (content) =>
+  asUpload({ name: 'list', bytes: Buffer.from(content) }, ({ path }) =>
+    withSpools(async (newSpool) =>
+      [...(await openFile(path, newSpool)).sheets[0].rows].map(({ line, cells }) => [line, ...cells]),
+    ),
+  );
 
 const workbook = (sheetData, extra = {}) =>
   zipSync(
@@ -14,6 +20,7 @@ const workbook = (sheetData, extra = {}) =>
       'xl/_rels/workbook.xml.rels': strToU8(`<Relationships>
         <Relationship Id="r1" Target="sheet.xml" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet"/>
         <Relationship Id="r2" Target="styles.xml" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/styles"/>
+        <Relationship Id="r3" Target="/xl/strings.xml" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/sharedStrings"/>
       </Relationships>`),
       'xl/styles.xml': strToU8(
         '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
@@ -64,6 +71,49 @@ test('a workbook gives its row numbers, and its dates as days', async () => {
   expect(await rowsOf(workbook(rows))).toEqual([[3, '2024-03-05', '', 'Melon']]);
 });
 
+test('a workbook gives shared and styled texts, results of formulas, and times', async () => {
+  const parts = {
+    'xl/strings.xml': strToU8(
+      '<x:sst><x:si><x:t>Nom</x:t></x:si><si><r><t>Riz </t></r><r><t>&amp; thé_x000A_vert</t></r><rPh><t>ri</t></rPh></si></x:sst>',
+    ),
+    'xl/styles.xml': strToU8(`<styleSheet>
+      <numFmts><numFmt numFmtId="164" formatCode="[$-40C]d\\ mmmm\\ yyyy;@"/><numFmt numFmtId="165" formatCode="0.00&quot; m&quot;"/></numFmts>
+      <cellStyleXfs><xf numFmtId="14"/></cellStyleXfs>
+      <cellXfs><xf numFmtId="0"/><xf numFmtId="164"/><xf numFmtId="165"/><xf numFmtId="20"/></cellXfs></styleSheet>`),
+  };
+  const rows = `<row><c t="s"><v>0</v></c></row>
+    <row><c t="s"><v>1</v></c><c s="1"><v>45356.75</v></c><c s="2"><f>A1</f><v>1.8999999999999999</v></c>
+      <c s="3"><v>0.354166666666</v></c><c t="e"><v>#N/A</v></c><c t="b"><v>0</v></c></row>`;
+  expect(await rowsOf(workbook(rows, parts))).toEqual([
+    [1, 'Nom', '', '', '', '', ''],
+    [2, 'Riz & thé\nvert', '2024-03-05 18:00', '1.9', '08:30', '', 'false'],
+  ]);
+});
+
+test('an accent or a line ending may fall between two pieces of a long file', async () => {
+  const rows = await rowsOf('é;12\r\n'.repeat(20_000));
+  expect(rows.filter((row, index) => row.join() !== `${index + 1},é,12`)).toEqual([]);
+  expect(rows).toHaveLength(20_000);
+});
+
+test.each([
+  ['Macintosh', ['Caf\x8E', 'Cr\x8Fche', 'H\x99tel', '\x83cole', 'F\x90te', 'Salle \x88 manger']],
+  ['MS-DOS', ['Caf\x82', 'L\x82a', 'Cr\x8Ache', 'Fran\x87ois', '\x90cole', 'F\x88te']],
+])('a CSV saved for %s is refused at its first misread accent', async (_, names) => {
+  for (const name of names)
+    await expect(rowsOf(Buffer.from(`Nom;Tel\r${name};15`, 'latin1'))).rejects.toThrow(
+      'Line 2 has wrong accents',
+    );
+});
+
+test('the same signs are accepted where a language has them', async () => {
+  const saved = Buffer.from(
+    'Nom;Tel\n\x8Ei\x9Eek, \x8Akoda, MILO\x8A, V\xE9lib\x99, 5\x89, etc\x85et;15',
+    'latin1',
+  );
+  expect((await rowsOf(saved))[1]).toEqual([2, 'Žižek, Škoda, MILOŠ, Vélib™, 5‰, etc…et', '15']);
+});
+
 test('GeoJSON gives a row for each feature, placed at the middle of its shape', async () => {
   const features = [
     {
@@ -89,6 +139,18 @@ test('GeoJSON gives a row for each feature, placed at the middle of its shape', 
 
 test.each([
   ['an open quotation mark', () => 'a;b\n"c;d\ne;f\ng;h\n', 'Line 2 opens a quotation mark'],
+  [
+    'a quotation mark open for a megabyte',
+    () => `a;b\n"c;d\n${'e;f\n'.repeat(300_000)}`,
+    'Line 2 opens a quotation mark',
+  ],
+  ['a row of millions of cells', () => `a;b\n${';'.repeat(2e6)}`, 'too many cells'],
+  [
+    'an endless event',
+    () => `BEGIN:VCALENDAR\nBEGIN:VEVENT\nUID:${'a'.repeat(1e6)}`,
+    'line 2 holds more than a million',
+  ],
+  ['endless nesting', () => `{"features":${'['.repeat(1e6)}`, 'too many cells'],
   ['too many rows', () => 'a;b\n'.repeat(51_000), 'more than 50,000 rows'],
   ['a PDF', () => '%PDF-1.4', 'cannot be read'],
   ['a cut-off workbook', () => workbook('').slice(0, 200), 'cannot be read'],

@@ -1,16 +1,17 @@
-import { IMPORT_MAX_BYTES } from '@belfry/core/imports/staffApi';
-import { decodeBuffer } from 'encoding-sniffer';
-import { chardet } from 'jschardet';
+import { startOf } from '../../files/temporary';
+import type { NewSpool } from '../spool';
+import { readCalendar, type Calendar } from './calendar';
 import { readCsv } from './csv';
 import { readGeoJson } from './geoJson';
 import { unknownFormat } from './refusals';
 import type { Sheet } from './sheet';
-import { readWorkbook } from './workbook';
+import { openText, wholeLines } from './text';
+import { readWorkbook } from './workbook/workbook';
 
-/** A file holds either sheets or the text of a calendar. */
+/** A file holds either sheets or a calendar. */
 export interface ImportFile {
   sheets: Sheet[];
-  calendar: string | null;
+  calendar?: Calendar;
 }
 
 const ZIP = 'PK\x03\x04';
@@ -18,24 +19,13 @@ const ZIP = 'PK\x03\x04';
 const OTHER_FORMAT = /^\s*(%PDF|<[!?h])|[\x01-\x08]|\0.\0.\0/i;
 const JSON_START = /^\s*(\[\s*)?\{|"FeatureCollection"[,\s]/;
 
-/** What spreadsheets save in. Among all the world's encodings, a few accents fit too many. */
-const DETECTION = {
-  includeEncodings: ['utf-8', 'utf-16', 'windows-1252'],
-  maxBytes: IMPORT_MAX_BYTES,
-};
-
-const decode = (bytes: Buffer): string =>
-  decodeBuffer(bytes, {
-    transportLayerEncodingLabel: chardet.detect(bytes, DETECTION).encoding ?? undefined,
-  });
-
 /** Goes by the content, since a file's name and media type are often wrong. */
-export async function openFile(bytes: Buffer): Promise<ImportFile> {
-  if (bytes.toString('latin1', 0, ZIP.length) === ZIP)
-    return { sheets: await readWorkbook(bytes), calendar: null };
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
-  const start = text.slice(0, 1000);
+export async function openFile(path: string, newSpool: NewSpool): Promise<ImportFile> {
+  if (String(await startOf(path)).startsWith(ZIP)) return { sheets: await readWorkbook(path, newSpool) };
+  const text = await openText(path);
+  const start = text.start.slice(0, 1000);
   if (OTHER_FORMAT.test(start)) throw unknownFormat();
-  if (/^\s*BEGIN:VCALENDAR/im.test(start)) return { sheets: [], calendar: text };
-  return { sheets: [JSON_START.test(start) ? readGeoJson(text) : await readCsv(text)], calendar: null };
+  if (/^\s*BEGIN:VCALENDAR/im.test(start))
+    return { sheets: [], calendar: await readCalendar(wholeLines(text), newSpool) };
+  return { sheets: [await (JSON_START.test(start) ? readGeoJson : readCsv)(text, newSpool)] };
 }

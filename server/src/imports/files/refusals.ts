@@ -16,6 +16,12 @@ export const tooManyCells = (): Refusal =>
     fr: 'Ce fichier contient trop de cellules. Copiez les colonnes utiles dans un nouveau fichier.',
   });
 
+export const tooLong = (line: number): Refusal =>
+  badFile({
+    en: `The item at line ${line} holds more than a million characters. Shorten or remove it.`,
+    fr: `L’élément de la ligne ${line} dépasse un million de caractères. Raccourcissez-le ou retirez-le.`,
+  });
+
 export const emptyFile = (): Refusal =>
   badFile({
     en: 'There is nothing to import in this file.',

@@ -1,13 +1,16 @@
 import { dateOrderOf, dateOrders, readDay, type DateOrder } from '../cells/dates';
 import { decimalMarkOf, type DecimalMark } from '../cells/numbers';
 import { cleanText } from '../cells/text';
+import { NotYet } from '../readEach';
 import type { Session } from '../session';
+import { mapped } from '../spool';
+import { inTurns } from '../turns';
 import type { Table } from './findTable';
 
 /** Dates, numbers and addresses are not looked for in longer text, where their patterns would be slow. */
 export const LONGEST_VALUE = 2000;
 
-/** How each column writes what a single cell can leave in doubt. */
+/** How each column writes what a single cell can leave in doubt. Only for use within `readEach`. */
 export interface Conventions {
   dateOrder(key: string): DateOrder;
   decimalMark(key: string): DecimalMark | undefined;
@@ -15,24 +18,36 @@ export interface Conventions {
   reportDoubts(): void;
 }
 
-function onceEach<Value>(compute: (key: string) => Value): (key: string) => Value {
+interface LinedText {
+  line: number;
+  text: string;
+}
+
+function onceEach<Value>(compute: (key: string) => Promise<Value>): (key: string) => Value {
   const known = new Map<string, Value>();
-  return (key) => (known.has(key) ? known : known.set(key, compute(key))).get(key) as Value;
+  return (key) => {
+    if (!known.has(key)) throw new NotYet(compute(key).then((value) => known.set(key, value)));
+    return known.get(key) as Value;
+  };
 }
 
 export function conventionsOf({ rows, mapping, typed }: Table, session: Session): Conventions {
-  const doubts: { line: number; text: string }[] = [];
-  const textsOf = (key: string): string[] =>
-    rows.map(({ cells }) => cleanText(cells[mapping.get(key) ?? -1] ?? '').slice(0, LONGEST_VALUE));
+  const doubts: LinedText[] = [];
+  const cellsOf = (key: string): AsyncIterable<LinedText> =>
+    inTurns(
+      mapped(rows, ({ line, cells }) => ({
+        line,
+        text: cleanText(cells[mapping.get(key) ?? -1] ?? '').slice(0, LONGEST_VALUE),
+      })),
+    );
   const spelledOut = (text: string, order: DateOrder): string =>
     session.formats.day(readDay(text, order, 'UTC') ?? '');
 
-  function dateOrder(key: string): DateOrder {
-    const texts = textsOf(key);
-    const { order = 'day-first', doubtfulAt = -1 } = dateOrderOf(texts);
-    const [row, text] = [rows[doubtfulAt], texts[doubtfulAt]];
-    if (!row || !text) return order;
-    if (!session.options.answers.dates) doubts.push({ line: row.line, text });
+  async function dateOrder(key: string): Promise<DateOrder> {
+    const { order = 'day-first', doubtful } = await dateOrderOf(cellsOf(key));
+    if (!doubtful) return order;
+    if (!session.options.answers.dates) doubts.push(doubtful);
+    const { text } = doubtful;
     return session.ask({
       key: 'dates',
       text: { en: `Which day is “${text}”?`, fr: `À quel jour correspond « ${text} » ?` },
@@ -41,9 +56,17 @@ export function conventionsOf({ rows, mapping, typed }: Table, session: Session)
     }) as DateOrder;
   }
 
+  async function decimalMark(key: string): Promise<DecimalMark | undefined> {
+    for await (const { text } of cellsOf(key)) {
+      const mark = decimalMarkOf(text);
+      if (mark) return mark;
+    }
+    return typed && '.';
+  }
+
   return {
     dateOrder: onceEach(dateOrder),
-    decimalMark: onceEach((key) => decimalMarkOf(textsOf(key)) ?? (typed && '.')),
+    decimalMark: onceEach(decimalMark),
     reportDoubts() {
       for (const { line, text } of doubts) {
         const day = spelledOut(text, 'day-first');

@@ -1,6 +1,8 @@
 import { IMPORT_MAX_ROWS } from '@belfry/core/imports/staffApi';
 import { tooManyCells, tooManyRows } from '../files/refusals';
 import { HEADER_WITHIN, isFilled, MOST_COLUMNS, type Sheet, type SheetRow } from '../files/sheet';
+import { sliced } from '../spool';
+import { inTurns } from '../turns';
 import type { Columns } from './columns';
 import { recogniser, type Mapping } from './mapping';
 
@@ -23,19 +25,18 @@ function headerIndexIn(rows: readonly SheetRow[], recognise: (headers: string[])
   return indexOfMost(known.some((count) => count > 1) ? known : widths);
 }
 
-export function findTable(sheet: Sheet, columns: Columns): Table | undefined {
-  const top = sheet.rows.slice(0, HEADER_WITHIN);
+export async function findTable(sheet: Sheet, columns: Columns): Promise<Table | undefined> {
+  const top = [...sliced(sheet.rows, 0, HEADER_WITHIN)];
   if (top.some(({ cells }) => cells.findLastIndex(isFilled) >= MOST_COLUMNS)) throw tooManyCells();
   const recognise = recogniser(columns);
-  const [first, ...rows] = sheet.rows.slice(
-    headerIndexIn(top, (cells) => recognise(cells.slice(0, MOST_COLUMNS))),
-  );
+  const headerIndex = headerIndexIn(top, (cells) => recognise(cells.slice(0, MOST_COLUMNS)));
+  const [first, rows] = [top[headerIndex], sliced(sheet.rows, headerIndex + 1)];
   if (!first || rows.length === 0) return undefined;
   if (rows.length > IMPORT_MAX_ROWS) throw tooManyRows();
 
   const header = { ...first, cells: first.cells.slice(0, MOST_COLUMNS) };
   const examples: string[] = [];
-  for (const { cells } of rows) {
+  for await (const { cells } of inTurns(rows)) {
     cells.forEach((cell, index) => {
       if (index < MOST_COLUMNS && examples[index] === undefined && isFilled(cell)) examples[index] = cell;
     });

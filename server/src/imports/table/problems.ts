@@ -1,4 +1,5 @@
 import type { Localized } from '@belfry/core/i18n/language';
+import { clipped } from '@belfry/core/text/clipped';
 import type { Column } from './columns';
 
 const expectations = {
@@ -18,8 +19,7 @@ export type Expected = keyof typeof expectations;
 
 const LONGEST_QUOTE = 60;
 
-export const shortened = (text: string): string =>
-  text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE).replace(/\p{Surrogate}/u, '')}…` : text;
+export const shortened = (text: string): string => clipped(text, LONGEST_QUOTE);
 
 export const isNot = (expected: Expected, text: string): Localized => ({
   en: `“${shortened(text)}” is not ${expectations[expected].en}.`,

@@ -3,7 +3,10 @@ import type { ImportFile } from '../files/openFile';
 import { emptyFile } from '../files/refusals';
 import { isFilled, type SheetRow } from '../files/sheet';
 import { deliver, type Destination, type Importer } from '../importer';
-import { readEach, Undecided, type Session } from '../session';
+import { readEach } from '../readEach';
+import { Undecided, type Session } from '../session';
+import { mapped, type List } from '../spool';
+import { inTurns } from '../turns';
 import type { Columns } from './columns';
 import { conventionsOf } from './conventions';
 import { findTable, type Table } from './findTable';
@@ -11,10 +14,10 @@ import { corrected, withoutDbaseSuffix } from './mapping';
 import { shortened } from './problems';
 import { Row } from './row';
 
-interface TableImport<Key extends string, Item extends object, Prepared> extends Destination<Item> {
+interface TableReading<Key extends string, Item extends object, Prepared> {
   columns: Columns<Key>;
   /** Runs once before the rows are read: to look things up, or to `session.ask` which rows are wanted. */
-  prepare?(rows: readonly Row<Key>[], session: Session): Prepared | Promise<Prepared>;
+  prepare?(rows: AsyncIterable<Pick<Row<Key>, 'text'>>, session: Session): Prepared | Promise<Prepared>;
   /**
    * Null passes the row over without a word; `row.leaveOut` gives a reason. Leave blanks blank: they erase nothing.
    * Start no object with a spread: on Node 20, each would get a hidden class of its own, heavier than its values.
@@ -22,8 +25,11 @@ interface TableImport<Key extends string, Item extends object, Prepared> extends
   read(row: Row<Key>, prepared: Prepared, session: Session): Item | null;
 }
 
-const tablesIn = ({ sheets }: ImportFile, columns: Columns): Table[] =>
-  sheets.flatMap((sheet) => findTable(sheet, columns) ?? []);
+async function tablesIn({ sheets }: ImportFile, columns: Columns): Promise<Table[]> {
+  const tables: (Table | undefined)[] = [];
+  for await (const sheet of inTurns(sheets)) tables.push(await findTable(sheet, columns));
+  return tables.filter((table) => table !== undefined);
+}
 
 function chooseTable(tables: Table[], session: Session): Table {
   const name = session.ask({
@@ -72,21 +78,21 @@ function isTotal({ cells }: SheetRow): boolean {
 }
 
 /** Without the header where it is repeated for printing, a closing total, and rows whose cells have slipped. */
-function dataRows({ header, rows }: Table, session: Session): SheetRow[] {
-  return rows.filter((row, index) => {
+async function dataRows({ header, rows }: Table, session: Session): Promise<List<SheetRow>> {
+  const kept = session.newSpool<SheetRow>();
+  let toCome = rows.length;
+  for await (const row of inTurns(rows)) {
+    toCome -= 1;
     if (row.cells.slice(header.cells.length).some(isFilled)) {
       session.leaveOut(row.line, {
         en: 'It has more cells than the header. A text that holds the separator needs quotation marks.',
         fr: 'Elle a plus de cellules que l’en-tête. Un texte qui contient le séparateur doit être entre guillemets.',
       });
-      return false;
-    }
-    if (index === rows.length - 1 && isTotal(row)) {
+    } else if (toCome === 0 && isTotal(row)) {
       session.leaveOut(row.line, { en: 'It is a total.', fr: 'C’est un total.' });
-      return false;
-    }
-    return header.cells.some((name, column) => name !== row.cells[column]);
-  });
+    } else if (header.cells.some((name, column) => name !== row.cells[column])) kept.push(row);
+  }
+  return kept;
 }
 
 const takenAsHeader = {
@@ -96,16 +102,16 @@ const takenAsHeader = {
 
 /** An importer for CSV, XLSX and GeoJSON. `numbers/transfer.ts` is a short example. */
 export function tableImporter<Key extends string, Item extends object, Prepared = undefined>(
-  definition: TableImport<Key, Item, Prepared>,
+  definition: TableReading<Key, Item, Prepared> & Destination<Item>,
 ): Importer {
   const { feature, kind, columns } = definition;
   return {
     feature,
     kind,
     format: 'table',
-    fit: (file) => Math.max(...tablesIn(file, columns).map(({ fit }) => fit)),
+    fit: async (file) => Math.max(...(await tablesIn(file, columns)).map(({ fit }) => fit)),
     async run(file, session) {
-      const found = chooseTable(tablesIn(file, columns), session);
+      const found = chooseTable(await tablesIn(file, columns), session);
       const mapping = corrected(found.mapping, session.options.columns, columns, found.header.cells);
       const table = { ...found, mapping };
       reportMapping(table, columns, session);
@@ -113,8 +119,8 @@ export function tableImporter<Key extends string, Item extends object, Prepared 
 
       const conventions = conventionsOf(table, session);
       const reading = { columns, mapping, conventions, session };
-      const rows = dataRows(table, session).map((row) => new Row(row, reading));
-      const prepared = (await definition.prepare?.(rows, session)) as Prepared;
+      const rows = mapped(await dataRows(table, session), (row) => new Row(row, reading));
+      const prepared = (await definition.prepare?.(inTurns(rows), session)) as Prepared;
       const items = await readEach(rows, session, (row) => definition.read(row, prepared, session));
       conventions.reportDoubts();
       await deliver(definition, items, session);

@@ -10,8 +10,9 @@ import type { Session } from '../../imports/session';
 import { column, required, usualColumns } from '../../imports/table/columns';
 import type { Row } from '../../imports/table/row';
 import { tableImporter } from '../../imports/table/tableImporter';
+import { some } from '../../imports/turns';
 import { upsertById } from '../../imports/upsert';
-import { selectAllOfficials } from './queries';
+import { eachOfficial, findOfficial } from './queries';
 import { saveOfficial } from './save';
 
 const exported = {
@@ -49,7 +50,7 @@ const columns = {
   town: column('Town', 'Commune', 'libellé de la commune, nom de la commune'),
   townCode: column('Town code', 'Code de la commune', 'code insee'),
 };
-type CouncilRow = Row<keyof typeof columns>;
+type CouncilRow = Pick<Row<keyof typeof columns>, 'text'>;
 
 const COUNCILLOR: Localized = { en: 'Councillor', fr: 'Conseiller municipal' };
 const IMPORTER: Localized = { en: 'an import of the council list', fr: 'un import de la liste des élus' };
@@ -78,13 +79,12 @@ const inUsualCase = (text: string): string =>
 
 const townOf = (row: CouncilRow): string => row.text('townCode') || row.text('town');
 
-function askWhichTown(rows: readonly CouncilRow[], session: Session): string {
-  const towns = [
-    ...new Map(rows.filter(townOf).map((row) => [townOf(row), row.text('town') || townOf(row)])),
-  ];
+async function askWhichTown(rows: AsyncIterable<CouncilRow>, session: Session): Promise<string> {
+  const towns = new Map<string, string>();
+  for await (const row of rows) if (townOf(row)) towns.set(townOf(row), row.text('town') || townOf(row));
   const namesakes = new Map<string, number>();
   for (const [, town] of towns) namesakes.set(town, (namesakes.get(town) ?? 0) + 1);
-  const choices = towns.map(([value, town]) => ({
+  const choices = [...towns].map(([value, town]) => ({
     value,
     label: namesakes.get(town) === 1 ? town : `${town} (${value})`,
   }));
@@ -129,15 +129,12 @@ async function saveCouncil(context: Context, items: Matched<Listed>[]): Promise<
   );
 
   // A changed address has the same consequences as in the editor.
-  const readdressed = items.filter(({ before, email: address }) => before && address !== before.email);
-  if (readdressed.length === 0) return;
-  const addresses = new Map(readdressed.map((item) => [item.id, item.email]));
-  for (const official of await selectAllOfficials(db)) {
-    const address = addresses.get(official.id);
-    if (address)
+  for (const { id, before, email: address } of items) {
+    const official = before && address && address !== before.email && (await findOfficial(db, id));
+    if (official)
       await saveOfficial(
         context,
-        official.id,
+        id,
         { ...official, email: address, successorId: null },
         IMPORTER[town.language],
       );
@@ -147,10 +144,12 @@ async function saveCouncil(context: Context, items: Matched<Listed>[]): Promise<
 export const councilImporter = tableImporter({
   feature: 'officials',
   columns,
-  prepare: (rows, session) => ({
-    town: askWhichTown(rows, session),
+  prepare: async (rows, session) => ({
+    town: await askWhichTown(rows, session),
     councillor:
-      COUNCILLOR[rows.some((row) => /maire|adjoint/i.test(row.text('role'))) ? 'fr' : session.town.language],
+      COUNCILLOR[
+        (await some(rows, (row) => /maire|adjoint/i.test(row.text('role')))) ? 'fr' : session.town.language
+      ],
   }),
   read(row, { town, councillor }): Listed | null {
     if (townOf(row) && townOf(row) !== town) return null;
@@ -165,7 +164,7 @@ export const councilImporter = tableImporter({
     });
     return { ...official, councillor, hasNoFunction: row.has('role') && !row.text('role') };
   },
-  stored: ({ db }) => selectAllOfficials(db),
+  stored: ({ db }) => eachOfficial(db),
   identities: [
     (item) => (item.email ? [item.name, item.email] : null),
     (item) => [item.name, rankOfRole(item.role)],
@@ -178,5 +177,7 @@ export const councilImporter = tableImporter({
 export const councilExporter = csvExporter({
   feature: 'officials',
   columns: exported,
-  rows: async ({ db }) => (await selectAllOfficials(db)).filter(({ active }) => active),
+  async *items({ db }) {
+    for await (const official of eachOfficial(db)) if (official.active) yield official;
+  },
 });

@@ -2,6 +2,7 @@ import { invalidField, Refusal } from '@belfry/core/api/refusal';
 import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import { rankOfRole } from '@belfry/core/officials/directory';
 import type { OfficialInput, StaffOfficial } from '@belfry/core/officials/staffApi';
+import { cursor } from '../../db/cursor';
 import type { Db } from '../../db/database';
 import { selectPage } from '../../db/pages';
 
@@ -25,8 +26,11 @@ export const searchOfficials = (db: Db, query: SearchQuery): Promise<Page<StaffO
     query,
   );
 
-export const selectAllOfficials = (db: Db): Promise<StaffOfficial[]> =>
-  db.rows(`${OFFICIALS} order by ${COUNCIL_ORDER.join()}`);
+const ALL = `${OFFICIALS} order by ${COUNCIL_ORDER.join()}`;
+
+export const selectAllOfficials = (db: Db): Promise<StaffOfficial[]> => db.rows(ALL);
+
+export const eachOfficial = (db: Db): AsyncIterable<StaffOfficial> => cursor(db, ALL);
 
 export const findOfficial = (db: Db, id: string): Promise<StaffOfficial | undefined> =>
   db.first(`${OFFICIALS} where id = $1`, [id]);

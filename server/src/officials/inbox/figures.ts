@@ -6,7 +6,7 @@ import {
 } from '@belfry/core/officials/staffApi';
 import { addDays, instantAt } from '@belfry/core/time/days';
 import type { Context } from '../../context';
-import { download } from '../../files/store';
+import { download } from '../../files/download';
 import { route } from '../../http/route';
 import { writeCsv } from '../../imports/exporter';
 import { COUNCIL_ORDER, OFFICIALS } from '../directory/queries';

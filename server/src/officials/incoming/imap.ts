@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ImapFlow } from 'imapflow';
+import type { ImapFlow } from 'imapflow';
 import { openContext, type Runtime } from '../../context';
 import { tokensIn } from '../letters/tokens';
 import { RECIPIENT_HEADERS } from './parse';
@@ -9,9 +9,10 @@ const LOOK_EVERY = 3000;
 const LONGEST_PAUSE = 60_000;
 const BY_UID = { uid: true };
 
-function clientFor(url: URL): ImapFlow {
+async function clientFor(url: URL): Promise<ImapFlow> {
+  const imapflow = await import('imapflow');
   const secure = url.protocol === 'imaps:';
-  return new ImapFlow({
+  return new imapflow.ImapFlow({
     host: url.hostname.replace(/^\[|\]$/g, ''),
     port: Number(url.port) || (secure ? 993 : 143),
     secure,
@@ -64,7 +65,8 @@ export function startMailReader(runtime: Runtime): () => Promise<void> {
   let failures = 0;
 
   async function read(url: URL): Promise<void> {
-    client = clientFor(url);
+    client = await clientFor(url);
+    signal.throwIfAborted();
     // The next command fails too, and that is reported.
     client.on('error', () => undefined);
     await client.connect();

@@ -1,12 +1,12 @@
 import { compile } from 'html-to-text';
-import { simpleParser, type ParsedMail } from 'mailparser';
+import type { ParsedMail } from 'mailparser';
 import { tokensIn } from '../letters/tokens';
 
 /** Those that a mail server adds come first: they name the envelope's recipient. */
 export const RECIPIENT_HEADERS = ['x-original-to', 'delivered-to', 'envelope-to', 'to', 'cc'];
 
-export const parseMail = (raw: Buffer): Promise<ParsedMail> =>
-  simpleParser(raw, {
+export const parseMail = async (raw: Buffer): Promise<ParsedMail> =>
+  (await import('mailparser')).simpleParser(raw, {
     keepDeliveryStatus: true,
     keepCidLinks: true,
     skipTextToHtml: true,

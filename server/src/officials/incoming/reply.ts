@@ -3,7 +3,7 @@ import { ATTACHMENT_MAX_BYTES } from '@belfry/core/officials/conversation';
 import type { Attachment, ParsedMail } from 'mailparser';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import type { Upload } from '../../http/route';
+import { asUpload } from '../../files/temporary';
 import { answerAsOfficial } from '../conversations/answer';
 import { storeAttachment } from '../conversations/entries';
 import { addFollowUp } from '../conversations/followUp';
@@ -23,7 +23,7 @@ const LARGEST_LOGO = 30 * 1024;
 export interface Reply {
   from: string;
   body: string;
-  files: Upload[];
+  files: { name: string; bytes: Buffer }[];
   /** One of our tokens was still in it once the quote was cut, or it quoted someone else's letter. */
   hadToken: boolean;
 }
@@ -56,7 +56,7 @@ export async function readReply(db: Db, participant: Participant, mail: ParsedMa
 
 async function storeFiles(
   context: Context,
-  files: readonly Upload[],
+  files: Reply['files'],
   uploaderId: string,
 ): Promise<{ attachmentIds: string[]; leftOut: string[] }> {
   const [attachmentIds, leftOut]: [string[], string[]] = [[], []];
@@ -65,7 +65,9 @@ async function storeFiles(
   };
   for (const file of files) {
     const fits = attachmentIds.length < MOST_FILES && file.bytes.length <= ATTACHMENT_MAX_BYTES;
-    const stored = fits ? await storeAttachment(context, file, uploaderId).catch(unlessRefused) : undefined;
+    const stored =
+      fits &&
+      (await asUpload(file, (upload) => storeAttachment(context, upload, uploaderId)).catch(unlessRefused));
     if (stored) attachmentIds.push(stored.id);
     else leftOut.push(file.name);
   }

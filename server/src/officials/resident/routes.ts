@@ -1,7 +1,8 @@
 import { DONE } from '@belfry/core/api/shapes';
 import * as api from '@belfry/core/officials/api';
 import { inTransaction } from '../../context';
-import { download, requireOwnUploads } from '../../files/store';
+import { download } from '../../files/download';
+import { requireOwnUploads } from '../../files/store';
 import { route, type Call } from '../../http/route';
 import { isSenderBlocked, senderBlocked } from '../conversations/abuse';
 import { selectEntries, sendAttachment, storeAttachment } from '../conversations/entries';

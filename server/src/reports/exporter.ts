@@ -1,4 +1,5 @@
 import { labelOf, statusLabels } from '@belfry/core/reports/labels';
+import { dayOf } from '@belfry/core/time/days';
 import { csvExporter } from '../imports/exporter';
 import { column, positionColumns, usualColumns } from '../imports/table/columns';
 import { allReports } from './queries';
@@ -17,10 +18,11 @@ export const reportsExporter = csvExporter({
     staffNote: column('Reply note', 'Réponse'),
     updatedAt: column('Last changed on', 'Modifié le'),
   },
-  rows: async ({ db, town, language }) =>
-    (await allReports(db, town.timeZone)).map((report) => ({
-      ...report,
-      category: labelOf(report)[language],
-      status: statusLabels[report.status][language],
-    })),
+  items: ({ db }) => allReports(db),
+  cells: (report, { language, town }) => ({
+    createdAt: dayOf(report.createdAt, town.timeZone),
+    updatedAt: dayOf(report.updatedAt, town.timeZone),
+    category: labelOf(report)[language],
+    status: statusLabels[report.status][language],
+  }),
 });

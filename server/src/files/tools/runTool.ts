@@ -1,0 +1,61 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { MEGABYTE } from '@belfry/core/files/api';
+import pLimit from 'p-limit';
+import type { detectEncoding } from './detectEncoding.js';
+import type { makeJpegs } from './makeJpegs.js';
+
+interface Tools {
+  detectEncoding: typeof detectEncoding;
+  makeJpegs: typeof makeJpegs;
+}
+
+/** A tool serves the next file too, unless it has grown past this size or waited for this long. */
+const MOST_MEMORY = 120 * MEGABYTE;
+const LONGEST_IDLE = 1000;
+
+const oneAtATime = pLimit(1);
+let running: { name: keyof Tools; child: ChildProcess; exit: Promise<unknown> } | undefined;
+let idle: NodeJS.Timeout | undefined;
+
+function start(name: keyof Tools): NonNullable<typeof running> {
+  const child = fork(fileURLToPath(new URL(`${name}.js`, import.meta.url)), {
+    execArgv: [],
+    // It reads what strangers send, and has no use for the server's secrets.
+    env: {},
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+  child.channel?.unref();
+  return { name, child, exit: Promise.allSettled([once(child, 'exit')]) };
+}
+
+async function stop(): Promise<void> {
+  running?.child.ref();
+  running?.child.kill('SIGKILL');
+  await running?.exit;
+  running = undefined;
+}
+
+/**
+ * libvips and the encoding detector each take 50 MB and more, which the allocator would keep for good, once for each
+ * thread. In a short-lived process, and one file at a time, they give it back and hold up no request.
+ */
+export const runTool = <Name extends keyof Tools>(
+  name: Name,
+  path: string,
+): Promise<Awaited<ReturnType<Tools[Name]>>> =>
+  oneAtATime(async () => {
+    clearTimeout(idle);
+    if (running?.name !== name || !running.child.connected) await stop();
+    const { child, exit } = (running ??= start(name));
+    child.ref();
+    child.send(path);
+    const [answer] = await Promise.race([once(child, 'message'), exit.then(() => [])]);
+    if (!answer) throw new Error(`${name} ended with no answer (${child.signalCode ?? child.exitCode}).`);
+    child.unref();
+    if (answer.memory > MOST_MEMORY) await stop();
+    else idle = setTimeout(() => void oneAtATime(stop), LONGEST_IDLE).unref();
+    return answer.result;
+  });
