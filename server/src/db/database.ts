@@ -43,8 +43,26 @@ const camelCase = (name: string): string =>
 
 type Client = pg.Pool | pg.PoolClient;
 
-async function select<Row>(client: Client, { name, text, values }: pg.QueryConfig): Promise<Row[]> {
-  const result = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+/**
+ * Asked for a promise, pg makes a callback that V8 allocates among long-lived objects. Every value sent and every row
+ * received then stays in memory until a full collection.
+ */
+const query = (
+  client: Client,
+  { name, text, values }: pg.QueryConfig,
+): Promise<pg.QueryArrayResult<unknown[]>> =>
+  new Promise<pg.QueryArrayResult<unknown[]>>((resolve, reject) =>
+    client.query<unknown[]>({ name, text, values, rowMode: 'array' }, (error, result) =>
+      error ? reject(error) : resolve(result),
+    ),
+  ).catch((error: Error) => {
+    // The stack then leads to the caller, and not to the socket.
+    Error.captureStackTrace(error);
+    throw error;
+  });
+
+async function select<Row>(client: Client, statement: pg.QueryConfig): Promise<Row[]> {
+  const result = await query(client, statement);
   const keys = result.fields.map((field) => camelCase(field.name));
   return result.rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
 }
@@ -59,7 +77,7 @@ function queriesOn(client: Client, transaction: Db['transaction'], batcher = bat
     transaction,
     batched: batcher.run,
     first: async <Row>(sql: string, values?: Values) => (await rows<Row>(sql, values))[0],
-    run: async (sql, values = []) => (await client.query(sql, [...values])).rowCount ?? 0,
+    run: async (text, values = []) => (await query(client, { text, values: [...values] })).rowCount ?? 0,
     async one<Row>(sql: string, values?: Values) {
       const [row] = await rows<Row>(sql, values);
       if (!row) throw new Error('The statement returned no row.');
