@@ -12,7 +12,7 @@ import { Sidebar } from './Sidebar';
 import { grouped, useMenu } from './useMenu';
 
 /** Staff drafts live in memory, so the browser asks before it closes on one. */
-function useWarningBeforeClose(): void {
+function WarningBeforeClose(): null {
   const unsaved = useUnsavedDrafts(({ drafts }) => Object.values(drafts).some(Boolean));
   useEffect(() => {
     if (Platform.OS !== 'web' || !unsaved) return;
@@ -20,6 +20,7 @@ function useWarningBeforeClose(): void {
     window.addEventListener('beforeunload', warn);
     return () => window.removeEventListener('beforeunload', warn);
   }, [unsaved]);
+  return null;
 }
 
 function Sections(): ReactNode {
@@ -27,7 +28,6 @@ function Sections(): ReactNode {
   const { setUp } = useTown();
   const menu = useMenu(key);
   const wide = useIsWide() && setUp;
-  useWarningBeforeClose();
 
   // A new town finds its set-up there, and has no menu until that is done.
   if (!setUp && key !== 'features') return <Redirect href="/staff/features" />;
@@ -59,6 +59,7 @@ function Sections(): ReactNode {
 export function Console(): ReactNode {
   return (
     <>
+      <WarningBeforeClose />
       <DeliveryWarning />
       <Sections />
     </>

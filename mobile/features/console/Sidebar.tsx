@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { Crest } from '@/components/Crest';
 import { Icon, type IconName } from '@/components/Icon';
@@ -44,6 +44,29 @@ function SidebarLink({ title, icon, current, onPress, children }: LinkProps): Re
   );
 }
 
+type SectionProps = Omit<MenuEntry, 'key'> & { section: string; current: boolean };
+
+/** The menu has some forty of these, and is drawn again at each move within a section. */
+const SectionLink = memo(function SectionLink({
+  section,
+  title,
+  icon,
+  current,
+  waiting,
+  badgeTone,
+}: SectionProps) {
+  return (
+    <SidebarLink
+      title={title}
+      icon={icon}
+      current={current}
+      onPress={() => router.setParams({ path: [section] })}
+    >
+      {waiting > 0 && <Pill label={String(waiting)} tone={badgeTone} />}
+    </SidebarLink>
+  );
+});
+
 export function Sidebar({ menu, openKey }: { menu: readonly MenuEntry[]; openKey: string }): ReactNode {
   const styles = useStyles();
   const t = useStrings(consoleStrings);
@@ -64,16 +87,8 @@ export function Sidebar({ menu, openKey }: { menu: readonly MenuEntry[]; openKey
             <Text variant="caption" colour="muted" style={styles.group}>
               {t(group)}
             </Text>
-            {entries.map(({ key, title, icon, waiting, badgeTone }) => (
-              <SidebarLink
-                key={key}
-                title={title}
-                icon={icon}
-                current={key === openKey}
-                onPress={() => router.setParams({ path: [key] })}
-              >
-                {waiting > 0 && <Pill label={String(waiting)} tone={badgeTone} />}
-              </SidebarLink>
+            {entries.map(({ key, ...entry }) => (
+              <SectionLink key={key} {...entry} section={key} current={key === openKey} />
             ))}
           </View>
         ))}
