@@ -1,6 +1,5 @@
+import { columnOf } from '../db/columnOf';
 import type { Db } from '../db/database';
-
-const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /**
  * Inserts or updates rows in one statement. Only `fields` are written, each to the column of the same
@@ -12,7 +11,7 @@ export function upsertById<Item extends { id: string }>(
   fields: readonly (keyof Item & string)[],
   items: readonly Item[],
 ): Promise<number> {
-  const columns = fields.map(snakeCase);
+  const columns = fields.map(columnOf);
   const recordOf = (item: Item): object =>
     Object.fromEntries([['id', item.id], ...fields.map((field, index) => [columns[index], item[field]])]);
   return db.run(

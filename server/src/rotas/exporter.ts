@@ -1,6 +1,6 @@
 import { rotasManifestOf, type RotasKey } from '@belfry/core/rotas/api';
 import { calendarOf } from '@belfry/core/rotas/recurrence';
-import { addDays, dayOf, type Day } from '@belfry/core/time/days';
+import { addDays, dayOf, FIRST_DAY, LAST_DAY, type Day } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import { csvExporter, type Exporter } from '../imports/exporter';
 import { column, usualColumns, type Columns } from '../imports/table/columns';
@@ -8,7 +8,7 @@ import { inTurns } from '../imports/turns';
 import { changesBetween, changesTo } from './changes';
 import { eachRota } from './rotas';
 
-const ALL_TIME = ['1900-01-01', '2199-12-31'] as const;
+const ALL_TIME = [FIRST_DAY, LAST_DAY] as const;
 
 const ownColumns = {
   rounds: { zoneName: column('Zone', 'Secteur') },

@@ -1,6 +1,7 @@
 import type { Language } from '@belfry/core/i18n/language';
 import type { AddressState, ConversationFacts } from '@belfry/core/officials/conversation';
 import type { Context } from '../../context';
+import { columnOf } from '../../db/columnOf';
 import type { Db } from '../../db/database';
 
 /** The whole row. Each reader's response schema keeps only what that reader may see. */
@@ -56,8 +57,6 @@ export const lockWaitingFor = (db: Db, officialId: string): Promise<Conversation
     ),
     [officialId],
   );
-
-const columnOf = (key: string): string => key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
 /** For bookkeeping that changes nothing for someone who is writing an answer. */
 export function update(db: Db, { id }: Conversation, changes: Changes): Promise<Conversation> {

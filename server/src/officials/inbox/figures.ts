@@ -1,3 +1,4 @@
+import { onlyPage } from '@belfry/core/api/shapes';
 import {
   exportFigures,
   getFigures,
@@ -36,7 +37,7 @@ const selectFigures = ({ db, town }: Context, { from, to }: Period): Promise<Off
   );
 
 export const figureRoutes = [
-  route(getFigures, async (call) => ({ items: await selectFigures(call, call.query), nextCursor: null })),
+  route(getFigures, async (call) => onlyPage(await selectFigures(call, call.query))),
   route(exportFigures, async (call) => {
     const rows = (await selectFigures(call, call.query)).map((row) => [
       row.name,
