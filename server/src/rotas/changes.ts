@@ -4,6 +4,7 @@ import type { RotasItemKey, RotasKey } from '@belfry/core/rotas/api';
 import { fallsOn } from '@belfry/core/rotas/recurrence';
 import type { ChangeInput, StaffChange } from '@belfry/core/rotas/staffApi';
 import type { Day } from '@belfry/core/time/days';
+import { onViolation } from '../db/constraints';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
 import { allRotas, findRota } from './rotas';
@@ -40,12 +41,7 @@ export const findChange = (db: Db, { feature, id }: RotasItemKey): Promise<Staff
   db.first(`select ${COLUMNS} from rota_changes where feature = $1 and id = $2`, [feature, id]);
 
 /** A change that would do nothing is a slip of the hand, and residents would put their bins out in vain. */
-async function requireEffect(
-  db: Db,
-  feature: RotasKey,
-  { rotaId, day }: ChangeInput,
-  ownId?: string,
-): Promise<void> {
+async function requireEffect(db: Db, feature: RotasKey, { rotaId, day }: ChangeInput): Promise<void> {
   const rota = rotaId && (await findRota(db, { feature, id: rotaId }));
   if (rota && !fallsOn(rota, day)) {
     throw invalidField('day', {
@@ -59,26 +55,24 @@ async function requireEffect(
       fr: 'Rien n’est prévu d’habitude ce jour-là.',
     });
   }
-  const others = await db.run(
-    `select from rota_changes
-     where feature = $1 and day = $2 and rota_id is not distinct from $3 and id is distinct from $4`,
-    [feature, day, rotaId, ownId],
-  );
-  if (others > 0) {
-    throw invalidField('day', {
-      en: 'This day is already changed. Edit that change instead.',
-      fr: 'Ce jour est déjà modifié. Corrigez plutôt ce changement.',
-    });
-  }
 }
+
+const sameDay = onViolation('rota_changes_feature_day_coalesce_idx', () =>
+  invalidField('day', {
+    en: 'This day is already changed. Edit that change instead.',
+    fr: 'Ce jour est déjà modifié. Corrigez plutôt ce changement.',
+  }),
+);
 
 export async function insertChange(db: Db, feature: RotasKey, change: ChangeInput): Promise<StaffChange> {
   await requireEffect(db, feature, change);
-  return db.one(
-    `insert into rota_changes (feature, rota_id, day, moved_to, reason) values ($1, $2, $3, $4, $5)
+  return db
+    .one<StaffChange>(
+      `insert into rota_changes (feature, rota_id, day, moved_to, reason) values ($1, $2, $3, $4, $5)
      returning ${COLUMNS}`,
-    [feature, change.rotaId, change.day, change.movedTo, change.reason],
-  );
+      [feature, change.rotaId, change.day, change.movedTo, change.reason],
+    )
+    .catch(sameDay);
 }
 
 export async function updateChange(
@@ -86,12 +80,14 @@ export async function updateChange(
   { feature, id }: RotasItemKey,
   change: ChangeInput,
 ): Promise<StaffChange | undefined> {
-  await requireEffect(db, feature, change, id);
-  return db.first(
-    `update rota_changes set rota_id = $3, day = $4, moved_to = $5, reason = $6
+  await requireEffect(db, feature, change);
+  return db
+    .first<StaffChange>(
+      `update rota_changes set rota_id = $3, day = $4, moved_to = $5, reason = $6
      where feature = $1 and id = $2 returning ${COLUMNS}`,
-    [feature, id, change.rotaId, change.day, change.movedTo, change.reason],
-  );
+      [feature, id, change.rotaId, change.day, change.movedTo, change.reason],
+    )
+    .catch(sameDay);
 }
 
 export const deleteChange = (db: Db, { feature, id }: RotasItemKey): Promise<number> =>
