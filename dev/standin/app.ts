@@ -1,12 +1,11 @@
-import { API_PREFIX, worksInEveryState } from '@belfry/core/api/endpoint';
-import { requireAccess, requireAvailable } from '@belfry/core/api/guards';
+import { API_PREFIX } from '@belfry/core/api/endpoint';
+import { requireAccess, requireFeature } from '@belfry/core/api/guards';
 import { notFound } from '@belfry/core/api/refusal';
 import type { User } from '@belfry/core/auth/api';
-import { availabilityOf } from '@belfry/core/config/availability';
-import { settingIn } from '@belfry/core/config/featureSetting';
 import { deviceIdOf } from '@belfry/server/http/caller';
 import { languageOf, refuse, toRefusal } from '@belfry/server/http/errors';
 import { readInput, sizeLimitOf } from '@belfry/server/http/input';
+import { patternOf } from '@belfry/server/http/route';
 import type { PaymentProcessor } from '@belfry/server/payments/processor';
 import { Hono, type Context } from 'hono';
 import type { SendMail } from './codes';
@@ -34,10 +33,7 @@ async function answer(
   const [now, role] = [new Date(), user?.role ?? null];
   const deviceId = deviceIdOf(http.req.header('x-device-id'));
   requireAccess(endpoint.access, role, deviceId !== null);
-  if (!worksInEveryState(endpoint)) {
-    const feature = settingIn(features, http.req.param('feature') ?? String(endpoint.feature));
-    requireAvailable(availabilityOf(feature, { now, role }), feature?.pauseReason);
-  }
+  requireFeature(endpoint, http.req.param('feature'), features, { now, role });
   const caller = { user, deviceId, language: languageOf(http) ?? town.language, request: http.req.raw };
   const input = await readInput(endpoint, http.req);
   const result: unknown = await handler({ ...input, ...caller, now, town, features } as Call);
@@ -59,8 +55,8 @@ export function createStandIn({ content, sendMail, payments }: Dependencies): Ho
     ...pollRoutes(content),
     ...familyRoutes(content, payments),
   ]) {
-    const { method, path } = route.endpoint;
-    app.on(method, API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'), sizeLimitOf(route.endpoint), (http) =>
+    const { method } = route.endpoint;
+    app.on(method, patternOf(route.endpoint), sizeLimitOf(route.endpoint), (http) =>
       answer(route, http, signIn.userOf(http.req.raw), content),
     );
   }

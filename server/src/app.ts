@@ -5,7 +5,7 @@ import type { Dependencies, Runtime } from './context';
 import { refuse, toRefusal } from './http/errors';
 import { sizeLimitOf } from './http/input';
 import { createLimiter } from './http/limits';
-import type { Route } from './http/route';
+import { patternOf, type Route } from './http/route';
 import { serveRoute } from './http/serve';
 import { modules } from './modules';
 
@@ -25,8 +25,8 @@ export function createApp(dependencies: Dependencies): Hono {
   const app = new Hono();
 
   for (const route of routes) {
-    const { method, path } = route.endpoint;
-    const pattern = API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1');
+    const { method } = route.endpoint;
+    const pattern = patternOf(route.endpoint);
     if (method !== 'get') app.on(method, pattern, sizeLimitOf(route.endpoint));
     app.on(method, pattern, serveRoute(route, runtime, limiter));
   }

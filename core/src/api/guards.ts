@@ -1,6 +1,7 @@
 import type { Role } from '../auth/api';
-import type { Availability } from '../config/availability';
-import type { Access } from './endpoint';
+import { availabilityOf, type Availability, type Viewer } from '../config/availability';
+import { settingIn, type FeatureSetting } from '../config/featureSetting';
+import { worksInEveryState, type Access, type Endpoint } from './endpoint';
 import { Refusal } from './refusal';
 
 /** Refuses a caller who lacks what the route asks for. `role` is null for a guest. */
@@ -39,4 +40,16 @@ export function requireAvailable(available: Availability, pauseReason?: string |
     en: 'The town does not offer this service at the moment.',
     fr: 'La commune ne propose pas ce service pour le moment.',
   });
+}
+
+/** Holds a route to its feature's state. `inPath` is the feature that an engine's route names. */
+export function requireFeature(
+  route: Endpoint,
+  inPath: string | undefined,
+  features: readonly FeatureSetting[],
+  viewer: Viewer,
+): void {
+  if (worksInEveryState(route)) return;
+  const setting = settingIn(features, (route.feature === '{feature}' ? inPath : route.feature) ?? '');
+  requireAvailable(availabilityOf(setting, viewer), setting?.pauseReason);
 }

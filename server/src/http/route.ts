@@ -1,4 +1,4 @@
-import type { Endpoint, ResponseOf, Validated } from '@belfry/core/api/endpoint';
+import { API_PREFIX, type Endpoint, type ResponseOf, type Validated } from '@belfry/core/api/endpoint';
 import type { User } from '@belfry/core/auth/api';
 import type { Language } from '@belfry/core/i18n/language';
 import type { Context } from '../context';
@@ -56,3 +56,6 @@ export const route = <E extends Endpoint>(
   handler: Route<E>['handler'],
   options: RouteOptions<E> = {},
 ): Route => ({ endpoint, handler, ...options }) as unknown as Route;
+
+/** An endpoint's address as Hono matches it. */
+export const patternOf = ({ path }: Endpoint): string => API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1');

@@ -1,9 +1,9 @@
-import { worksInEveryState, type Endpoint } from '@belfry/core/api/endpoint';
-import { requireAccess, requireAvailable } from '@belfry/core/api/guards';
+import type { Endpoint } from '@belfry/core/api/endpoint';
+import { requireAccess, requireFeature } from '@belfry/core/api/guards';
 import { MINUTE } from '@belfry/core/time/days';
 import type { Handler, Context as HonoContext } from 'hono';
 import { findSessionUser } from '../auth/sessions';
-import { availabilityIn, configurationAtHand, inTransaction, openContext, type Runtime } from '../context';
+import { configurationAtHand, inTransaction, openContext, type Runtime } from '../context';
 import { prepareSharedAnswer, privateAnswer, sendSharedAnswer, type SharedAnswer } from './answers';
 import { appVersionOf, bearerTokenOf, deviceIdOf, networkOf } from './caller';
 import { languageOf, refuse, toRefusal } from './errors';
@@ -28,14 +28,6 @@ async function identify(runtime: Runtime, http: HonoContext): Promise<Caller> {
     network: () => networkOf(http, runtime.settings.TRUSTED_PROXY_HOPS),
     request: http.req.raw,
   });
-}
-
-function requireFeature({ feature }: Endpoint, caller: Caller, http: HonoContext): void {
-  const key = (feature === '{feature}' ? http.req.param('feature') : feature) ?? '';
-  requireAvailable(
-    availabilityIn(caller, key, caller.user?.role, caller.appVersion),
-    caller.features.find((setting) => setting.key === key)?.pauseReason,
-  );
 }
 
 /** Parsing the result drops whatever the endpoint does not declare, so no stray column can leak. */
@@ -75,7 +67,12 @@ async function perform(
   requestHash?: string,
 ): Promise<Response> {
   const { endpoint, cachedFrom } = route;
-  if (!worksInEveryState(endpoint)) requireFeature(endpoint, caller, http);
+  const { features, now, user, appVersion } = caller;
+  requireFeature(endpoint, http.req.param('feature'), features, {
+    now,
+    role: user?.role ?? null,
+    appVersion,
+  });
   const readCall = async (): Promise<Call<Endpoint>> =>
     Object.assign(caller, await readInput(endpoint, http.req), { requestHash }) as Call<Endpoint>;
 
