@@ -1,6 +1,6 @@
 import {
-  bookingResource,
-  childResource,
+  staffBookings,
+  staffChildren,
   invoiceResource,
   recordCounterPayment,
 } from '@belfry/core/family/staffApi';
@@ -20,13 +20,13 @@ const children = [
 async function enrol({ staff, day }: Demo): Promise<void> {
   const weekdays = [-3, -2, -1, 0, 1, 2, 3, 4, 5].map(day).filter((date) => weekdayOf(date) <= 5);
   for (const [index, body] of children.entries()) {
-    const { id: childId } = await staff.call(childResource.create, { body });
+    const { id: childId } = await staff.call(staffChildren.create, { body });
     const usual = index === 1 ? 'after_school' : 'canteen';
     await Promise.all(
       weekdays.map((date) => {
         const service = weekdayOf(date) === 3 ? 'holiday_club' : usual;
         const status = index === 1 && date === weekdays.at(-2) ? 'cancelled' : 'booked';
-        return staff.call(bookingResource.create, { body: { childId, date, service, status } });
+        return staff.call(staffBookings.create, { body: { childId, date, service, status } });
       }),
     );
   }

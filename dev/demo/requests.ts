@@ -1,7 +1,7 @@
 import type { InputOf } from '@belfry/core/api/endpoint';
 import { sendRequest } from '@belfry/core/requests/api';
 import type { RequestsKey } from '@belfry/core/requests/features';
-import { decideRequest, offerResource } from '@belfry/core/requests/staffApi';
+import { decideRequest, staffOffers } from '@belfry/core/requests/staffApi';
 import { testLogins } from '../logins';
 import type { Demo } from './demo';
 
@@ -14,10 +14,10 @@ const choir = { name: 'Aure Valley Choir', email: 'choir@clubs.example', phone: 
 async function offer(
   demo: Demo,
   feature: RequestsKey,
-  offered: InputOf<typeof offerResource.create, 'body'>,
+  offered: InputOf<typeof staffOffers.create, 'body'>,
   requests: readonly Asked[] = [],
 ): Promise<void> {
-  const { id } = await demo.staff.call(offerResource.create, { params: { feature }, body: offered });
+  const { id } = await demo.staff.call(staffOffers.create, { params: { feature }, body: offered });
   for (const { decision, ...body } of requests) {
     const device = body.email === camille.email ? demo.parent : demo.guest();
     const request = await device.call(sendRequest, { params: { feature, id }, body });

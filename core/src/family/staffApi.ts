@@ -16,7 +16,7 @@ export type ChildInput = z.infer<typeof childInput>;
 const staffChild = child.extend(addressed);
 export type StaffChild = z.infer<typeof staffChild>;
 
-export const childResource = staffResource({
+export const staffChildren = staffResource({
   path: '/staff/children',
   feature: 'family',
   plural: 'children',
@@ -34,7 +34,7 @@ export type BookingInput = z.infer<typeof bookingInput>;
 const staffBooking = booking.extend(addressed);
 export type StaffBooking = z.infer<typeof staffBooking>;
 
-export const bookingResource = staffResource({
+export const staffBookings = staffResource({
   path: '/staff/bookings',
   feature: 'family',
   plural: 'bookings',

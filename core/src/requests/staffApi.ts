@@ -16,7 +16,7 @@ const offerInput = z.object({
 });
 export type OfferInput = z.infer<typeof offerInput>;
 
-export const offerResource = staffResource({
+export const staffOffers = staffResource({
   path: '/staff/requests/{feature}/offers',
   feature: '{feature}',
   scope: featureParams.shape,

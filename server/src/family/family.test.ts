@@ -8,8 +8,8 @@ import {
   payInvoice,
 } from '@belfry/core/family/api';
 import {
-  bookingResource,
-  childResource,
+  staffBookings,
+  staffChildren,
   invoiceResource,
   recordCounterPayment,
 } from '@belfry/core/family/staffApi';
@@ -21,11 +21,11 @@ const CAMILLE = 'camille@home.example';
 const bill = { parentEmail: CAMILLE, period: 'March 2031', amountCents: 1250 };
 
 async function enrol({ staff }) {
-  const child = await staff.call(childResource.create, {
+  const child = await staff.call(staffChildren.create, {
     body: { parentEmail: ' Camille@Home.example ', firstName: 'Léa', school: 'Jean-Moulin' },
   });
   for (const date of ['2031-03-05', '2031-03-03', '2031-03-04'])
-    await staff.call(bookingResource.create, { body: { childId: child.id, service: 'canteen', date } });
+    await staff.call(staffBookings.create, { body: { childId: child.id, service: 'canteen', date } });
   return { child, invoice: await staff.call(invoiceResource.create, { body: bill }) };
 }
 
@@ -72,10 +72,10 @@ test('a double entry or a wrong amount is refused beside its field', async ({ to
   const { child, invoice } = await enrol(town);
   const refused = async ({ create }, body) =>
     Object.keys((await town.staff.attempt(create, { body })).body.error.fields);
-  expect(await refused(childResource, { parentEmail: CAMILLE, firstName: 'léa' })).toEqual(['firstName']);
-  expect(
-    await refused(bookingResource, { childId: child.id, service: 'canteen', date: '2031-03-04' }),
-  ).toEqual(['date']);
+  expect(await refused(staffChildren, { parentEmail: CAMILLE, firstName: 'léa' })).toEqual(['firstName']);
+  expect(await refused(staffBookings, { childId: child.id, service: 'canteen', date: '2031-03-04' })).toEqual(
+    ['date'],
+  );
   expect(await refused(invoiceResource, { ...bill, ref: invoice.ref })).toEqual(['ref']);
   for (const amountCents of [0, -5, 12.5, 1_000_001])
     expect(await refused(invoiceResource, { ...bill, amountCents })).toEqual(['amountCents']);
@@ -90,7 +90,7 @@ test('deleting an account takes its children and bookings, and leaves the town i
   const { invoice } = await enrol(town);
   const camille = await town.signedIn('parent', CAMILLE);
   await camille.call(deleteMyAccount);
-  expect((await town.staff.call(childResource.list)).items).toEqual([]);
-  expect((await town.staff.call(bookingResource.list)).items).toEqual([]);
+  expect((await town.staff.call(staffChildren.list)).items).toEqual([]);
+  expect((await town.staff.call(staffBookings.list)).items).toEqual([]);
   expect((await town.staff.call(invoiceResource.list)).items).toEqual([invoice]);
 });

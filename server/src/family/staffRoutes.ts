@@ -1,8 +1,8 @@
 import { found } from '@belfry/core/api/refusal';
 import { DONE } from '@belfry/core/api/shapes';
 import {
-  bookingResource,
-  childResource,
+  staffBookings,
+  staffChildren,
   invoiceResource,
   recordCounterPayment,
   recordRefund,
@@ -17,14 +17,14 @@ import { deleteInvoice, findInvoice, insertInvoice, searchInvoices, updateInvoic
 import { closeInvoice } from './paying';
 
 export const staffRoutes: Route[] = [
-  ...resourceRoutes(childResource, {
+  ...resourceRoutes(staffChildren, {
     list: ({ db, query }) => searchChildren(db, query),
     find: ({ db, params }) => findChild(db, params.id),
     create: ({ db, body }) => insertChild(db, body),
     update: ({ db, params, body }) => updateChild(db, params.id, body),
     remove: ({ db, params }) => deleteChild(db, params.id),
   }),
-  ...resourceRoutes(bookingResource, {
+  ...resourceRoutes(staffBookings, {
     list: ({ db, query }) => searchBookings(db, query),
     find: ({ db, params }) => findBooking(db, params.id),
     create: ({ db, body }) => insertBooking(db, body),

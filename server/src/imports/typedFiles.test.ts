@@ -1,7 +1,7 @@
 import { featureKeys } from '@belfry/core/catalogue/catalogue';
 import { exportList, importFile } from '@belfry/core/imports/staffApi';
 import { sendRequest } from '@belfry/core/requests/api';
-import { offerResource } from '@belfry/core/requests/staffApi';
+import { staffOffers } from '@belfry/core/requests/staffApi';
 import { test } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
 
@@ -60,7 +60,7 @@ test("every feature's list exports, with times on the town's clocks", async ({ t
   await town.setTime('2031-03-01T09:00:00Z');
   await town.setFeature('rooms', 'on');
   const rooms = { feature: 'rooms' };
-  const { id } = await town.staff.call(offerResource.create, {
+  const { id } = await town.staff.call(staffOffers.create, {
     params: rooms,
     body: { name: 'Hall', capacity: 80 },
   });

@@ -8,7 +8,7 @@ import {
   listTakenTimes,
   sendRequest,
 } from '@belfry/core/requests/api';
-import { decideRequest, getRequest, listRequests, offerResource } from '@belfry/core/requests/staffApi';
+import { decideRequest, getRequest, listRequests, staffOffers } from '@belfry/core/requests/staffApi';
 import { updateColleague } from '@belfry/core/team/api';
 import { testLogins } from '@belfry/dev/logins';
 import { eraseMyData } from '@belfry/core/privacy/api';
@@ -24,7 +24,7 @@ async function offered(town, feature, body) {
   await town.setFeature(feature, 'on');
   const params = {
     feature,
-    id: (await town.staff.call(offerResource.create, { params: { feature }, body })).id,
+    id: (await town.staff.call(staffOffers.create, { params: { feature }, body })).id,
   };
   return {
     params,
@@ -126,13 +126,13 @@ test('only its device reads or cancels a request, which it can with the feature 
   expect((await other.call(listMyRequests)).items).toEqual([]);
   for (const endpoint of [getMyRequest, cancelMyRequest])
     expect((await other.attempt(endpoint, { params: request })).status).toBe(404);
-  expect((await town.staff.attempt(offerResource.remove, { params })).body.error.code).toBe(
+  expect((await town.staff.attempt(staffOffers.remove, { params })).body.error.code).toBe(
     'has_open_requests',
   );
 
   await town.setFeature('rooms', 'off');
   await mine.call(cancelMyRequest, { params: request });
-  await town.staff.call(offerResource.remove, { params });
+  await town.staff.call(staffOffers.remove, { params });
   expect((await mine.call(listMyRequests)).items).toMatchObject([
     { status: 'cancelled', cancelledBy: 'resident', offer: { name: 'Village hall' } },
   ]);

@@ -8,7 +8,7 @@ import {
   listTakenTimes,
   sendRequest,
 } from '@belfry/core/requests/api';
-import { decideRequest, getRequest, listRequests, offerResource } from '@belfry/core/requests/staffApi';
+import { decideRequest, getRequest, listRequests, staffOffers } from '@belfry/core/requests/staffApi';
 import { DAY, HOUR } from '@belfry/core/time/days';
 import type { Limit } from '../http/limits';
 import { resourceRoutes } from '../http/resource';
@@ -43,7 +43,7 @@ export const residentRoutes: Route[] = [
 ];
 
 export const staffRoutes: Route[] = [
-  ...resourceRoutes(offerResource, {
+  ...resourceRoutes(staffOffers, {
     list: ({ db, params, query }) => selectOffers(db, params.feature, query),
     find: ({ db, params }) => findOffer(db, params),
     create: ({ db, params, body }) => insertOffer(db, params.feature, body),

@@ -1,5 +1,5 @@
 import { bookingStatusLabels, serviceLabels } from '@belfry/core/family/labels';
-import { bookingResource } from '@belfry/core/family/staffApi';
+import { staffBookings } from '@belfry/core/family/staffApi';
 import type { Localized } from '@belfry/core/i18n/language';
 import { capitalised } from '@belfry/core/text/capitalised';
 import type { ReactNode } from 'react';
@@ -24,7 +24,7 @@ export function BookingsEditor({ toolbar }: { toolbar: ReactNode }): ReactNode {
     Object.entries(labels).map(([value, label]) => ({ value, label: label[language] }));
   return (
     <ContentEditor
-      resource={bookingResource}
+      resource={staffBookings}
       at={['bookings']}
       toolbar={toolbar}
       texts={{ add: t('addBooking'), empty: family('noBookings'), emptyHint: t('bookingsHint') }}

@@ -1,4 +1,4 @@
-import { childResource, type bookingInput } from '@belfry/core/family/staffApi';
+import { staffChildren, type bookingInput } from '@belfry/core/family/staffApi';
 import { useState, type ReactNode } from 'react';
 import { Field, useField } from '@/components/form/Field';
 import { SearchBox } from '@/components/Input';
@@ -19,8 +19,8 @@ export function ChildField({ form }: { form: FormOf<typeof bookingInput> }): Rea
   const id = field.value ?? '';
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim());
-  const found = useApi(childResource.list, { query: { q, limit: MOST_SHOWN } }, { keepPrevious: true });
-  const chosen = useApi(childResource.find, { params: { id } }, { enabled: id !== '' }).data;
+  const found = useApi(staffChildren.list, { query: { q, limit: MOST_SHOWN } }, { keepPrevious: true });
+  const chosen = useApi(staffChildren.find, { params: { id } }, { enabled: id !== '' }).data;
   const matches = found.data?.items ?? [];
   const shown = chosen && !matches.some((child) => child.id === id) ? [chosen, ...matches] : matches;
   return (

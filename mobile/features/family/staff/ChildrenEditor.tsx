@@ -1,4 +1,4 @@
-import { childResource } from '@belfry/core/family/staffApi';
+import { staffChildren } from '@belfry/core/family/staffApi';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { TextField } from '@/components/form/TextField';
@@ -13,7 +13,7 @@ export function ChildrenEditor({ toolbar }: { toolbar: ReactNode }): ReactNode {
   const family = useStrings(familyStrings);
   return (
     <ContentEditor
-      resource={childResource}
+      resource={staffChildren}
       at={['children']}
       toolbar={toolbar}
       texts={{

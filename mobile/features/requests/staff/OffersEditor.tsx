@@ -1,5 +1,5 @@
 import { requestsManifest, type RequestsKey } from '@belfry/core/requests/features';
-import { offerResource } from '@belfry/core/requests/staffApi';
+import { staffOffers } from '@belfry/core/requests/staffApi';
 import type { ReactNode } from 'react';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
@@ -19,7 +19,7 @@ export function OffersEditor({ feature, toolbar }: { feature: RequestsKey; toolb
   const { kind, texts } = requestsManifest(feature);
   return (
     <ContentEditor
-      resource={offerResource}
+      resource={staffOffers}
       scope={{ feature }}
       at={[OFFERS]}
       toolbar={toolbar}

@@ -1,10 +1,5 @@
 import { payInvoice } from '@belfry/core/family/api';
-import {
-  bookingResource,
-  childResource,
-  invoiceResource,
-  withdrawInvoice,
-} from '@belfry/core/family/staffApi';
+import { staffBookings, staffChildren, invoiceResource, withdrawInvoice } from '@belfry/core/family/staffApi';
 import { exportList, importFile } from '@belfry/core/imports/staffApi';
 import { testCards } from '@belfry/dev/payments/testCards';
 import { test } from '@belfry/dev/testing/vitest';
@@ -33,17 +28,17 @@ Zoé;camille@home.example;Cantine;15/01/2027;Réservé`;
     const report = await upload(town, file);
     expect([report.created, linesOf(report)]).toEqual([2, [4]]);
   }
-  const [, lunch] = await listed(town, bookingResource);
-  await town.staff.call(bookingResource.update, { params: lunch, body: { ...lunch, status: 'cancelled' } });
+  const [, lunch] = await listed(town, staffBookings);
+  await town.staff.call(staffBookings.update, { params: lunch, body: { ...lunch, status: 'cancelled' } });
 
   const again = [children, await exported(town, 'children'), await exported(town, 'bookings')];
   for (const file of [...again, bookings.replace('15/01/2027;Réservé', '15/01/2027;Annulée')])
     expect(await upload(town, file)).toMatchObject({ created: 0, updated: 2 });
-  expect(await listed(town, childResource)).toMatchObject([
+  expect(await listed(town, staffChildren)).toMatchObject([
     { firstName: 'Léa', school: 'Jean-Moulin' },
     { firstName: 'Tom' },
   ]);
-  expect(await listed(town, bookingResource)).toMatchObject([
+  expect(await listed(town, staffBookings)).toMatchObject([
     { firstName: 'Tom', service: 'after_school', date: '2027-01-15', status: 'cancelled' },
     { firstName: 'Léa', service: 'canteen', date: '2027-01-14', status: 'cancelled' },
   ]);

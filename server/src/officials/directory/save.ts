@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { addressOf, offerNewReader } from '../conversations/consent';
 import { lockWaitingFor } from '../conversations/store';
-import { handOver } from '../conversations/transfer';
+import { handOver } from '../conversations/handOver';
 import { revokeParticipants } from '../letters/participants';
 import { passOn } from '../letters/toOfficial';
 import { logChanges, tellOldAddress, type Edit } from './changes';

@@ -15,7 +15,7 @@ import { addEntry, storeAttachment } from '../conversations/entries';
 import { requireNotEnded, requireTeamHandling, requireUnchanged } from '../conversations/guards';
 import { advance, lockConversation, update, type Conversation } from '../conversations/store';
 import { nameOf, record } from '../conversations/trail';
-import { handOver } from '../conversations/transfer';
+import { handOver } from '../conversations/handOver';
 import { findOtherOfficial } from '../directory/queries';
 import { decideOn, lockHeld } from '../incoming/held';
 import { keepDraft } from './drafts';

@@ -10,7 +10,7 @@ import { findHandover } from '../conversations/consent';
 import { selectEntries, sendAttachment, storeAttachment, withFileUrls } from '../conversations/entries';
 import { requireNotEnded, requireUnchanged } from '../conversations/guards';
 import type { Conversation } from '../conversations/store';
-import { handOver } from '../conversations/transfer';
+import { handOver } from '../conversations/handOver';
 import { findOtherOfficial, selectAllOfficials } from '../directory/queries';
 import { decideOn, lockHeld, selectHeldIn } from '../incoming/held';
 import type { Party } from '../letters/participants';

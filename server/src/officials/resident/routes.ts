@@ -10,7 +10,7 @@ import { eraseConversations } from '../conversations/erase';
 import { addFollowUp, rate } from '../conversations/followUp';
 import { requireNotEnded } from '../conversations/guards';
 import { update, type Conversation } from '../conversations/store';
-import { decide } from '../conversations/transfer';
+import { decide } from '../conversations/handOver';
 import { changeAddress, tryCode } from './address';
 import { uploadLimits, writingLimits } from './limits';
 import { asSenderSees, findOwn, lockOwn, selectOwn } from './queries';
