@@ -5,7 +5,7 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Runs in the page. The app clips what is too wide, so the window itself never scrolls to show it. */
 function partsOutsideWindow() {
   const sticksOut = ({ left, right, width }) => width > 0 && (left < -1 || right > innerWidth + 1);
-  const onMap = '[role=group]:has(> * > [role=application]) *';
+  const onMap = ':has(> [role=application]) *';
   return [...document.querySelectorAll(`body :not(${onMap})`)]
     .filter((part) => sticksOut(part.getBoundingClientRect()))
     .map((part) => `overflows the window: ${part.textContent.slice(0, 60) || part.outerHTML.slice(0, 200)}`);
