@@ -10,5 +10,4 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
 });
 
-// On two cores, Jest would use only one.
-module.exports = { projects: ['ios', 'android'].map(projectFor), maxWorkers: 2, testTimeout: 120_000 };
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };
