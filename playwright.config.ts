@@ -14,7 +14,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     // A test's page closes before V8's optimising compilers have paid for themselves.
-    launchOptions: launchOptions('--js-flags=--max-opt=1'),
+    launchOptions: launchOptions('--max-opt=1'),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -2,14 +2,14 @@ import { launchOptions } from '@belfry/dev/testing/chromium';
 import { addOfficial, writeTo } from '@belfry/dev/testing/messages';
 import { largeTextFaultsOf, loadAxe, overflowsOf, violationsOf } from './support/audit';
 import { consoleAddresses, walkConsole } from './support/consolePages';
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, shown, textbox } from './support/controls';
 import { residentAddresses } from './support/everyScreen';
 import { expect, test } from './support/fixtures';
-import { attachPlan, BODY, dialog, fillMessage, RESIDENT, SUBJECT } from './support/officials';
+import { attachPlan, BODY, fillMessage, RESIDENT, SUBJECT } from './support/officials';
 import { fillDemoTown, startWalk } from './support/walk';
 
 // A walk stays on one page long enough for V8's first optimising compiler to pay for itself.
-test.use({ launchOptions: launchOptions('--js-flags=--max-opt=2') });
+test.use({ launchOptions: launchOptions('--max-opt=2') });
 
 const NARROWEST = { width: 320, height: 640 };
 const IN_FRENCH = { viewport: NARROWEST, locale: 'fr-FR' };

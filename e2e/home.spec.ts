@@ -1,4 +1,5 @@
-import { button, heading, shown, textbox } from './support/controls';
+import { button, dialog, heading, shown, tab, textbox } from './support/controls';
+import { API } from './support/device';
 import { dragRow } from './support/drag';
 import { expect, test } from './support/fixtures';
 import { publish, returnToForeground, tilesOf } from './support/home';
@@ -15,7 +16,6 @@ const USUAL = [
   'Settings',
 ];
 
-const tab = (page, name) => page.getByRole('tab', { name });
 const rowsOf = (page) => page.getByRole('group').evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 
 test('1. Arrange home', async ({ open }) => {
@@ -93,7 +93,7 @@ test('a resident’s order and hidden tiles outlast new names, a new order and a
 
   await button(page, 'Organiser').click();
   await button(page, 'Réinitialiser').click();
-  await button(page.getByRole('dialog'), 'Réinitialiser').click();
+  await button(dialog(page), 'Réinitialiser').click();
   await button(page, 'Retour').click();
   await expect
     .poll(() => tilesOf(page))
@@ -133,7 +133,7 @@ test('a first start needs the network once; then Home opens without it, and a ba
     await expect.poll(() => tilesOf(page)).toEqual(withDiary);
   }
 
-  await page.route('**/api/**', () => undefined);
+  await page.route(API, () => undefined);
   await page.reload();
   await expect.poll(() => tilesOf(page)).toEqual(withDiary);
 });

@@ -34,9 +34,15 @@ const DISABLED_FEATURES = [
   ],
 ];
 
-export const launchOptions = (...flags: string[]): LaunchOptions => ({
+export const launchOptions = (...v8Flags: string[]): LaunchOptions => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`, ...flags],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+    // With lazy source positions, the first exception that the debugger sees has V8 parse the whole app again.
+    `--js-flags=${['--no-enable-lazy-source-positions', ...v8Flags].join(' ')}`,
+  ],
 });
 
 /**

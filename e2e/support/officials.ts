@@ -5,8 +5,6 @@ import { chooseFile } from './files';
 
 export const { subject: SUBJECT, body: BODY, replyEmail: RESIDENT } = MESSAGE;
 
-export { dialog } from './controls';
-
 export async function fillMessage(page) {
   await textbox(page, 'Subject').fill(SUBJECT);
   await textbox(page, 'Message').fill(BODY);

@@ -4,9 +4,9 @@ import { requestCode } from '@belfry/core/auth/api';
 import { sendReport } from '@belfry/core/reports/api';
 import { createClient } from '@belfry/dev/client';
 import { startMailbox } from '@belfry/dev/mailbox/mailbox';
-import { administer, ensureDatabase } from '@belfry/dev/postgres';
+import { administer } from '@belfry/dev/postgres';
 import { startServerProcess } from '@belfry/dev/testing/serverProcess';
-import { newDatabase } from '@belfry/dev/testing/town';
+import { emptyDatabase, newDatabase } from '@belfry/dev/testing/town';
 import { townFor } from '@belfry/dev/testing/vitest';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
@@ -86,7 +86,7 @@ test('killed under load, then cut off from its database, the server loses and do
 
 test('two processes that start together migrate an empty database, and run each job once', async () => {
   const mailbox = await openMailbox();
-  const DATABASE_URL = await ensureDatabase(`${process.env.BELFRY_TEST_TEMPLATE}_empty`);
+  const DATABASE_URL = await emptyDatabase();
   const servers = await Promise.all([0, 1].map(() => start({ DATABASE_URL, SMTP_URL: mailbox.smtpUrl })));
   const addresses = Array.from({ length: 30 }, (_, index) => `parent${index}@home.example`);
   await Promise.all(
