@@ -1,5 +1,5 @@
 import type { Endpoint, ResponseOf } from '@belfry/core/api/endpoint';
-import type { Page } from '@belfry/core/api/shapes';
+import { LARGEST_PAGE, type Page } from '@belfry/core/api/shapes';
 import { MINUTE } from '@belfry/core/time/days';
 import {
   keepPreviousData,
@@ -102,9 +102,10 @@ export function useApiWhole<E extends Endpoint>(
     ...options,
     queryFn: async ({ signal }) => {
       const items: ItemOf<E>[] = [];
+      const inFewPages = { ...input, query: { ...input.query, limit: LARGEST_PAGE } };
       let cursor: string | null = null;
       do {
-        const page: Page<ItemOf<E>> = await fetchPage(endpoint, input, cursor, signal);
+        const page: Page<ItemOf<E>> = await fetchPage(endpoint, inFewPages, cursor, signal);
         items.push(...page.items);
         cursor = page.nextCursor;
       } while (cursor);

@@ -14,8 +14,10 @@ export type ErrorBody = z.infer<typeof errorBody>;
 export const done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
 
+export const LARGEST_PAGE = 1000;
+
 const cursor = z.string().max(1000).optional();
-const limit = z.coerce.number().int().min(1).max(1000);
+const limit = z.coerce.number().int().min(1).max(LARGEST_PAGE);
 
 export const pageQuery = z.object({ cursor, limit: limit.default(30) });
 export type PageQuery = z.infer<typeof pageQuery>;
@@ -23,7 +25,7 @@ export type PageQuery = z.infer<typeof pageQuery>;
 export const searchQuery = pageQuery.extend({ q: line(0, 200).optional() });
 export type SearchQuery = z.infer<typeof searchQuery>;
 
-/** For lists that the phone fetches whole, to sort or search them: most towns then need one request. */
+/** For lists of small items, which most towns can give in one page. */
 export const wholeListQuery = z.object({ cursor, limit: limit.default(200) });
 
 export interface Page<Item> {

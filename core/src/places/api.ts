@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
-import { page, wholeListQuery } from '../api/shapes';
+import { page, pageQuery } from '../api/shapes';
 import { attributeValues } from '../attributes/schema';
 import { featuresOn, manifestOf, type ManifestOn } from '../catalogue/catalogue';
 import { optionalPosition } from '../geo/fields';
@@ -63,6 +63,6 @@ export const listPlaces = endpoint({
   access: 'public',
   feature: '{feature}',
   params: z.object(placesScope),
-  query: wholeListQuery,
+  query: pageQuery,
   response: page(place),
 });
