@@ -1,3 +1,4 @@
+import { writtenCount } from '@belfry/core/api/counts';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { Pill } from '@/components/Pill';
@@ -21,7 +22,7 @@ export function MenuScreen({ menu }: { menu: readonly MenuEntry[] }): ReactNode 
               key={key}
               icon={icon}
               title={title}
-              trailing={waiting > 0 && <Pill label={String(waiting)} tone={badgeTone} />}
+              trailing={waiting > 0 && <Pill label={writtenCount(waiting)} tone={badgeTone} />}
               onPress={() => router.push(`/staff/${key}`)}
             />
           ))}

@@ -3,6 +3,7 @@ import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { CanteenView, Menu } from '@belfry/core/canteen/api';
 import type { MenuInput } from '@belfry/core/canteen/staffApi';
 import type { Day } from '@belfry/core/time/days';
+import { countRows } from '../db/counts';
 import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
@@ -48,8 +49,10 @@ export const selectMenus = (db: Db, query: SearchQuery): Promise<Page<Menu>> =>
 export const allMenus = (db: Db): AsyncIterable<Menu> =>
   cursor(db, `select * from canteen_menus order by day, school nulls first`);
 
-export const countMenus = (db: Db, today: Day): Promise<{ all: number; upcoming: number }> =>
-  db.one(`select count(*) as all, count(*) filter (where day >= $1) as upcoming from canteen_menus`, [today]);
+export const countMenus = async (db: Db, today: Day): Promise<{ all: number; upcoming: number }> => ({
+  all: await countRows(db, 'canteen_menus'),
+  upcoming: await countRows(db, 'canteen_menus where day >= $1', [today]),
+});
 
 export const findMenu = (db: Db, id: string): Promise<Menu | undefined> =>
   db.first(`select * from canteen_menus where id = $1`, [id]);

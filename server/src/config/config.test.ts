@@ -198,3 +198,18 @@ test('opens are daily totals of the last 30 days, without staff and without who'
     { day: '2031-06-30', feature: 'news', opens: 2 },
   ]);
 });
+
+test('counts stop at a thousand, and say so', async ({ town }) => {
+  const addIdeas = (count) =>
+    town.db.run(
+      `insert into ideas (device_id, title, body, created_at) select gen_random_uuid(), 'A bench', 'By the river', now()
+       from generate_series(1, $1::int)`,
+      [count],
+    );
+  const openWork = async () =>
+    (await town.staff.call(api.listInsights)).items.find(({ key }) => key === 'ideas').openWork;
+  await addIdeas(999);
+  expect(await openWork()).toEqual(['Ideas waiting for review: 999']);
+  await addIdeas(5);
+  expect(await openWork()).toEqual(['Ideas waiting for review: 999+']);
+});

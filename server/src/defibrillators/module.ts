@@ -2,6 +2,7 @@ import { found } from '@belfry/core/api/refusal';
 import { listDefibrillators, reportFault } from '@belfry/core/defibrillators/api';
 import { setDefibrillatorStatus, staffDefibrillators } from '@belfry/core/defibrillators/staffApi';
 import { HOUR } from '@belfry/core/time/days';
+import { openWorkOf, tableReadiness } from '../config/readiness';
 import type { Limit } from '../http/limits';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
@@ -9,7 +10,7 @@ import { recurringJob } from '../jobs/job';
 import type { ServerModule } from '../module';
 import { deleteOldFaults, detachFaults, recordFault, settleFaults } from './faults';
 import {
-  countDefibrillators,
+  countToCheck,
   deleteDefibrillator,
   findDefibrillator,
   insertDefibrillator,
@@ -54,13 +55,12 @@ export const defibrillatorsModule: ServerModule = {
   exporters: [defibrillatorsExporter],
   jobs: [recurringJob('delete-old-faults', '41 2 * * *', deleteOldFaults)],
   async readiness({ db }) {
-    const { total, toCheck } = await countDefibrillators(db);
-    const openWork = {
-      en: `Defibrillators still to check: ${toCheck}`,
-      fr: `Défibrillateurs encore à vérifier : ${toCheck}`,
-    };
-    return { defibrillators: { contentCount: total, openWork: toCheck > 0 ? [openWork] : [] } };
+    const openWork = openWorkOf(await countToCheck(db), {
+      en: 'Defibrillators still to check',
+      fr: 'Défibrillateurs encore à vérifier',
+    });
+    return { defibrillators: { ...(await tableReadiness(db, 'defibrillators')), openWork } };
   },
-  workload: async ({ db }) => ({ defibrillators: (await countDefibrillators(db)).toCheck }),
+  workload: async ({ db }) => ({ defibrillators: await countToCheck(db) }),
   eraseDevice: detachFaults,
 };

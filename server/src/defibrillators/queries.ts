@@ -2,6 +2,7 @@ import type { Page, PageQuery, SearchQuery } from '@belfry/core/api/shapes';
 import type { Defibrillator, DefibrillatorStatus } from '@belfry/core/defibrillators/api';
 import type { DefibrillatorInput, StaffDefibrillator } from '@belfry/core/defibrillators/staffApi';
 import type { Context } from '../context';
+import { countRows } from '../db/counts';
 import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
@@ -80,10 +81,8 @@ export const saveStatus = ({ db, now }: Context, id: string, status: Defibrillat
 export const deleteDefibrillator = (db: Db, id: string): Promise<number> =>
   db.run(`delete from defibrillators where id = $1`, [id]);
 
-export const countDefibrillators = (db: Db): Promise<{ total: number; toCheck: number }> =>
-  db.one(
-    `select count(*) as total, count(*) filter (where status = 'under_check') as to_check from defibrillators`,
-  );
+export const countToCheck = (db: Db): Promise<number> =>
+  countRows(db, `defibrillators where status = 'under_check'`);
 
 export const allDefibrillators = (db: Db): AsyncIterable<Defibrillator> =>
   cursor(db, `select * from defibrillators order by lower(name), id`);

@@ -3,7 +3,7 @@ import { listDocuments, listDocumentYears, type DocumentInput } from '@belfry/co
 import { documentsKeys, shelfOf, type DocumentsKey } from '@belfry/core/documents/shelves';
 import { staffDocuments } from '@belfry/core/documents/staffApi';
 import { todayIn } from '@belfry/core/time/days';
-import { engineReadiness } from '../config/engineReadiness';
+import { engineReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';

@@ -3,11 +3,11 @@ import { onlyPage, type Page } from '@belfry/core/api/shapes';
 import { getEvent, listEvents, lookUpEvents, type TownEvent } from '@belfry/core/events/api';
 import { firstDayOf, nextMonth, startOfDay, type Month } from '@belfry/core/events/calendar';
 import { staffEvents } from '@belfry/core/events/staffApi';
+import { tableReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route, type Call } from '../http/route';
 import type { ServerModule } from '../module';
 import {
-  countEvents,
   deleteEvent,
   findEvent,
   insertEvent,
@@ -42,5 +42,5 @@ export const eventsModule: ServerModule = {
   ],
   importers: [eventsImporter],
   exporters: [eventsExporter],
-  readiness: async ({ db }) => ({ events: await countEvents(db) }),
+  readiness: async ({ db }) => ({ events: await tableReadiness(db, 'events') }),
 };

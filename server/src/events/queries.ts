@@ -83,6 +83,3 @@ export const updateEvent = (db: Db, id: string, event: EventInput): Promise<Town
 
 export const deleteEvent = (db: Db, id: string): Promise<number> =>
   db.run(`delete from events where id = $1`, [id]);
-
-export const countEvents = (db: Db): Promise<{ contentCount: number }> =>
-  db.one(`select count(*) as content_count from events`);

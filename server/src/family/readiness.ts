@@ -1,22 +1,20 @@
 import type { InvoicesQuery } from '@belfry/core/family/staffApi';
+import { openWorkOf } from '../config/readiness';
 import type { Context } from '../context';
+import { countRows } from '../db/counts';
 import type { Db } from '../db/database';
 import type { FeatureReadiness } from '../module';
 import { invoiceConditions } from './invoices';
 
-export const countInvoices = async (db: Db, filter: InvoicesQuery['filter']): Promise<number> =>
-  (await db.one<{ count: number }>(`select count(*) from invoices where ${invoiceConditions[filter]}`)).count;
+export const countInvoices = (db: Db, filter: InvoicesQuery['filter']): Promise<number> =>
+  countRows(db, `invoices where ${invoiceConditions[filter]}`);
 
 export async function familyReadiness({ db, payments }: Context): Promise<FeatureReadiness> {
-  const { contentCount } = await db.one<{ contentCount: number }>(
-    `select (select count(*) from children) + (select count(*) from invoices) as content_count`,
-  );
+  const contentCount = await countRows(db, 'children union all select from invoices');
   const owed = await countInvoices(db, 'owed');
   return {
     contentCount,
     missing: payments ? [] : [{ en: 'No payment processor', fr: 'Aucun prestataire de paiement' }],
-    openWork: owed
-      ? [{ en: `Invoices still to be paid: ${owed}`, fr: `Factures restant à payer : ${owed}` }]
-      : [],
+    openWork: openWorkOf(owed, { en: 'Invoices still to be paid', fr: 'Factures restant à payer' }),
   };
 }

@@ -1,3 +1,4 @@
+import { openWorkOf } from '../config/readiness';
 import { recurringJob } from '../jobs/job';
 import type { ServerModule } from '../module';
 import { ideasExporter } from './exporter';
@@ -9,10 +10,10 @@ export const ideasModule: ServerModule = {
   jobs: [recurringJob('delete-unpublished-ideas', '41 2 * * *', deleteOldUnpublished)],
   exporters: [ideasExporter],
   async readiness({ db }) {
-    const waiting = await countPending(db);
-    const openWork = waiting
-      ? [{ en: `Ideas waiting for review: ${waiting}`, fr: `Idées à examiner : ${waiting}` }]
-      : [];
+    const openWork = openWorkOf(await countPending(db), {
+      en: 'Ideas waiting for review',
+      fr: 'Idées à examiner',
+    });
     return { ideas: { contentCount: null, openWork } };
   },
   workload: async ({ db }) => ({ ideas: await countPending(db) }),

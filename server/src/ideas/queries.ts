@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import type { Idea, IdeasQuery, Proposal } from '@belfry/core/ideas/api';
 import type { ProposalsQuery, Review } from '@belfry/core/ideas/staffApi';
 import type { Context } from '../context';
+import { countRows } from '../db/counts';
 import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
@@ -83,8 +84,7 @@ export const selectSupportsOf = (db: Db, deviceId: string, query: PageQuery): Pr
     query,
   );
 
-export const countPending = async (db: Db): Promise<number> =>
-  (await db.one<{ count: number }>(`select count(*) from ideas where status = 'pending'`)).count;
+export const countPending = (db: Db): Promise<number> => countRows(db, `ideas where status = 'pending'`);
 
 export async function eraseIdeasOf({ db }: Context, deviceId: string): Promise<void> {
   await db.run(`delete from idea_supports where device_id = $1`, [deviceId]);

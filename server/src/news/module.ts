@@ -1,12 +1,12 @@
 import { found } from '@belfry/core/api/refusal';
 import { getNewsItem, listNews } from '@belfry/core/news/api';
 import { staffNews } from '@belfry/core/news/staffApi';
+import { tableReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
 import { newsExporter } from './exporter';
 import {
-  countNews,
   deleteNewsItem,
   findNewsItem,
   findPublished,
@@ -31,5 +31,5 @@ export const newsModule: ServerModule = {
     }),
   ],
   exporters: [newsExporter],
-  readiness: async ({ db }) => ({ news: await countNews(db) }),
+  readiness: async ({ db }) => ({ news: await tableReadiness(db, 'news_items') }),
 };

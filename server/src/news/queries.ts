@@ -53,6 +53,3 @@ export const updateNewsItem = (db: Db, id: string, item: NewsInput): Promise<Sta
 
 export const deleteNewsItem = (db: Db, id: string): Promise<number> =>
   db.run(`delete from news_items where id = $1`, [id]);
-
-export const countNews = (db: Db): Promise<{ contentCount: number }> =>
-  db.one(`select count(*) as content_count from news_items`);

@@ -1,20 +1,14 @@
 import { listNotices } from '@belfry/core/notices/api';
 import { noticeFeatures } from '@belfry/core/notices/kinds';
 import { staffNotices } from '@belfry/core/notices/staffApi';
+import { todayIn } from '@belfry/core/time/days';
+import { engineReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
 import { noticesExporter } from './exporter';
 import { publishNotice } from './publish';
-import {
-  countUnexpired,
-  deleteNotice,
-  findNotice,
-  insertNotice,
-  selectForStaff,
-  selectShown,
-  updateNotice,
-} from './queries';
+import { deleteNotice, findNotice, insertNotice, selectForStaff, selectShown, updateNotice } from './queries';
 
 export const noticesModule: ServerModule = {
   routes: [
@@ -30,8 +24,6 @@ export const noticesModule: ServerModule = {
     }),
   ],
   exporters: noticeFeatures.map(noticesExporter),
-  async readiness(context) {
-    const counts = await countUnexpired(context, noticeFeatures);
-    return Object.fromEntries(counts.map(({ key, contentCount }) => [key, { contentCount }]));
-  },
+  readiness: (context) =>
+    engineReadiness(context.db, 'notices', noticeFeatures, 'ends_on >= $2', [todayIn(context)]),
 };

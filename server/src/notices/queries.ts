@@ -79,15 +79,5 @@ export const markAlerted = ({ db, now }: Context, id: string): Promise<StaffNoti
 export const deleteNotice = (db: Db, { feature, id }: NoticeKey): Promise<number> =>
   db.run(`delete from notices where feature = $1 and id = $2`, [feature, id]);
 
-export const countUnexpired = (
-  context: Context,
-  features: readonly NoticeFeature[],
-): Promise<{ key: NoticeFeature; contentCount: number }[]> =>
-  context.db.rows(
-    `select key, (select count(*) from notices where feature = key and ends_on >= $2) as content_count
-     from unnest($1::text[]) as key`,
-    [features, todayIn(context)],
-  );
-
 export const allNotices = (db: Db, feature: NoticeFeature): Promise<Notice[]> =>
   db.rows(`select ${COLUMNS} from notices where feature = $1 order by ends_on desc, id desc`, [feature]);

@@ -1,9 +1,10 @@
 import { listNumbers } from '@belfry/core/numbers/api';
 import { staffNumbers } from '@belfry/core/numbers/staffApi';
+import { tableReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
-import { countNumbers, deleteNumber, findNumber, insertNumber, selectNumbers, updateNumber } from './queries';
+import { deleteNumber, findNumber, insertNumber, selectNumbers, updateNumber } from './queries';
 import { numbersExporter, numbersImporter } from './transfer';
 
 export const numbersModule: ServerModule = {
@@ -19,5 +20,5 @@ export const numbersModule: ServerModule = {
   ],
   importers: [numbersImporter],
   exporters: [numbersExporter],
-  readiness: async ({ db }) => ({ numbers: await countNumbers(db) }),
+  readiness: async ({ db }) => ({ numbers: await tableReadiness(db, 'useful_numbers') }),
 };

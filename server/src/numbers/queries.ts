@@ -18,9 +18,6 @@ export const selectNumbers = (db: Db, query: SearchQuery): Promise<Page<UsefulNu
 export const allNumbers = (db: Db): AsyncIterable<UsefulNumber> =>
   cursor(db, `${LISTED} order by ${ORDER.join()}`, [null]);
 
-export const countNumbers = (db: Db): Promise<{ contentCount: number }> =>
-  db.one(`select count(*) as content_count from useful_numbers`);
-
 export const findNumber = (db: Db, id: string): Promise<UsefulNumber | undefined> =>
   db.first(`select * from useful_numbers where id = $1`, [id]);
 

@@ -1,4 +1,6 @@
+import { writtenCount } from '@belfry/core/api/counts';
 import type { Localized } from '@belfry/core/i18n/language';
+import { countRows } from '../db/counts';
 import type { ServerModule } from '../module';
 import { recordDelivery } from './conversations/delivery';
 import { anonymiseOldMessages, eraseDevice } from './conversations/erase';
@@ -21,7 +23,10 @@ import { residentRoutes } from './resident/routes';
 const unanswered = (count: number): Localized =>
   count === 1
     ? { en: '1 message is still unanswered', fr: '1 message est encore sans réponse' }
-    : { en: `${count} messages are still unanswered`, fr: `${count} messages sont encore sans réponse` };
+    : {
+        en: `${writtenCount(count)} messages are still unanswered`,
+        fr: `${writtenCount(count)} messages sont encore sans réponse`,
+      };
 
 export const officialsModule: ServerModule = {
   routes: [
@@ -49,10 +54,8 @@ export const officialsModule: ServerModule = {
   eraseDevice,
   workload: async (context) => ({ officials: await countInbox(context, { view: 'to_answer' }) }),
   async readiness({ db }) {
-    const { contentCount, waiting } = await db.one<{ contentCount: number; waiting: number }>(
-      `select (select count(*) from officials where active) as content_count,
-              (select count(*) from conversations where waiting) as waiting`,
-    );
+    const contentCount = await countRows(db, 'officials where active');
+    const waiting = await countRows(db, 'conversations where waiting');
     return { officials: { contentCount, openWork: waiting > 0 ? [unanswered(waiting)] : [] } };
   },
 };

@@ -7,7 +7,7 @@ import {
   type PlacesKey,
 } from '@belfry/core/places/api';
 import { placeInputOf, staffPlaces } from '@belfry/core/places/staffApi';
-import { engineReadiness } from '../config/engineReadiness';
+import { engineReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';

@@ -1,11 +1,11 @@
 import { listProcedures } from '@belfry/core/procedures/api';
 import { procedureResource } from '@belfry/core/procedures/staffApi';
+import { tableReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
 import { proceduresExporter } from './exporter';
 import {
-  countProcedures,
   deleteProcedure,
   findProcedure,
   insertProcedure,
@@ -25,5 +25,5 @@ export const proceduresModule: ServerModule = {
     }),
   ],
   exporters: [proceduresExporter],
-  readiness: async ({ db }) => ({ procedures: await countProcedures(db) }),
+  readiness: async ({ db }) => ({ procedures: await tableReadiness(db, 'procedures') }),
 };

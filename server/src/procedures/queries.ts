@@ -45,6 +45,3 @@ export const updateProcedure = (db: Db, id: string, input: ProcedureInput): Prom
 
 export const deleteProcedure = (db: Db, id: string): Promise<number> =>
   db.run(`delete from procedures where id = $1`, [id]);
-
-export const countProcedures = (db: Db): Promise<{ contentCount: number }> =>
-  db.one(`select count(*) as content_count from procedures`);

@@ -1,3 +1,4 @@
+import { openWorkOf } from '../config/readiness';
 import { recurringJob } from '../jobs/job';
 import type { ServerModule } from '../module';
 import { anonymiseOldReports, anonymiseReportsOf } from './anonymise';
@@ -10,9 +11,11 @@ export const reportsModule: ServerModule = {
   exporters: [reportsExporter],
   jobs: [recurringJob('anonymise-reports', '37 2 * * *', anonymiseOldReports)],
   async readiness({ db }) {
-    const open = await countOpenReports(db);
-    const openWork = { en: `Reports still open: ${open}`, fr: `Signalements encore ouverts : ${open}` };
-    return { reports: { contentCount: null, openWork: open > 0 ? [openWork] : [] } };
+    const openWork = openWorkOf(await countOpenReports(db), {
+      en: 'Reports still open',
+      fr: 'Signalements encore ouverts',
+    });
+    return { reports: { contentCount: null, openWork } };
   },
   workload: async ({ db }) => ({ reports: await countOpenReports(db) }),
   eraseDevice: anonymiseReportsOf,

@@ -6,6 +6,7 @@ import type { InboxQuery, StaffReport } from '@belfry/core/reports/staffApi';
 import { fold } from '@belfry/core/text/search';
 import { dayOf } from '@belfry/core/time/days';
 import type { Context } from '../context';
+import { countRows } from '../db/counts';
 import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { selectPage } from '../db/pages';
@@ -107,8 +108,7 @@ export const findPhoto = (
 ): Promise<{ fileId: string } | undefined> =>
   db.first(`select file_id from report_photos where report_id = $1 and file_id = $2`, [reportId, photoId]);
 
-export const countOpenReports = async (db: Db): Promise<number> =>
-  (await db.one<{ count: number }>(`select count(*) from reports where is_open`)).count;
+export const countOpenReports = (db: Db): Promise<number> => countRows(db, 'reports where is_open');
 
 /** For a spreadsheet, so its two dates are the town's days. */
 export const allReports = (db: Db): AsyncIterable<Omit<Report, 'photoUrls'>> =>

@@ -1,4 +1,5 @@
 import { requestsKeys } from '@belfry/core/requests/features';
+import { openWorkOf } from '../config/readiness';
 import type { Db } from '../db/database';
 import type { ByFeature, ServerModule } from '../module';
 import { anonymiseClosed, eraseRequestsOf } from './erasure';
@@ -19,14 +20,10 @@ export const requestsModule: ServerModule = {
   readiness: ({ db }) =>
     byFeature(db, ({ offers, waiting }) => ({
       contentCount: offers,
-      openWork: waiting
-        ? [
-            {
-              en: `Requests waiting for an answer: ${waiting}`,
-              fr: `Demandes en attente de réponse : ${waiting}`,
-            },
-          ]
-        : [],
+      openWork: openWorkOf(waiting, {
+        en: 'Requests waiting for an answer',
+        fr: 'Demandes en attente de réponse',
+      }),
     })),
   workload: ({ db }) => byFeature(db, ({ waiting }) => waiting),
   eraseDevice: eraseRequestsOf,

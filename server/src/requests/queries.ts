@@ -3,6 +3,7 @@ import type { Language } from '@belfry/core/i18n/language';
 import type { Period, TownRequest } from '@belfry/core/requests/api';
 import type { RequestsQuery, StaffRequest } from '@belfry/core/requests/staffApi';
 import type { Context } from '../context';
+import { cappedCount } from '../db/counts';
 import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
 import { NEWEST_FIRST, selectPage, type Listing } from '../db/pages';
@@ -95,7 +96,7 @@ export interface Counts {
 
 export const countWork = (db: Db, feature: string): Promise<Counts> =>
   db.one(
-    `select (select count(*) from request_offers where feature = $1 and not deleted) as offers,
-            (select count(*) from requests where feature = $1 and status = 'pending') as waiting`,
+    `select ${cappedCount('request_offers where feature = $1 and not deleted')} as offers,
+            ${cappedCount(`requests where feature = $1 and status = 'pending'`)} as waiting`,
     [feature],
   );

@@ -1,6 +1,6 @@
 import { listRotas, listZones, rotasKeys, roundsKeys } from '@belfry/core/rotas/api';
 import { staffChanges, staffRotas, staffZones } from '@belfry/core/rotas/staffApi';
-import { engineReadiness } from '../config/engineReadiness';
+import { engineReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';

@@ -2,12 +2,12 @@ import { found } from '@belfry/core/api/refusal';
 import { DONE } from '@belfry/core/api/shapes';
 import { getInfoPage, listInfoPages } from '@belfry/core/town-info/api';
 import { orderInfoPages, staffInfoPages } from '@belfry/core/town-info/staffApi';
+import { tableReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
 import type { ServerModule } from '../module';
 import { infoPagesExporter } from './exporter';
 import {
-  countInfoPages,
   deleteInfoPage,
   findInfoPage,
   insertInfoPage,
@@ -32,5 +32,5 @@ export const townInfoModule: ServerModule = {
     route(orderInfoPages, ({ db, body }) => saveOrder(db, body.ids).then(() => DONE)),
   ],
   exporters: [infoPagesExporter],
-  readiness: async ({ db }) => ({ 'town-info': await countInfoPages(db) }),
+  readiness: async ({ db }) => ({ 'town-info': await tableReadiness(db, 'info_pages') }),
 };

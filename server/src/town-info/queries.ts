@@ -44,6 +44,3 @@ export const saveOrder = (db: Db, ids: readonly string[]): Promise<number> =>
      where ranked.id = info_pages.id`,
     [ids],
   );
-
-export const countInfoPages = (db: Db): Promise<{ contentCount: number }> =>
-  db.one(`select count(*) as content_count from info_pages`);

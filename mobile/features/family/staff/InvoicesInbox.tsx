@@ -1,3 +1,4 @@
+import { writtenCount } from '@belfry/core/api/counts';
 import { getWorkload } from '@belfry/core/config/staffApi';
 import { invoiceFilters, invoiceResource } from '@belfry/core/family/staffApi';
 import type { ReactNode } from 'react';
@@ -22,7 +23,7 @@ export function InvoicesInbox({ toolbar }: { toolbar: ReactNode }): ReactNode {
       toolbar={toolbar}
       filters={invoiceFilters.map((value) => ({
         value,
-        label: t(`filter.${value}`) + (value === 'toRefund' && toRefund ? ` ${toRefund}` : ''),
+        label: t(`filter.${value}`) + (value === 'toRefund' && toRefund ? ` ${writtenCount(toRefund)}` : ''),
         empty: t(`empty.${value}`),
       }))}
       emptyHint={t('invoicesHint')}

@@ -1,3 +1,4 @@
+import { writtenCount } from '@belfry/core/api/counts';
 import { getWorkload } from '@belfry/core/config/staffApi';
 import { positionOf } from '@belfry/core/geo/distance';
 import { labelOf } from '@belfry/core/reports/labels';
@@ -48,7 +49,7 @@ export function ReportsInbox(): ReactNode {
       toolbar={<ImportExport feature="reports" only="export" />}
       filters={reportFilters.map((value) => ({
         value,
-        label: t(`filter.${value}`) + (value === 'open' && waiting ? ` ${waiting}` : ''),
+        label: t(`filter.${value}`) + (value === 'open' && waiting ? ` ${writtenCount(waiting)}` : ''),
         empty: t(`empty.${value}`),
       }))}
       emptyHint={t('emptyHint')}

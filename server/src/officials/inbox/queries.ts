@@ -1,7 +1,8 @@
 import type { Page } from '@belfry/core/api/shapes';
-import { COUNT_CAP, type InboxMessage, type InboxQuery } from '@belfry/core/officials/inboxApi';
+import type { InboxMessage, InboxQuery } from '@belfry/core/officials/inboxApi';
 import { todayIn } from '@belfry/core/time/days';
 import type { Context } from '../../context';
+import { countRows } from '../../db/counts';
 import type { Db } from '../../db/database';
 import { selectPage } from '../../db/pages';
 import { FIRST_BODY } from '../conversations/entries';
@@ -77,13 +78,8 @@ export async function selectInbox(
   );
 }
 
-export async function countInbox(context: Context, filter: Filter, userId?: string): Promise<number> {
-  const { count } = await context.db.one<{ count: number }>(
-    `select count(*) from (select from conversations where ${FILTER} order by due_on limit ${COUNT_CAP}) as counted`,
-    valuesOf(context, filter, userId),
-  );
-  return count;
-}
+export const countInbox = (context: Context, filter: Filter, userId?: string): Promise<number> =>
+  countRows(context.db, `conversations where ${FILTER} order by due_on`, valuesOf(context, filter, userId));
 
 export const findInboxMessage = (
   db: Db,

@@ -1,8 +1,8 @@
 import { found } from '@belfry/core/api/refusal';
 import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import type { HeldMail } from '@belfry/core/officials/conversation';
-import { COUNT_CAP } from '@belfry/core/officials/inboxApi';
 import type { Context } from '../../context';
+import { countRows } from '../../db/counts';
 import type { Db } from '../../db/database';
 import { selectPage } from '../../db/pages';
 import { requireNotEnded } from '../conversations/guards';
@@ -23,8 +23,7 @@ const HELD_FOR_TEAM = `${HELD} and handling = 'team'`;
 export const selectHeldForTeam = (db: Db, query: PageQuery): Promise<Page<HeldMail>> =>
   selectPage(db, { sql: HELD_FOR_TEAM, orderBy: ['received_at', 'id'] }, query);
 
-export const countHeldForTeam = (db: Db): Promise<number> =>
-  db.run(`select from (${HELD_FOR_TEAM}) as held limit ${COUNT_CAP}`);
+export const countHeldForTeam = (db: Db): Promise<number> => countRows(db, `(${HELD_FOR_TEAM}) as held`);
 
 export const selectHeldIn = (db: Db, conversationId: string): Promise<HeldMail[]> =>
   db.rows(`${HELD} and conversation_id = $1 order by received_at`, [conversationId]);

@@ -1,3 +1,4 @@
+import { writtenCount } from '@belfry/core/api/counts';
 import { OPENS_DAYS, type Insight } from '@belfry/core/config/staffApi';
 import { router } from 'expo-router';
 import { useFormats } from '@/hooks/useConfig';
@@ -18,7 +19,9 @@ export function useReadiness(insight: Insight | undefined): Readiness {
   const { missing, contentCount, opens } = insight;
   return {
     lacks: contentCount === 0 ? [...missing, t('noContent')] : missing,
-    content: contentCount ? t('items', { count: contentCount }) : undefined,
+    content: contentCount
+      ? t('items', { count: contentCount, number: writtenCount(contentCount) })
+      : undefined,
     opens: t('opens', { count: opens, number: formats.number(opens), days: OPENS_DAYS }),
   };
 }
