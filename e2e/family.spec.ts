@@ -1,4 +1,4 @@
-import { invoiceResource } from '@belfry/core/family/staffApi';
+import { staffInvoices } from '@belfry/core/family/staffApi';
 import { testLogins } from '@belfry/dev/logins';
 import { testCards } from '@belfry/dev/payments/testCards';
 import { button, dialog, heading, save, shown, tab, textbox } from './support/controls';
@@ -9,7 +9,7 @@ import { signInByMail } from './support/signIn';
 const PAY = 'Pay €12.50';
 
 const bill = (town) =>
-  town.staff.call(invoiceResource.create, {
+  town.staff.call(staffInvoices.create, {
     body: { parentEmail: testLogins.parent, period: 'May 2026', amountCents: 1250 },
   });
 

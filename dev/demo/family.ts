@@ -1,7 +1,7 @@
 import {
   staffBookings,
   staffChildren,
-  invoiceResource,
+  staffInvoices,
   recordCounterPayment,
 } from '@belfry/core/family/staffApi';
 import { addDays, weekdayOf } from '@belfry/core/time/days';
@@ -42,7 +42,7 @@ async function bill({ staff, day }: Demo): Promise<void> {
   ] as const;
   for (const [parentEmail, monthsAgo, description, amountCents] of invoices) {
     const period = formatsFor('en', DEMO_TOWN.timeZone).day(addDays(midMonth, -30 * monthsAgo), 'month');
-    const { id } = await staff.call(invoiceResource.create, {
+    const { id } = await staff.call(staffInvoices.create, {
       body: { parentEmail, period, description, amountCents },
     });
     if (monthsAgo > 1) await staff.call(recordCounterPayment, { params: { id } });

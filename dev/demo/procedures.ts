@@ -1,8 +1,8 @@
 import type { InputOf } from '@belfry/core/api/endpoint';
-import { procedureResource } from '@belfry/core/procedures/staffApi';
+import { staffProcedures } from '@belfry/core/procedures/staffApi';
 import type { Demo } from './demo';
 
-const procedures: InputOf<typeof procedureResource.create, 'body'>[] = [
+const procedures: InputOf<typeof staffProcedures.create, 'body'>[] = [
   {
     title: 'Get or renew a passport',
     situation: 'papers',
@@ -50,5 +50,5 @@ const procedures: InputOf<typeof procedureResource.create, 'body'>[] = [
 ];
 
 export async function fillProcedures({ staff }: Demo): Promise<void> {
-  await Promise.all(procedures.map((body) => staff.call(procedureResource.create, { body })));
+  await Promise.all(procedures.map((body) => staff.call(staffProcedures.create, { body })));
 }

@@ -7,7 +7,7 @@ import { staffDefibrillators } from '@belfry/core/defibrillators/staffApi';
 import { listEvents } from '@belfry/core/events/api';
 import { staffEvents } from '@belfry/core/events/staffApi';
 import { cancelPayment, getInvoice, listInvoices, payInvoice } from '@belfry/core/family/api';
-import { invoiceResource } from '@belfry/core/family/staffApi';
+import { staffInvoices } from '@belfry/core/family/staffApi';
 import { listNews } from '@belfry/core/news/api';
 import { staffNews } from '@belfry/core/news/staffApi';
 import { confirmAddress, getMyConversation, listOfficials, sendMessage } from '@belfry/core/officials/api';
@@ -53,7 +53,7 @@ async function real(content) {
     [staffDefibrillators, content.defibrillators],
     [staffOfficials, content.officials],
     [staffPolls, content.polls],
-    [invoiceResource, content.invoices.map((invoice) => ({ ...invoice, parentEmail: testLogins.parent }))],
+    [staffInvoices, content.invoices.map((invoice) => ({ ...invoice, parentEmail: testLogins.parent }))],
   ]) {
     await town.staff.call(create, { body: item });
   }

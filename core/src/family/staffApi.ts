@@ -81,7 +81,7 @@ const invoices = staffResource({
   input: invoiceInput,
   item: staffInvoice,
 });
-export const invoiceResource = { ...invoices, list: { ...invoices.list, query: invoicesQuery } };
+export const staffInvoices = { ...invoices, list: { ...invoices.list, query: invoicesQuery } };
 
 const action = {
   method: 'post',

@@ -14,7 +14,7 @@ const procedureInput = z.object({
 });
 export type ProcedureInput = z.infer<typeof procedureInput>;
 
-export const procedureResource = staffResource({
+export const staffProcedures = staffResource({
   path: '/staff/procedures',
   feature: 'procedures',
   plural: 'procedures',

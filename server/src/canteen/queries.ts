@@ -3,6 +3,7 @@ import type { Page, SearchQuery } from '@belfry/core/api/shapes';
 import type { CanteenView, Menu } from '@belfry/core/canteen/api';
 import type { MenuInput } from '@belfry/core/canteen/staffApi';
 import type { Day } from '@belfry/core/time/days';
+import { onViolation } from '../db/constraints';
 import { countRows } from '../db/counts';
 import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
@@ -57,33 +58,33 @@ export const countMenus = async (db: Db, today: Day): Promise<{ all: number; upc
 export const findMenu = (db: Db, id: string): Promise<Menu | undefined> =>
   db.first(`select * from canteen_menus where id = $1`, [id]);
 
-/** The unique index would refuse a second menu too, but could not name the field. */
-async function checkedValues(db: Db, input: MenuInput, id: string | null): Promise<unknown[]> {
+const sameDay = onViolation('canteen_menus_day_coalesce_idx', () =>
+  invalidField('day', {
+    en: 'This day already has a menu. Open it from the list to change it.',
+    fr: 'Ce jour a déjà un menu. Ouvrez-le depuis la liste pour le modifier.',
+  }),
+);
+
+async function valuesOf(db: Db, input: MenuInput): Promise<unknown[]> {
   const school = speller(await schoolsFrom(db))(input.school);
-  const taken = await db.run(
-    `select from canteen_menus where day = $1 and school is not distinct from $2 and id is distinct from $3`,
-    [input.day, school, id],
-  );
-  if (taken) {
-    throw invalidField('day', {
-      en: 'This day already has a menu. Open it from the list to change it.',
-      fr: 'Ce jour a déjà un menu. Ouvrez-le depuis la liste pour le modifier.',
-    });
-  }
   return [input.day, school, JSON.stringify(input.dishes), input.note];
 }
 
 export const insertMenu = async (db: Db, input: MenuInput): Promise<Menu> =>
-  db.one(
-    `insert into canteen_menus (day, school, dishes, note) values ($1, $2, $3, $4) returning *`,
-    await checkedValues(db, input, null),
-  );
+  db
+    .one<Menu>(
+      `insert into canteen_menus (day, school, dishes, note) values ($1, $2, $3, $4) returning *`,
+      await valuesOf(db, input),
+    )
+    .catch(sameDay);
 
 export const updateMenu = async (db: Db, id: string, input: MenuInput): Promise<Menu | undefined> =>
-  db.first(
-    `update canteen_menus set day = $1, school = $2, dishes = $3, note = $4 where id = $5 returning *`,
-    [...(await checkedValues(db, input, id)), id],
-  );
+  db
+    .first<Menu>(
+      `update canteen_menus set day = $1, school = $2, dishes = $3, note = $4 where id = $5 returning *`,
+      [...(await valuesOf(db, input)), id],
+    )
+    .catch(sameDay);
 
 export const deleteMenu = (db: Db, id: string): Promise<number> =>
   db.run(`delete from canteen_menus where id = $1`, [id]);

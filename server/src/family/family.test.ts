@@ -10,7 +10,7 @@ import {
 import {
   staffBookings,
   staffChildren,
-  invoiceResource,
+  staffInvoices,
   recordCounterPayment,
 } from '@belfry/core/family/staffApi';
 import { deleteMyAccount } from '@belfry/core/privacy/api';
@@ -26,7 +26,7 @@ async function enrol({ staff }) {
   });
   for (const date of ['2031-03-05', '2031-03-03', '2031-03-04'])
     await staff.call(staffBookings.create, { body: { childId: child.id, service: 'canteen', date } });
-  return { child, invoice: await staff.call(invoiceResource.create, { body: bill }) };
+  return { child, invoice: await staff.call(staffInvoices.create, { body: bill }) };
 }
 
 test('a parent sees what staff entered for their address, and nobody else does', async ({ town }) => {
@@ -54,7 +54,7 @@ test('bookings turn from upcoming to past at the town’s midnight, and owed inv
 }) => {
   await town.setTime('2031-03-03T23:30:00Z');
   await enrol(town);
-  const newer = await town.staff.call(invoiceResource.create, { body: bill });
+  const newer = await town.staff.call(staffInvoices.create, { body: bill });
   await town.staff.call(recordCounterPayment, { params: newer });
 
   const camille = await town.signedIn('parent', CAMILLE);
@@ -76,12 +76,12 @@ test('a double entry or a wrong amount is refused beside its field', async ({ to
   expect(await refused(staffBookings, { childId: child.id, service: 'canteen', date: '2031-03-04' })).toEqual(
     ['date'],
   );
-  expect(await refused(invoiceResource, { ...bill, ref: invoice.ref })).toEqual(['ref']);
+  expect(await refused(staffInvoices, { ...bill, ref: invoice.ref })).toEqual(['ref']);
   for (const amountCents of [0, -5, 12.5, 1_000_001])
-    expect(await refused(invoiceResource, { ...bill, amountCents })).toEqual(['amountCents']);
+    expect(await refused(staffInvoices, { ...bill, amountCents })).toEqual(['amountCents']);
 
-  await town.staff.call(invoiceResource.create, { body: { ...bill, ref: 'F-2031-0002' } });
-  expect((await town.staff.call(invoiceResource.create, { body: bill })).ref).toBe('F-2031-0003');
+  await town.staff.call(staffInvoices.create, { body: { ...bill, ref: 'F-2031-0002' } });
+  expect((await town.staff.call(staffInvoices.create, { body: bill })).ref).toBe('F-2031-0003');
 });
 
 test('deleting an account takes its children and bookings, and leaves the town its invoices', async ({
@@ -92,5 +92,5 @@ test('deleting an account takes its children and bookings, and leaves the town i
   await camille.call(deleteMyAccount);
   expect((await town.staff.call(staffChildren.list)).items).toEqual([]);
   expect((await town.staff.call(staffBookings.list)).items).toEqual([]);
-  expect((await town.staff.call(invoiceResource.list)).items).toEqual([invoice]);
+  expect((await town.staff.call(staffInvoices.list)).items).toEqual([invoice]);
 });

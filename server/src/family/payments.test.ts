@@ -1,7 +1,7 @@
 import { getWorkload } from '@belfry/core/config/staffApi';
 import { cancelPayment, getInvoice, payInvoice } from '@belfry/core/family/api';
 import {
-  invoiceResource,
+  staffInvoices,
   recordCounterPayment,
   recordRefund,
   withdrawInvoice,
@@ -22,7 +22,7 @@ const codeOf = (reply) => reply.body.error?.code;
 
 async function billed(town, parentEmail = testLogins.parent) {
   const body = { parentEmail, period: 'January 2027', amountCents: 1250 };
-  const params = { id: (await town.staff.call(invoiceResource.create, { body })).id };
+  const params = { id: (await town.staff.call(staffInvoices.create, { body })).id };
   const parent = await town.signedIn('parent', parentEmail);
   return {
     body,
@@ -30,7 +30,7 @@ async function billed(town, parentEmail = testLogins.parent) {
     parent,
     start: () => parent.call(payInvoice, { params }),
     close: (session) => parent.attempt(cancelPayment, { params: { id: session.attemptId } }),
-    read: () => town.staff.call(invoiceResource.find, { params }),
+    read: () => town.staff.call(staffInvoices.find, { params }),
   };
 }
 
@@ -147,16 +147,11 @@ test('the counter cancels an open sheet, but gives way to a card that is already
 }) => {
   const open = await billed(town);
   const { clientSecret } = await open.start();
-  expect(codeOf(await town.staff.attempt(invoiceResource.update, open))).toBe('payment_under_way');
+  expect(codeOf(await town.staff.attempt(staffInvoices.update, open))).toBe('payment_under_way');
   await town.staff.call(recordCounterPayment, { params: open.params });
   expect(await open.read()).toMatchObject({ status: 'paid', paymentMethod: 'counter' });
   expect(await town.payments.pay(clientSecret, testCards.succeeding)).toBe(false);
-  for (const endpoint of [
-    withdrawInvoice,
-    recordCounterPayment,
-    invoiceResource.update,
-    invoiceResource.remove,
-  ])
+  for (const endpoint of [withdrawInvoice, recordCounterPayment, staffInvoices.update, staffInvoices.remove])
     expect(codeOf(await town.staff.attempt(endpoint, open))).toBe('already_paid');
 
   const charged = await billed(town);
@@ -179,7 +174,7 @@ test('a second success is flagged for refund until staff have paid it back', asy
 
   await town.staff.call(recordRefund, { params: { id: attemptId } });
   expect((await read()).refunds[0].refundedAt).toMatch(/Z$/);
-  expect((await town.staff.call(invoiceResource.list, { query: { filter: 'toRefund' } })).items).toEqual([]);
+  expect((await town.staff.call(staffInvoices.list, { query: { filter: 'toRefund' } })).items).toEqual([]);
 });
 
 test('a late success pays the invoice and ends the newer attempt, unless the amount has changed', async ({
@@ -200,10 +195,10 @@ test('a late success pays the invoice and ends the newer attempt, unless the amo
   const { params, body, start, close, read } = await billed(town);
   const session = await start();
   await close(session);
-  await town.staff.call(invoiceResource.update, { params, body: { ...body, amountCents: 2000 } });
+  await town.staff.call(staffInvoices.update, { params, body: { ...body, amountCents: 2000 } });
   await lateSuccess(session);
   expect(await read()).toMatchObject({ status: 'unpaid', refunds: [{ amountCents: 1250 }] });
-  expect(codeOf(await town.staff.attempt(invoiceResource.remove, { params }))).toBe('has_attempts');
+  expect(codeOf(await town.staff.attempt(staffInvoices.remove, { params }))).toBe('has_attempts');
 });
 
 test('a payment under way settles when the family space is switched off, and no new one starts', async ({

@@ -3,7 +3,7 @@ import { DONE } from '@belfry/core/api/shapes';
 import {
   staffBookings,
   staffChildren,
-  invoiceResource,
+  staffInvoices,
   recordCounterPayment,
   recordRefund,
   withdrawInvoice,
@@ -31,7 +31,7 @@ export const staffRoutes: Route[] = [
     update: ({ db, params, body }) => updateBooking(db, params.id, body),
     remove: ({ db, params }) => deleteBooking(db, params.id),
   }),
-  ...resourceRoutes(invoiceResource, {
+  ...resourceRoutes(staffInvoices, {
     list: ({ db, query }) => searchInvoices(db, query),
     find: ({ db, params }) => findInvoice(db, params.id),
     create: (call) => insertInvoice(call, call.body),

@@ -1,18 +1,18 @@
 import type { Page, PageQuery } from '@belfry/core/api/shapes';
 import type { Idea, IdeasQuery, Proposal } from '@belfry/core/ideas/api';
 import type { ProposalsQuery, Review } from '@belfry/core/ideas/staffApi';
+import { retentionStart } from '@belfry/core/privacy/retention';
 import type { Context } from '../context';
 import { countRows } from '../db/counts';
 import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
-import { selectPage } from '../db/pages';
+import { NEWEST_FIRST, selectPage } from '../db/pages';
 
 export type StoredIdea = Idea & { deviceId: string };
 
-const latestFirst = { orderBy: ['created_at', 'id'], descending: true };
 const orders = {
-  latest: latestFirst,
-  popular: { ...latestFirst, orderBy: ['support_count', ...latestFirst.orderBy] },
+  latest: NEWEST_FIRST,
+  popular: { ...NEWEST_FIRST, orderBy: ['support_count', ...NEWEST_FIRST.orderBy] },
 };
 
 export const selectPublished = (db: Db, query: IdeasQuery): Promise<Page<Idea>> =>
@@ -21,7 +21,7 @@ export const selectPublished = (db: Db, query: IdeasQuery): Promise<Page<Idea>> 
 export const selectIdeasOf = (db: Db, deviceId: string, query: PageQuery): Promise<Page<Idea>> =>
   selectPage(
     db,
-    { sql: `select * from ideas where device_id = $1`, values: [deviceId], ...latestFirst },
+    { sql: `select * from ideas where device_id = $1`, values: [deviceId], ...NEWEST_FIRST },
     query,
   );
 
@@ -31,7 +31,7 @@ export const searchIdeas = (db: Db, query: ProposalsQuery): Promise<Page<Idea>> 
     {
       sql: `select * from ideas where ($1::text is null or status = $1) and contains_search(title || ' ' || body, $2)`,
       values: [query.filter, query.q],
-      ...latestFirst,
+      ...NEWEST_FIRST,
     },
     query,
   );
@@ -91,9 +91,8 @@ export async function eraseIdeasOf({ db }: Context, deviceId: string): Promise<v
   await db.run(`delete from ideas where device_id = $1`, [deviceId]);
 }
 
-export async function deleteOldUnpublished({ db, now, town }: Context): Promise<void> {
-  await db.run(
-    `delete from ideas where status <> 'published' and created_at < $1::timestamptz - make_interval(months => $2)`,
-    [now, town.retentionMonths],
-  );
+export async function deleteOldUnpublished(context: Context): Promise<void> {
+  await context.db.run(`delete from ideas where status <> 'published' and created_at < $1`, [
+    retentionStart(context),
+  ]);
 }

@@ -1,5 +1,5 @@
 import { listProcedures } from '@belfry/core/procedures/api';
-import { procedureResource } from '@belfry/core/procedures/staffApi';
+import { staffProcedures } from '@belfry/core/procedures/staffApi';
 import { tableReadiness } from '../config/readiness';
 import { resourceRoutes } from '../http/resource';
 import { route } from '../http/route';
@@ -16,7 +16,7 @@ import {
 export const proceduresModule: ServerModule = {
   routes: [
     route(listProcedures, ({ db, query }) => selectProcedures(db, query), { cachedFrom: ['procedures'] }),
-    ...resourceRoutes(procedureResource, {
+    ...resourceRoutes(staffProcedures, {
       list: ({ db, query }) => selectProcedures(db, query),
       find: ({ db, params }) => findProcedure(db, params.id),
       create: ({ db, body }) => insertProcedure(db, body),

@@ -1,5 +1,5 @@
 import { listProcedures } from '@belfry/core/procedures/api';
-import { procedureResource } from '@belfry/core/procedures/staffApi';
+import { staffProcedures } from '@belfry/core/procedures/staffApi';
 import { test } from '@belfry/dev/testing/vitest';
 import { expect } from 'vitest';
 
@@ -7,12 +7,12 @@ test('residents see a procedure as soon as staff add, correct or delete it', asy
   await town.setFeature('procedures', 'on');
   const seen = async () => (await town.guest().call(listProcedures)).items;
   const body = { title: 'Passport', situation: 'papers' };
-  const params = { id: (await town.staff.call(procedureResource.create, { body })).id };
+  const params = { id: (await town.staff.call(staffProcedures.create, { body })).id };
   expect(await seen()).toMatchObject([{ ...body, checklist: '', url: null }]);
 
   const changes = { checklist: 'A photo', url: 'https://passports.example/', byAppointment: true };
-  await town.staff.call(procedureResource.update, { params, body: { ...body, ...changes } });
+  await town.staff.call(staffProcedures.update, { params, body: { ...body, ...changes } });
   expect(await seen()).toMatchObject([changes]);
-  await town.staff.call(procedureResource.remove, { params });
+  await town.staff.call(staffProcedures.remove, { params });
   expect(await seen()).toEqual([]);
 });

@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import { countRows } from '../db/counts';
 import { cursor } from '../db/cursor';
 import type { Db } from '../db/database';
-import { selectPage } from '../db/pages';
+import { NEWEST_FIRST, selectPage } from '../db/pages';
 
 interface Sender {
   deviceId: string | null;
@@ -23,7 +23,6 @@ const withPhotosUnder = (path: string): string => `*, array(
 ) as photo_urls`;
 const FOR_RESIDENT = withPhotosUnder('/reports');
 const FOR_STAFF = withPhotosUnder('/staff/reports');
-const NEWEST_FIRST = { orderBy: ['created_at', 'id'], descending: true };
 
 export const insertReport = (
   { db, now, town, deviceId, language }: Context & Sender,

@@ -1,4 +1,4 @@
-import { invoiceResource, type StaffInvoice } from '@belfry/core/family/staffApi';
+import { staffInvoices, type StaffInvoice } from '@belfry/core/family/staffApi';
 import type { ReactNode } from 'react';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
@@ -10,8 +10,8 @@ import { familyStaffStrings } from './strings';
 
 export function InvoiceForm({ invoice }: { invoice?: StaffInvoice }): ReactNode {
   const t = useStrings(familyStaffStrings);
-  const editor: EditorProps<typeof invoiceResource> = {
-    resource: invoiceResource,
+  const editor: EditorProps<typeof staffInvoices> = {
+    resource: staffInvoices,
     texts: { add: t('addInvoice'), empty: t('empty.all'), emptyHint: t('invoicesHint') },
     row: ({ ref }) => ({ title: ref }),
     blank: { parentEmail: '', period: '', description: '', ref: '' },

@@ -1,6 +1,6 @@
 import { writtenCount } from '@belfry/core/api/counts';
 import { getWorkload } from '@belfry/core/config/staffApi';
-import { invoiceFilters, invoiceResource } from '@belfry/core/family/staffApi';
+import { invoiceFilters, staffInvoices } from '@belfry/core/family/staffApi';
 import type { ReactNode } from 'react';
 import { Pill } from '@/components/Pill';
 import { Inbox } from '@/components/staff/Inbox';
@@ -18,8 +18,8 @@ export function InvoicesInbox({ toolbar }: { toolbar: ReactNode }): ReactNode {
   const toRefund = useApi(getWorkload).data?.waiting.family;
   return (
     <Inbox
-      list={invoiceResource.list}
-      find={invoiceResource.find}
+      list={staffInvoices.list}
+      find={staffInvoices.find}
       toolbar={toolbar}
       filters={invoiceFilters.map((value) => ({
         value,

@@ -1,5 +1,5 @@
 import { situationKeys, situations } from '@belfry/core/procedures/situations';
-import { procedureResource } from '@belfry/core/procedures/staffApi';
+import { staffProcedures } from '@belfry/core/procedures/staffApi';
 import type { ReactNode } from 'react';
 import { ChoiceField, SwitchField } from '@/components/form/ChoiceFields';
 import { TextField } from '@/components/form/TextField';
@@ -17,7 +17,7 @@ export function ProceduresEditor(): ReactNode {
   const options = situationKeys.map((value) => ({ value, label: situations[value].name[language] }));
   return (
     <ContentEditor
-      resource={procedureResource}
+      resource={staffProcedures}
       toolbar={<ImportExport feature="procedures" only="export" />}
       texts={{ add: t('add'), empty: shared('empty'), emptyHint: t('emptyHint') }}
       row={({ title, situation }) => ({

@@ -1,5 +1,5 @@
 import { payInvoice } from '@belfry/core/family/api';
-import { staffBookings, staffChildren, invoiceResource, withdrawInvoice } from '@belfry/core/family/staffApi';
+import { staffBookings, staffChildren, staffInvoices, withdrawInvoice } from '@belfry/core/family/staffApi';
 import { exportList, importFile } from '@belfry/core/imports/staffApi';
 import { testCards } from '@belfry/dev/payments/testCards';
 import { test } from '@belfry/dev/testing/vitest';
@@ -51,7 +51,7 @@ test('importing invoices again corrects those that are payable, and undoes no st
       ...[1, 2, 3, 4, 5].map((ref) => `${ref};parent@home.example;Janvier 2027;${amount};Impayée`),
     ].join('\n');
   await upload(town, file('12,50 €'));
-  const [, withdrawn, pending, failed, paid] = await listed(town, invoiceResource);
+  const [, withdrawn, pending, failed, paid] = await listed(town, staffInvoices);
   const parent = await town.signedIn('parent');
   const open = async (invoice) => (await parent.call(payInvoice, { params: invoice })).clientSecret;
   await town.staff.call(withdrawInvoice, { params: withdrawn });
@@ -62,7 +62,7 @@ test('importing invoices again corrects those that are payable, and undoes no st
   expect(await upload(town, file('20'))).toMatchObject({ created: 0, problems: [] });
   expect(await upload(town, await exported(town, 'invoices'))).toMatchObject({ created: 0, problems: [] });
   expect(
-    (await listed(town, invoiceResource)).map(({ status, amountCents }) => `${status} ${amountCents}`),
+    (await listed(town, staffInvoices)).map(({ status, amountCents }) => `${status} ${amountCents}`),
   ).toEqual(['unpaid 2000', 'withdrawn 1250', 'pending 1250', 'failed 2000', 'paid 1250']);
   expect(await upload(town, file('30').replaceAll('2027', '2028'))).toMatchObject({ updated: 0, leftOut: 5 });
 });
@@ -76,7 +76,7 @@ parent@home.example,May 2026,After-school care,12.50,
 parent@home.example,May 2026,Credit note,-5,`;
   expect(linesOf(await upload(town, file))).toEqual([4]);
   expect(await upload(town, file)).toMatchObject({ created: 0, updated: 2 });
-  expect(await listed(town, invoiceResource)).toMatchObject([
+  expect(await listed(town, staffInvoices)).toMatchObject([
     { ref: expect.stringMatching(/^F-\d{4}-0002$/), amountCents: 1250, status: 'unpaid' },
     { amountCents: 4180, status: 'paid', paidAt: '2026-06-15T10:00:00.000Z' },
   ]);
