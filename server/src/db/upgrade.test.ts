@@ -30,7 +30,7 @@ test('a message taken just before an upgrade is kept, found and mailed after it'
   const [DATABASE_URL, device] = [await databaseBefore('062'), randomUUID()];
   const before = openDatabase(DATABASE_URL, log);
   const official = await before.one(
-    `insert into officials (name, role, portfolio, email, position) values ($1, $2, $3, $4, 1) returning id`,
+    `insert into officials (name, role, portfolio, email, role_rank) values ($1, $2, $3, $4, 1) returning id`,
     [INES.name, INES.role, INES.portfolio, INES.email],
   );
   const { receipt } = await before.one(
@@ -40,6 +40,7 @@ test('a message taken just before an upgrade is kept, found and mailed after it'
   );
   await before.close();
 
+  await migrate(DATABASE_URL, MIGRATIONS, log);
   const town = await townFor({ settings: { DATABASE_URL } });
   const resident = town.guest({ 'X-Device-Id': device });
   const kept = [{ id: receipt.id, ref: 'M-2026-0001', subject: MESSAGE.subject }];
