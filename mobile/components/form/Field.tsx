@@ -39,7 +39,12 @@ export function useField<Values extends FieldValues>({
   const t = useStrings(commonStrings);
   const { field, fieldState } = useController({ control: form.control, name });
   const error = fieldState.error?.message ?? fieldState.error?.root?.message;
-  return { field, frame: { label: optional ? t('optional', { label }) : label, hint, error } };
+  // After a reset that leaves it no value, the controller would show the one that it started with: a discarded draft's.
+  const value = form.getValues(name);
+  return {
+    field: { ...field, value },
+    frame: { label: optional ? t('optional', { label }) : label, hint, error },
+  };
 }
 
 /** A label above a control, and its error or hint below. */
