@@ -1,9 +1,9 @@
 import { orderOfficials } from '@belfry/core/officials/staffApi';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { DragList } from '@/components/DragList';
 import { Screen } from '@/components/Screen';
-import { useApiAction } from '@/hooks/useApi';
+import { useSavedOrder } from '@/components/staff/useSavedOrder';
 import { useStrings } from '@/hooks/useStrings';
 import { confirm } from '@/store/confirmStore';
 import { useCouncil } from '../staff.service';
@@ -11,21 +11,16 @@ import { editorStrings } from './strings';
 
 export function CouncilOrderScreen(): ReactNode {
   const t = useStrings(editorStrings);
-  const { mutate } = useApiAction(orderOfficials);
-  // The order on its way to the server, which the list follows meanwhile.
-  const [wanted, setWanted] = useState<string[]>([]);
-  const items = useCouncil()
-    .filter(({ active }) => active)
-    .sort((one, other) => wanted.indexOf(one.id) - wanted.indexOf(other.id))
-    .map(({ id, name, role }) => ({ key: id, title: name, subtitle: role }));
-
-  function reorder(ids: string[]): void {
-    setWanted(ids);
-    mutate({ body: { ids } }, { onSettled: () => setWanted([]) });
-  }
+  const order = useSavedOrder(
+    orderOfficials,
+    useCouncil()
+      .filter(({ active }) => active)
+      .map(({ id, name, role }) => ({ key: id, title: name, subtitle: role })),
+  );
 
   async function orderByRole(): Promise<void> {
-    if (await confirm({ title: t('byRoleTitle'), body: t('byRoleBody'), action: t('byRole') })) reorder([]);
+    if (await confirm({ title: t('byRoleTitle'), body: t('byRoleBody'), action: t('byRole') }))
+      order.onReorder([]);
   }
 
   return (
@@ -36,7 +31,7 @@ export function CouncilOrderScreen(): ReactNode {
       scroll={false}
       actions={<Button kind="secondary" label={t('byRole')} onPress={orderByRole} />}
     >
-      <DragList items={items} onReorder={reorder} hint={t('orderHint')} />
+      <DragList hint={t('orderHint')} {...order} />
     </Screen>
   );
 }
