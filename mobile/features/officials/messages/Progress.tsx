@@ -8,8 +8,8 @@ import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import { useIsCramped } from '@/hooks/useWindow';
-import { useToday } from '../officials.service';
 import { summaryStrings } from '../strings';
 import { messageStrings } from './strings';
 

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useSection } from '@/components/staff/section';
 import { TwoPanes } from '@/components/staff/TwoPanes';
 import { ConversationPane } from './conversation/ConversationPane';
-import { Inbox } from './inbox/Inbox';
+import { MessagesInbox } from './inbox/MessagesInbox';
 
 /** /staff/messages, then a conversation's id. */
 export function MessagesSection(): ReactNode {
   const [opened] = useSection().path;
   return (
     <TwoPanes
-      list={<Inbox openId={opened} />}
+      list={<MessagesInbox openId={opened} />}
       detail={opened && <ConversationPane key={opened} id={opened} />}
     />
   );

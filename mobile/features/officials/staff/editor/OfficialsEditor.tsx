@@ -9,7 +9,7 @@ import { ContentEditor } from '@/components/staff/ContentEditor';
 import { ImportExport } from '@/components/staff/imports/ImportExport';
 import { useSection } from '@/components/staff/section';
 import { useStrings } from '@/hooks/useStrings';
-import { useToday } from '../../officials.service';
+import { useToday } from '@/hooks/useToday';
 import { toolStrings } from '../tools/strings';
 import { ChangeLog } from './ChangeLog';
 import { AbsenceFields, MessageFields, ProfileFields, TermFields } from './OfficialFields';

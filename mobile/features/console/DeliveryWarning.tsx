@@ -1,11 +1,11 @@
 import { getDeliveryFailures } from '@belfry/core/delivery/staffApi';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { useApi } from '@/hooks/useApi';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { defineStrings } from '@/services/i18n';
-import { Banner } from '../Banner';
 
 const deliveryStrings = defineStrings('delivery', {
   en: {

@@ -27,7 +27,7 @@ const LIVE = { refetchInterval: 30_000, keepPrevious: true };
 const withCount = (label: string, count = 0): string =>
   count === 0 ? label : `${label} ${count < COUNT_CAP ? count : `${COUNT_CAP - 1}+`}`;
 
-export function Inbox({ openId }: { openId?: string }): ReactNode {
+export function MessagesInbox({ openId }: { openId?: string }): ReactNode {
   const t = useStrings(inboxStrings);
   const tool = useStrings(toolStrings);
   const section = useSection();
