@@ -22,10 +22,7 @@ interface Props {
 
 /** It takes hold on first touch. Keyboards and screen readers pass it by, and use the arrows. */
 function Handle({ onGrab }: Pick<Props, 'onGrab'>): ReactNode {
-  // React's own listener would run after the list's, which then takes all earlier scrolling for part of the drag.
-  const listen = (handle: View | null): void =>
-    void (handle && Object.assign(handle, { onpointerdown: onGrab }));
-  const grabbing = Platform.OS === 'web' ? { ref: listen } : { onTouchStart: onGrab };
+  const grabbing = Platform.OS === 'web' ? { onPointerDown: onGrab } : { onTouchStart: onGrab };
   return (
     <View aria-hidden collapsable={false} style={useStyles().handle} {...grabbing}>
       <Icon name="reorder-two-outline" size={24} colour="muted" />

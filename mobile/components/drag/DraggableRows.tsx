@@ -1,9 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
 import { commonStrings } from '@/constants/strings';
 import { useStrings } from '@/hooks/useStrings';
 import { Announcement } from '../Announcement';
@@ -11,6 +10,7 @@ import type { DragItem, DragListProps } from '../DragList';
 import { useContentStyle } from '../Screen';
 import { Text } from '../Text';
 import { DragRow } from './DragRow';
+import { useGrab } from './useGrab';
 
 const inBrowser = Platform.OS === 'web';
 
@@ -27,12 +27,10 @@ function tick(): void {
 export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactNode {
   const t = useStrings(commonStrings);
   const [lastMove, setLastMove] = useState<string>();
-  // The list clears these two only when the order changes. Left over, they make the next row jump or stick.
-  const motion = useRef<Record<'activeIndexAnim' | 'touchTranslate', SharedValue<number>>>(undefined);
-  const putBack = (): void => motion.current?.activeIndexAnim.set(-1);
+  const grab = useGrab();
 
   function lift(): void {
-    motion.current?.touchTranslate.set(0);
+    grab.lift();
     tick();
   }
 
@@ -64,8 +62,8 @@ export function DraggableRows({ items, onReorder, hint }: DragListProps): ReactN
         }}
         onDragBegin={lift}
         onPlaceholderIndexChange={tick}
-        onAnimValInit={(values) => (motion.current = values)}
-        onDragEnd={({ from, to }) => (from === to ? putBack() : move(from, to))}
+        {...grab.listProps}
+        onDragEnd={({ from, to }) => (from === to ? grab.putBack() : move(from, to))}
         ListHeaderComponent={
           hint ? (
             <Text variant="small" colour="muted" style={styles.hint}>
