@@ -1,6 +1,6 @@
 import { offsetOf, type Camera, type Size } from '@belfry/core/geo/camera';
 import { Image } from 'expo-image';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Palette } from '@/constants/theme';
 import { useColours } from '@/hooks/useTheme';

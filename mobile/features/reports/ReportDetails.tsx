@@ -1,6 +1,6 @@
 import { positionOf } from '@belfry/core/geo/distance';
 import type { Report } from '@belfry/core/reports/api';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Inline } from '@/components/Layout';
 import { hasMap, PinMap } from '@/components/map/PinMap';

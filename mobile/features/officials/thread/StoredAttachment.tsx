@@ -1,5 +1,5 @@
 import type { StoredFile } from '@belfry/core/files/api';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { PrivatePhoto } from '@/components/PrivatePhoto';
 import { useStrings } from '@/hooks/useStrings';

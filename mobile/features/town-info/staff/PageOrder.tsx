@@ -1,5 +1,5 @@
 import { orderInfoPages, staffInfoPages } from '@belfry/core/town-info/staffApi';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DragList } from '@/components/DragList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';

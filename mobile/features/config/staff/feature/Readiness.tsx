@@ -1,4 +1,4 @@
-import { type FeatureKey } from '@belfry/core/catalogue/catalogue';
+import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';

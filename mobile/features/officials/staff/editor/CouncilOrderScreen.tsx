@@ -1,5 +1,5 @@
 import { orderOfficials } from '@belfry/core/officials/staffApi';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { DragList } from '@/components/DragList';
 import { Screen } from '@/components/Screen';
