@@ -20,7 +20,7 @@ jest.mock('expo-image-manipulator', () => {
       saveAsync: async () => ({ uri: `${height}.jpg` }),
     }),
   });
-  return { SaveFormat: {}, ImageManipulator: { manipulate: () => context(4000) } };
+  return { SaveFormat: {}, ImageManipulator: { manipulate: (uri) => context(uri === 'small' ? 900 : 4000) } };
 });
 
 const MB = 1024 * 1024;
@@ -42,6 +42,14 @@ test('a small photo is left as it is, unless the server cannot read its format',
   expect(await fitFile({ ...photo, mediaType: 'image/heic' }, { photoBytes: MB })).toMatchObject({
     name: 'hole.jpg',
     mediaType: 'image/jpeg',
+  });
+});
+
+test('a light picture of many pixels is reduced all the same, since the server might refuse it', async () => {
+  const plan = { uri: 'big', name: 'plan.webp', mediaType: 'image/webp', size: 1000 };
+  expect(await fitFile(plan, { photoBytes: 10 * MB })).toMatchObject({
+    size: 1_600_000,
+    mediaType: 'image/png',
   });
 });
 

@@ -43,14 +43,23 @@ export function sourcesFor({ pdfBytes }: FileLimits): Source[] {
 export const loadShrinker = (): Promise<typeof import('@/services/outbox/shrinkPhoto')> =>
   import('@/services/outbox/shrinkPhoto');
 
+/** A picture that cannot be reduced here goes as it is, and the server says what is wrong with it, if anything. */
+export const reduced = (picture: LocalFile): Promise<LocalFile> =>
+  loadShrinker()
+    .then(({ withFewPixels }) => withFewPixels(picture))
+    .catch(() => picture);
+
 /** The file within its limit, or an ApiError that says why it cannot be. */
-export async function fitFile(file: LocalFile, { photoBytes, pdfBytes }: FileLimits): Promise<LocalFile> {
+export async function fitFile(picked: LocalFile, { photoBytes, pdfBytes }: FileLimits): Promise<LocalFile> {
   const t = outboxStrings();
-  const accepted = isPdf(file) ? pdfBytes !== undefined : file.mediaType.startsWith('image/');
-  if (!accepted) throw new ApiError('refused', t('notAccepted', { name: file.name }));
-  const limit = isPdf(file) ? pdfBytes : photoBytes;
+  const accepted = isPdf(picked) ? pdfBytes !== undefined : picked.mediaType.startsWith('image/');
+  if (!accepted) throw new ApiError('refused', t('notAccepted', { name: picked.name }));
+  const limit = (isPdf(picked) ? pdfBytes : photoBytes) ?? Infinity;
   // A picture in a format that the server does not read is made a JPEG, however small it is.
-  if (!limit || (file.size <= limit && [PDF, ...PHOTOS].includes(file.mediaType))) return file;
+  const fits = ({ size, mediaType }: LocalFile): boolean =>
+    size <= limit && [PDF, ...PHOTOS].includes(mediaType);
+  const file = fits(picked) && !isPdf(picked) ? await reduced(picked) : picked;
+  if (fits(file)) return file;
   const shrunk = !isPdf(file) && (await (await loadShrinker()).shrinkPhoto(file, limit));
   if (!shrunk) throw new ApiError('refused', t('tooLarge', { name: file.name, size: limit / MEGABYTE }));
   return shrunk;

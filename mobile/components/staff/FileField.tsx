@@ -17,6 +17,7 @@ import { Button } from '../Button';
 import { Field, useField, type FieldProps } from '../form/Field';
 import { UPLOADING } from '../form/SubmitButton';
 import { Inline } from '../Layout';
+import { reduced } from '../outbox/attach';
 import { Picture } from '../Picture';
 import { staffKitStrings } from './strings';
 
@@ -36,7 +37,8 @@ export function FileField<Values extends FieldValues>({ kind, feature, ...props 
 
   const upload = useMutation({
     mutationKey: UPLOADING,
-    mutationFn: async (file: LocalFile) => {
+    mutationFn: async (picked: LocalFile) => {
+      const file = isImage ? await reduced(picked) : picked;
       const endpoint = isImage ? uploadImage : uploadPdf;
       const { maxBytes } = endpoint.upload;
       if (file.size > maxBytes) throw new ApiError('refused', t('tooLarge', { size: maxBytes / MEGABYTE }));
