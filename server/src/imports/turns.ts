@@ -5,14 +5,17 @@ export type Many<Item> = Iterable<Item> | AsyncIterable<Item>;
 /** Milliseconds of work after which residents' requests get their turn. */
 const TURN = 5;
 
+async function* takeTurns<Item>(items: Many<Item>): AsyncGenerator<Item> {
+  let turnStart = performance.now();
+  for await (const item of items) {
+    if (performance.now() - turnStart > TURN) turnStart = await breathe().then(() => performance.now());
+    yield item;
+  }
+}
+
+/** A list can be gone through this way as often as wanted. */
 export const inTurns = <Item>(items: Many<Item>): AsyncIterable<Item> => ({
-  async *[Symbol.asyncIterator]() {
-    let turnStart = performance.now();
-    for await (const item of items) {
-      if (performance.now() - turnStart > TURN) turnStart = await breathe().then(() => performance.now());
-      yield item;
-    }
-  },
+  [Symbol.asyncIterator]: () => takeTurns(items),
 });
 
 /** Few enough to die young: what outlives two of V8's minor collections stays until a full one. */

@@ -10,7 +10,7 @@ import { KeyIndex } from '../imports/keyIndex';
 import { LeftOut } from '../imports/readEach';
 import type { Session } from '../imports/session';
 import type { List } from '../imports/spool';
-import { inBatches, inTurns, some } from '../imports/turns';
+import { inBatches, some } from '../imports/turns';
 import { upsertById } from '../imports/upsert';
 import { askZone, type ZoneFinder } from './importZone';
 import { eachRota, type SourcedRota } from './rotas';
@@ -56,25 +56,31 @@ async function saveCollections(
   feature: RotasKey,
   collections: List<Collection>,
 ): Promise<void> {
-  const bins = new Map<string, Collection & { days: Day[] }>();
+  const listed = newSpool<Collection>();
   let [first, last] = ['9999', ''];
-  for await (const collection of inTurns(collections)) {
-    const [{ day }, key] = [collection, binOf(collection)];
-    if (!bins.get(key)?.days.push(day)) bins.set(key, { days: [day], ...collection });
+  const alike = await KeyIndex.of(collections, (collection) => {
+    const { day } = collection;
     [first, last] = [day < first ? day : first, day > last ? day : last];
-  }
+    listed.push(collection);
+    return binOf(collection);
+  });
+  const firstOfEachBin = [...Array(listed.length).keys()].filter((index) => alike.firstLike(index) === index);
   const isBeyondFile = (day: Day): boolean => day < first || day > last;
 
   const stored = await newSpool<SourcedRota>().fill(eachRota(db, feature));
   const storedByBin = await KeyIndex.of(stored, binOf);
-  for await (const batch of inBatches(bins)) {
+  for await (const firsts of inBatches(firstOfEachBin)) {
+    const batch = firsts.map((index) => ({
+      days: Array.from(alike.from(index), (other) => listed.at(other).day),
+      ...listed.at(index),
+    }));
     const zoneIds = await ensureZones(
       db,
       feature,
-      batch.flatMap(([, { zoneName }]) => zoneName ?? []),
+      batch.flatMap(({ zoneName }) => zoneName ?? []),
     );
-    const rotas = batch.map(([key, { zoneName, sourceName, days }]) => {
-      const index = [...storedByBin.get(key)].at(-1);
+    const rotas = batch.map(({ zoneName, sourceName, days }) => {
+      const index = [...storedByBin.get(binOf({ zoneName, sourceName }))].at(-1);
       const {
         id,
         name,

@@ -49,7 +49,11 @@ type Stored = Pick<StaffInvoice, 'id' | keyof typeof columns | 'paymentRef'>;
 type Listed = InvoiceInput & { status: Stored['status'] | null; paidAt: string | null; numbered: boolean };
 
 const allInvoices = ({ db }: Context): AsyncIterable<Stored> =>
-  cursor(db, `select * from invoices order by created_at, ref`);
+  cursor(
+    db,
+    `select id, ref, parent_email, period, description, amount_cents, status, paid_at, payment_ref
+     from invoices order by created_at, ref`,
+  );
 
 type InvoiceFinder = (ref: string) => Stored | undefined;
 

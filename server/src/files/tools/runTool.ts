@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import type { Socket } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { MEGABYTE } from '@belfry/core/files/api';
 import pLimit from 'p-limit';
@@ -16,7 +17,8 @@ const MOST_MEMORY = 120 * MEGABYTE;
 const LONGEST_IDLE = 1000;
 
 const oneAtATime = pLimit(1);
-let running: { name: keyof Tools; child: ChildProcess; exit: Promise<unknown> } | undefined;
+let running:
+  { name: keyof Tools; child: ChildProcess; exit: Promise<unknown>; complaints: string[] } | undefined;
 let idle: NodeJS.Timeout | undefined;
 
 function start(name: keyof Tools): NonNullable<typeof running> {
@@ -25,10 +27,12 @@ function start(name: keyof Tools): NonNullable<typeof running> {
     // It reads what strangers send, and has no use for the server's secrets.
     env: {},
     serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
   });
   child.channel?.unref();
-  return { name, child, exit: Promise.allSettled([once(child, 'exit')]) };
+  const complaints: string[] = [];
+  (child.stderr as Socket).unref().on('data', (text) => complaints.push(String(text)));
+  return { name, child, complaints, exit: Promise.allSettled([once(child, 'exit')]) };
 }
 
 async function stop(): Promise<void> {
@@ -49,11 +53,14 @@ export const runTool = <Name extends keyof Tools>(
   oneAtATime(async () => {
     clearTimeout(idle);
     if (running?.name !== name || !running.child.connected) await stop();
-    const { child, exit } = (running ??= start(name));
+    const { child, exit, complaints } = (running ??= start(name));
     child.ref();
     child.send(path);
     const [answer] = await Promise.race([once(child, 'message'), exit.then(() => [])]);
-    if (!answer) throw new Error(`${name} ended with no answer (${child.signalCode ?? child.exitCode}).`);
+    if (!answer)
+      throw new Error(
+        `${name} ended with no answer (${child.signalCode ?? child.exitCode}). ${complaints.join('')}`,
+      );
     child.unref();
     if (answer.memory > MOST_MEMORY) await stop();
     else idle = setTimeout(() => void oneAtATime(stop), LONGEST_IDLE).unref();

@@ -2,6 +2,7 @@ import { fold } from '@belfry/core/text/search';
 import { addDays, clockTimeOf, dayOf, type ClockTime, type Day } from '@belfry/core/time/days';
 import { day as validDay } from '@belfry/core/validation/fields';
 import type { Many } from '../turns';
+import { checked } from './checked';
 
 export const dateOrders = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof dateOrders)[number];
@@ -18,7 +19,7 @@ const SERIAL_ORIGIN = '1899-12-30';
 /** A two-digit year is from 1970 to 2069. */
 function dayFrom(year = '', month = '', date = ''): Day | undefined {
   const fullYear = year.length === 2 ? (year < '70' ? '20' : '19') + year : year;
-  return validDay.safeParse(`${fullYear}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`).data;
+  return checked(validDay, `${fullYear}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`).value;
 }
 
 /** A moment with its offset from UTC, as open-data portals write it, falls on the town's day and not on its own. */
@@ -27,7 +28,7 @@ const momentIn = (text: string): string | undefined =>
 
 /** 2024-01-31, 31/01/24, 31.01.2024 08:30, "mercredi 31 janvier 2024", "Jan 31st, 2024", 20240131 or 45322. */
 export function readDay(text: string, order: DateOrder, timeZone: string): Day | undefined {
-  if (momentIn(text)) return validDay.safeParse(dayOf(text, timeZone)).data;
+  if (momentIn(text)) return checked(validDay, dayOf(text, timeZone)).value;
   const date = fold(text).replace(TIME_OF_DAY, '').replace(WEEKDAY, '');
   if (/^\d{5}(?:[.,]\d+)?$/.test(date)) return addDays(SERIAL_ORIGIN, parseInt(date));
   if (/^\d{8}$/.test(date)) return dayFrom(date.slice(0, 4), date.slice(4, 6), date.slice(6));

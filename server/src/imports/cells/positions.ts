@@ -44,18 +44,18 @@ export function readPair(text: string, townHall: TownHall): Position | undefined
 
 /** Why a position cannot be put on the town's map, if it cannot. */
 export function objectionTo(position: Position, townHall: TownHall): Localized | undefined {
-  const shown = `${position.lat}, ${position.lng}`;
+  const shown = (): string => `${position.lat}, ${position.lng}`;
   if (Math.abs(position.lat) > 90 || Math.abs(position.lng) > 180) {
     return {
-      en: `The coordinates ${shown} are not latitude and longitude. Export the file in WGS 84 (GPS), not in metres.`,
-      fr: `Les coordonnées ${shown} ne sont pas une latitude et une longitude. Exportez le fichier en WGS 84 (GPS), pas en mètres.`,
+      en: `The coordinates ${shown()} are not latitude and longitude. Export the file in WGS 84 (GPS), not in metres.`,
+      fr: `Les coordonnées ${shown()} ne sont pas une latitude et une longitude. Exportez le fichier en WGS 84 (GPS), pas en mètres.`,
     };
   }
   const km = Math.ceil(kmFrom(townHall, position));
   if (km <= FARTHEST_KM) return undefined;
   const looksSwapped = kmFrom(townHall, swapped(position)) <= FARTHEST_KM;
   return {
-    en: `The position ${shown} is ${km} km from the town hall, and the limit is ${FARTHEST_KM} km.${looksSwapped ? ' Latitude and longitude look swapped.' : ''}`,
-    fr: `La position ${shown} est à ${km} km de la mairie, pour une limite de ${FARTHEST_KM} km.${looksSwapped ? ' Latitude et longitude semblent inversées.' : ''}`,
+    en: `The position ${shown()} is ${km} km from the town hall, and the limit is ${FARTHEST_KM} km.${looksSwapped ? ' Latitude and longitude look swapped.' : ''}`,
+    fr: `La position ${shown()} est à ${km} km de la mairie, pour une limite de ${FARTHEST_KM} km.${looksSwapped ? ' Latitude et longitude semblent inversées.' : ''}`,
   };
 }

@@ -1,4 +1,5 @@
 import { email, phone, webAddress } from '@belfry/core/validation/fields';
+import { checked } from './checked';
 import { keyword } from './text';
 
 const YES = new Set(['yes', 'y', 'true', 't', 'oui', 'o', 'vrai', 'x', '1']);
@@ -21,15 +22,14 @@ export function readPhone(text: string): string | undefined {
     .trim()
     .replace(/^([1-9]\d{8})(?:[.,]0)?$/, '0$1')
     .replace(/^33\d{9}$/, '+$&');
-  return phone.safeParse(FRENCH_NUMBER.exec(number)?.[0] ?? number).data;
+  return checked(phone, FRENCH_NUMBER.exec(number)?.[0] ?? number).value;
 }
 
 /** The first of the addresses in a cell, also from "Name <name@example.org>". */
 export const readEmail = (text: string): string | undefined =>
-  email.safeParse(/<([^<>]+)>/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '').split(/(?<=@\S+)[;,/ ]/)[0])
-    .data;
+  checked(email, /<([^<>]+)>/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '').split(/(?<=@\S+)[;,/ ]/)[0])
+    .value;
 
 export const readWebAddress = (text: string): string | undefined =>
-  webAddress.safeParse(
-    /^[\w-]+(?:\.[\w-]+)+(?<!\.pdf|\.docx?)(?:\/|$)/i.test(text) ? `https://${text}` : text,
-  ).data;
+  checked(webAddress, /^[\w-]+(?:\.[\w-]+)+(?<!\.pdf|\.docx?)(?:\/|$)/i.test(text) ? `https://${text}` : text)
+    .value;

@@ -3,6 +3,7 @@ import type { Localized } from '@belfry/core/i18n/language';
 import type { ClockTime, Day } from '@belfry/core/time/days';
 import { describeIssue } from '@belfry/core/validation/issues';
 import type { z } from 'zod';
+import { checked } from '../cells/checked';
 import { readDay, readMonth, readTime } from '../cells/dates';
 import { readCents, readInteger, readNumber, withoutUnit } from '../cells/numbers';
 import { objectionTo, readLatLng, readPair } from '../cells/positions';
@@ -157,9 +158,9 @@ export class Row<Key extends string = string> {
     schema: Schema,
     values: Partial<Record<keyof z.input<Schema>, unknown>>,
   ): z.output<Schema> {
-    const result = schema.safeParse(values);
-    if (result.success) return result.data;
-    const [issue] = result.error.issues as [z.core.$ZodIssue];
+    const result = checked(schema, values);
+    if (!result.issues) return result.value;
+    const [issue] = result.issues;
     const key = String(issue.path[0]) as Key;
     if (!(key in this.reading.columns)) this.leaveOut(describeIssue(issue));
     const { [key as string]: atFault, ...others } = values as Record<string, unknown>;

@@ -105,7 +105,9 @@ const roleOf = (item: Listed): string =>
 
 async function saveCouncil(context: Context, items: Matched<Listed>[]): Promise<void> {
   const { db, town } = context;
-  const rows = items.map((item) => ({ ...item, role: roleOf(item), roleRank: rankOfRole(roleOf(item)) }));
+  const rows = items.map((item) =>
+    Object.assign(item, { role: roleOf(item), roleRank: rankOfRole(roleOf(item)) }),
+  );
   const fields = [
     'name',
     'role',
@@ -162,7 +164,7 @@ export const councilImporter = tableImporter({
       neighbourhoods: row.list('neighbourhoods'),
       meetsResidents: row.text('meetsResidents'),
     });
-    return { ...official, councillor, hasNoFunction: row.has('role') && !row.text('role') };
+    return { councillor, hasNoFunction: row.has('role') && !row.text('role'), ...official };
   },
   stored: ({ db }) => eachOfficial(db),
   identities: [
