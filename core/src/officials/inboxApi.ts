@@ -21,9 +21,6 @@ import {
 export const inboxViews = ['to_answer', 'mine', 'late', 'all'] as const;
 export type InboxView = (typeof inboxViews)[number];
 
-/** Counting stops here, so that it costs the same in any town: show it as "999+". */
-export const COUNT_CAP = 1000;
-
 /** For a personal or erased conversation, the subject, the text and all about the sender are null. */
 export const inboxMessage = conversationFacts.extend({
   subject: z.string().nullable(),

@@ -1,3 +1,4 @@
+import { writtenCount } from '@belfry/core/api/counts';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
@@ -62,7 +63,7 @@ const SectionLink = memo(function SectionLink({
       current={current}
       onPress={() => router.setParams({ path: [section] })}
     >
-      {waiting > 0 && <Pill label={String(waiting)} tone={badgeTone} />}
+      {waiting > 0 && <Pill label={writtenCount(waiting)} tone={badgeTone} />}
     </SidebarLink>
   );
 });

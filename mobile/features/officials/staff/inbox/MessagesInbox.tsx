@@ -1,10 +1,5 @@
-import {
-  COUNT_CAP,
-  getInboxCounts,
-  inboxViews,
-  listInbox,
-  type InboxView,
-} from '@belfry/core/officials/inboxApi';
+import { writtenCount } from '@belfry/core/api/counts';
+import { getInboxCounts, inboxViews, listInbox, type InboxView } from '@belfry/core/officials/inboxApi';
 import { useState, type ReactNode } from 'react';
 import { Chips } from '@/components/Chips';
 import { SearchBox } from '@/components/Input';
@@ -25,7 +20,7 @@ import { inboxStrings } from './strings';
 const LIVE = { refetchInterval: 30_000, keepPrevious: true };
 
 const withCount = (label: string, count = 0): string =>
-  count === 0 ? label : `${label} ${count < COUNT_CAP ? count : `${COUNT_CAP - 1}+`}`;
+  count === 0 ? label : `${label} ${writtenCount(count)}`;
 
 export function MessagesInbox({ openId }: { openId?: string }): ReactNode {
   const t = useStrings(inboxStrings);
