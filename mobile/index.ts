@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 import { mount } from './mount';
-import { createCrashReporter } from './services/bugsnag';
-import { keepAppOffline } from './services/offlineCopy';
+import { createCrashReporter } from './services/crashes/bugsnag';
 import { createMapSurface } from './services/googleMaps';
 import { pushGateway } from './services/notifications/pushGateway';
 import { receivePush } from './services/notifications/receivePush';
+import { keepAppOffline } from './services/offlineCopy';
 
 mount({
   // The server serves the web app itself; a phone build is told its address.

@@ -11,7 +11,7 @@ import { useApi } from '@/hooks/useApi';
 import { storesLoaded } from '@/store/savedStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { request } from './api';
-import { download } from './download';
+import { download } from './files/download';
 import { queryClient } from './queryClient';
 import { savedQueries } from './savedQueries';
 import { provideServices } from './services';

@@ -13,7 +13,7 @@ import { deviceSecret } from '@/store/deviceStore';
 import { currentLanguage } from '@/store/languageStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { toApiError } from './apiError';
-import { formWith, type LocalFile } from './localFile';
+import { formWith, type LocalFile } from './files/localFile';
 import { reportReachable } from './network';
 import { queryClient } from './queryClient';
 import { services } from './services';

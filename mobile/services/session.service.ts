@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSessionStore, useUser } from '@/store/sessionStore';
 import { request } from './api';
-import { forgetHandedOver } from './handOverFile';
+import { forgetHandedOver } from './files/handOverFile';
 
 export const forgetSession = (): void => void useSessionStore.setState({ session: null, expired: false });
 

@@ -6,7 +6,7 @@ import { radius } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStrings } from '@/hooks/useStrings';
 import { ApiError } from '@/services/apiError';
-import type { LocalFile } from '@/services/localFile';
+import type { LocalFile } from '@/services/files/localFile';
 import { keepFile, openAttachment, type Attachment } from '@/services/outbox/attachments';
 import { outboxStrings } from '@/services/outbox/strings';
 import { Button, IconButton } from '../Button';

@@ -1,5 +1,5 @@
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { shrinkPhoto } from '@/services/outbox/shrinkPhoto';
+import { shrinkPhoto } from '@/services/files/shrinkPhoto';
 import { fitFile, sourcesFor } from './attach';
 
 jest.mock('expo-image-picker', () => ({
@@ -8,7 +8,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
 }));
 // An upright photo that weighs a thousand bytes for each pixel of its height.
-jest.mock('@/services/outbox/fileShelf', () => ({ sizeAt: async (uri) => parseInt(uri, 10) * 1000 }));
+jest.mock('@/services/files/fileShelf', () => ({ sizeAt: async (uri) => parseInt(uri, 10) * 1000 }));
 jest.mock('expo-image-manipulator', () => {
   const context = (height) => ({
     release: jest.fn(),

@@ -1,9 +1,9 @@
 import { MEGABYTE } from '@belfry/core/files/api';
 import { Platform } from 'react-native';
 import { ApiError } from '@/services/apiError';
-import type { LocalFile } from '@/services/localFile';
+import type { LocalFile } from '@/services/files/localFile';
+import { allowCamera, pickDocument, pickPicture, takePicture } from '@/services/files/pickFile';
 import { outboxStrings } from '@/services/outbox/strings';
-import { allowCamera, pickDocument, pickPicture, takePicture } from '@/services/pickFile';
 import type { IconName } from '../Icon';
 
 const PDF = 'application/pdf';
@@ -40,8 +40,8 @@ export function sourcesFor({ pdfBytes }: FileLimits): Source[] {
   return pdfBytes ? [camera, library, pdfs] : [camera, library];
 }
 
-export const loadShrinker = (): Promise<typeof import('@/services/outbox/shrinkPhoto')> =>
-  import('@/services/outbox/shrinkPhoto');
+export const loadShrinker = (): Promise<typeof import('@/services/files/shrinkPhoto')> =>
+  import('@/services/files/shrinkPhoto');
 
 /** A picture that cannot be reduced here goes as it is, and the server says what is wrong with it, if anything. */
 export const reduced = (picture: LocalFile): Promise<LocalFile> =>

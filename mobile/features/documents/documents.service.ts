@@ -7,7 +7,7 @@ import { daysBetween } from '@belfry/core/time/days';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useApi, useApiPages } from '@/hooks/useApi';
 import { useOnline } from '@/hooks/useOnline';
-import { downloadOnce } from '@/services/download';
+import { downloadOnce } from '@/services/files/download';
 import { openLink } from '@/services/links';
 import { queryClient } from '@/services/queryClient';
 

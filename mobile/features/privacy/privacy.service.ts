@@ -1,7 +1,7 @@
 import { deleteMyAccount, eraseMyData } from '@belfry/core/privacy/api';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { request } from '@/services/api';
-import { forgetHandedOver } from '@/services/handOverFile';
+import { forgetHandedOver } from '@/services/files/handOverFile';
 import { eraseUnsent } from '@/services/outbox/outboxStore';
 import { queryClient } from '@/services/queryClient';
 import { forgetSession } from '@/services/session.service';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { ApiError } from '../apiError';
-import type { LocalFile } from '../localFile';
+import { shelve, shelvedUri } from '../files/fileShelf';
+import type { LocalFile } from '../files/localFile';
 import { newUuid } from '../uuid';
-import { shelve, shelvedUri } from './fileShelf';
 import { outboxStrings } from './strings';
 
 export interface Attachment extends LocalFile {

@@ -2,8 +2,8 @@ import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import { useShallow } from 'zustand/react/shallow';
 import { useSavedDrafts } from '@/store/draftStore';
 import { savedStore } from '@/store/savedStore';
+import { unshelve } from '../files/fileShelf';
 import type { Attachment } from './attachments';
-import { unshelve } from './fileShelf';
 
 /** A create that the server has not acknowledged. It is plain data, so the queue needs no feature's code. */
 export interface QueuedItem {

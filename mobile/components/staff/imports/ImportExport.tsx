@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '@/hooks/useStrings';
-import type { LocalFile } from '@/services/localFile';
-import { pickDocument } from '@/services/pickFile';
+import type { LocalFile } from '@/services/files/localFile';
+import { pickDocument } from '@/services/files/pickFile';
 import { Button } from '../../Button';
 import { Inline } from '../../Layout';
 import { downloadList, type List } from './import.service';

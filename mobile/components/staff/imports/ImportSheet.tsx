@@ -5,7 +5,7 @@ import { commonStrings } from '@/constants/strings';
 import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { toApiError } from '@/services/apiError';
-import type { LocalFile } from '@/services/localFile';
+import type { LocalFile } from '@/services/files/localFile';
 import { Banner } from '../../Banner';
 import { Button } from '../../Button';
 import { Row } from '../../Row';

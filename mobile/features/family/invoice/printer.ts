@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { handOverFile } from '@/services/handOverFile';
+import { handOverFile } from '@/services/files/handOverFile';
 import type { Printer } from './receiptPage';
 
 /** How iOS reports a print dialog that was closed without printing. */

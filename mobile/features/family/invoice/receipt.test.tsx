@@ -3,7 +3,7 @@ import { resolveSettings } from '@belfry/core/config/featureSetting';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { ConfigContext } from '@/hooks/useConfig';
-import { handOverFile } from '@/services/handOverFile';
+import { handOverFile } from '@/services/files/handOverFile';
 import { provideServices } from '@/services/services';
 import { showProblem } from '@/services/toast';
 import { PayActions } from './PayActions';
@@ -16,7 +16,7 @@ jest.mock('expo-print', () => ({
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ arrayBuffer: async () => `bytes of ${uri}`, delete: jest.fn() })),
 }));
-jest.mock('@/services/handOverFile', () => ({ handOverFile: jest.fn() }));
+jest.mock('@/services/files/handOverFile', () => ({ handOverFile: jest.fn() }));
 jest.mock('@/services/toast', () => ({ showProblem: jest.fn() }));
 jest.mock('@/components/Icon', () => ({ Icon: () => null, LineIcon: () => null, iconNamed: (name) => name }));
 

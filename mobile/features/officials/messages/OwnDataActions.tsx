@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Inline } from '@/components/Layout';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useStrings } from '@/hooks/useStrings';
-import { downloadFrom } from '@/services/download';
+import { downloadFrom } from '@/services/files/download';
 import { forgetConversation } from './conversation.service';
 import { messageStrings } from './strings';
 

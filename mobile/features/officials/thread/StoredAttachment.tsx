@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { PrivatePhoto } from '@/components/PrivatePhoto';
 import { useStrings } from '@/hooks/useStrings';
-import { download } from '@/services/download';
+import { download } from '@/services/files/download';
 import { threadStrings } from './strings';
 
 /** A photo opens in the app; a PDF goes to whatever reads one. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiForm, type FormOf } from '@/hooks/useApiForm';
 import { toApiError } from '@/services/apiError';
-import type { LocalFile } from '@/services/localFile';
+import type { LocalFile } from '@/services/files/localFile';
 import { attachments, openAttachment } from '@/services/outbox/attachments';
 import { showDone } from '@/services/toast';
 import type { DraftPlace } from '@/store/draftStore';

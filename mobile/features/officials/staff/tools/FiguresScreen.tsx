@@ -17,7 +17,7 @@ import { useFormats } from '@/hooks/useConfig';
 import { useStrings } from '@/hooks/useStrings';
 import { useToday } from '@/hooks/useToday';
 import { useTextScale } from '@/hooks/useWindow';
-import { downloadFrom } from '@/services/download';
+import { downloadFrom } from '@/services/files/download';
 import { useAnswerDays } from '../../officials.service';
 import { toolStrings } from './strings';
 

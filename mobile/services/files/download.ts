@@ -1,8 +1,8 @@
 import { API_PREFIX, pathOf, type Endpoint } from '@belfry/core/api/endpoint';
 import type { AxiosResponseTransformer } from 'axios';
-import { exchange, TRANSFER_TIMEOUT, type LooseInput, type RequestInput } from './api';
+import { exchange, TRANSFER_TIMEOUT, type LooseInput, type RequestInput } from '../api';
+import { showFailure } from '../toast';
 import { handOverFile, handOverKept } from './handOverFile';
-import { showFailure } from './toast';
 
 /** A refusal comes as bytes too, and its reason has to be read from them. */
 const readRefusal: AxiosResponseTransformer = (bytes: ArrayBuffer, headers) =>

@@ -1,5 +1,5 @@
+import type { Services } from '../services';
 import { crashOptions } from './crashOptions';
-import type { Services } from './services';
 
 export function createCrashReporter(apiKey: string | undefined): Services['reportCrash'] {
   if (!apiKey) return console.error;

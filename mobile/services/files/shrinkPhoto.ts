@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { LocalFile } from '../localFile';
 import { sizeAt } from './fileShelf';
+import type { LocalFile } from './localFile';
 
 /** The server keeps no more than the first. */
 const LONG_SIDES = [1600, 1100, 700] as const;

@@ -7,8 +7,8 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { sizeAt } from './fileShelf';
 import type { LocalFile } from './localFile';
-import { sizeAt } from './outbox/fileShelf';
 
 const UNKNOWN_TYPE = 'application/octet-stream';
 
