@@ -37,7 +37,14 @@ const coreLimits = [
   { regex: '^(node:|react|expo|pg$|hono)', message: 'core has no React, Node or I/O.' },
 ];
 const serverLimit = workspaces('dev', 'mobile');
-const mobileLimit = workspaces('dev', 'server');
+const mobileLimits = [
+  workspaces('dev', 'server'),
+  {
+    regex: '^react$',
+    importNames: ['lazy'],
+    message: 'It holds a screen back for 300 ms: use components/onDemand.',
+  },
+];
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/']),
@@ -110,12 +117,17 @@ export default defineConfig([
   },
   restrict('core/**', ...coreLimits),
   restrict('server/**', serverLimit),
-  restrict('mobile/**', mobileLimit),
+  restrict('mobile/**', ...mobileLimits),
   ...FEATURES.flatMap((name) => [
     restrict(`core/src/${name}/**`, ...coreLimits, otherFeatures(name, FEATURES)),
     restrict(`server/src/${name}/**`, serverLimit, otherFeatures(name, FEATURES)),
   ]),
   ...APP_FEATURES.map((name) =>
-    restrict(`mobile/features/${name}/**`, mobileLimit, otherFeatures(name, FEATURES), otherScreens(name)),
+    restrict(
+      `mobile/features/${name}/**`,
+      ...mobileLimits,
+      otherFeatures(name, FEATURES),
+      otherScreens(name),
+    ),
   ),
 ]);

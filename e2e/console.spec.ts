@@ -4,6 +4,8 @@ import { storedBy } from './support/device';
 import { expect, PHONE, test } from './support/fixtures';
 import { signInByMail } from './support/signIn';
 
+const STAFF_CODE = /Console-\w+\.js/;
+
 test('12. Staff console access', async ({ open, town }) => {
   const page = await open('/settings');
   await button(page, /^Sign in/).click();
@@ -11,8 +13,11 @@ test('12. Staff console access', async ({ open, town }) => {
   await expect(shown(page, 'Signed in as a parent')).toBeVisible();
   await expect(button(page, /Staff console/)).toHaveCount(0);
 
+  const fetched = [];
+  page.on('request', (request) => fetched.push(request.url()));
   await page.goto('/staff/team');
   await expect(heading(page, 'Only town staff can open the console')).toBeVisible();
+  expect(fetched.join()).not.toMatch(STAFF_CODE);
 });
 
 test('staff sign in on a phone, add a colleague and remove them', async ({ open, town }) => {
@@ -57,6 +62,15 @@ test('a session that has ended returns to Sign-in, then to the same place', asyn
   await expect(shown(page, 'Your session has ended')).toBeVisible();
   await signInByMail(page, town, testLogins.staff);
   await expect(textbox(page, 'Name')).toBeVisible();
+});
+
+test('a screen whose code does not come says so, and Retry opens it', async ({ open }) => {
+  const page = await open('/settings', { as: 'staff', viewport: PHONE });
+  await page.route(STAFF_CODE, (route) => route.abort(), { times: 1 });
+  await button(page, /Staff console/).click();
+  await expect(heading(page, 'This could not be loaded')).toBeVisible();
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Team')).toBeVisible();
 });
 
 test('losing the network shows the offline bar until it is back', async ({ open }) => {

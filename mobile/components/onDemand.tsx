@@ -1,12 +1,44 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { commonStrings } from '@/constants/strings';
+import { useTown } from '@/hooks/useConfig';
 import { useOnline } from '@/hooks/useOnline';
 import { useStrings } from '@/hooks/useStrings';
+import { services } from '@/services/services';
 import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 
 function NotLoaded(): ReactNode {
   const t = useStrings(commonStrings);
   return <Banner tone="neutral" icon="cloud-offline-outline" text={t('notLoaded')} />;
+}
+
+/** Retry loads the page again, since a newer release has other files. */
+function ScreenNotLoaded(): ReactNode {
+  const t = useStrings(commonStrings);
+  return (
+    <Screen title={useTown().name || 'Belfry'}>
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t('notLoaded')}
+        hint={t('unreachable')}
+        action={{ label: t('retry'), onPress: () => window.location.reload() }}
+      />
+    </Screen>
+  );
+}
+
+function afterScreenFailure(error: Error): () => ReactNode {
+  if (Platform.OS === 'web') {
+    services().reportCrash(error);
+    return ScreenNotLoaded;
+  }
+  // A phone has all of its code, so this is a fault for the crash screen.
+  return () => {
+    throw error;
+  };
 }
 
 type Load<Props> = () => Promise<ComponentType<Props>>;
@@ -14,7 +46,7 @@ type Load<Props> = () => Promise<ComponentType<Props>>;
 /** React's `lazy` would hold each part back for 300 ms, however soon its code came, and would remember a failure. */
 function fetchedWhenShown<Props extends object>(
   load: Load<Props>,
-  afterFailure: (error: unknown) => ComponentType<Props>,
+  afterFailure: (error: Error) => ComponentType<Props>,
 ): ComponentType<Props> {
   let loaded: ComponentType<Props> | undefined;
   const fetchPart: Load<Props> = async () => (loaded ??= await load());
@@ -38,14 +70,8 @@ function fetchedWhenShown<Props extends object>(
 export const onDemand = <Props extends object>(load: Load<Props>): ComponentType<Props> =>
   fetchedWhenShown(load, () => NotLoaded);
 
-/** A module's screen, fetched when it first opens. A failure goes to the crash screen, whose Retry loads the app again. */
+/** A module's screen, fetched when it first opens. */
 export const screenOnDemand = <Name extends string, Props extends object>(
   load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
   name: Name,
-): ComponentType<Props> =>
-  fetchedWhenShown<Props>(
-    async () => (await load())[name],
-    (error) => () => {
-      throw error;
-    },
-  );
+): ComponentType<Props> => fetchedWhenShown<Props>(async () => (await load())[name], afterScreenFailure);
