@@ -22,6 +22,8 @@ if (EAS_BUILD_PROFILE !== 'development') {
 
 const BLUE = '#0B6FB8';
 const MARK = './assets/mark.png';
+/** From android/app. Expo has Gradle configure on demand, and notifee then declares this repository too late. */
+const NOTIFEE_LIBRARIES = '../../../node_modules/@notifee/react-native/android/libs';
 /** Links to this host open the app. The server publishes the other half of the agreement. */
 const host = EXPO_PUBLIC_SERVER_URL && new URL(EXPO_PUBLIC_SERVER_URL).hostname;
 
@@ -61,6 +63,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_LIBRARIES] } }],
     ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: BLUE }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-notifications', { icon: MARK, color: BLUE }],

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { json } from 'node:stream/consumers';
 import { expect, test } from '@playwright/test';
 import { exportApp, fromRoot, startExpo } from '../../scripts/expo';
@@ -54,6 +54,13 @@ test("the native projects take the town's settings, and ask only for what the ap
   });
   expect(JSON.stringify(android.manifest)).toMatch(
     /(?=.*android-key)(?=.*"android:host":"app\.valmont\.example")/,
+  );
+
+  const [{ url }] = JSON.parse(
+    android.gradleProperties.find(({ key }) => key === 'android.extraMavenRepos').value,
+  );
+  expect(await readdir(fromRoot(`mobile/android/app/${url}/app/notifee/core`))).toContain(
+    'maven-metadata.xml',
   );
 
   // expo-dev-client adds the local network's text, and takes it out of release builds.

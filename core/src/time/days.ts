@@ -1,3 +1,4 @@
+// Its README asks for polyfills on Hermes. All that it needs is Intl's `longOffset`, which Hermes 0.14 has on both phones.
 import { TZDate, tzOffset } from '@date-fns/tz';
 
 /** A calendar day, YYYY-MM-DD. Days compare correctly as text. */
