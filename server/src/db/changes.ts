@@ -2,10 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from '../log';
 import type { Cache } from './cache';
+import { closeWhenUnanswered } from './connections';
 
 const PING_EVERY = 300;
 /** A listener that goes silent without closing leaves the cache stale for no longer than this. */
 const TRUST_PER_PING = 900;
+const PATIENCE = 5000;
 
 export async function listenForChanges(client: pg.ClientBase, cache: Cache): Promise<void> {
   client.on('notification', ({ payload }) => payload && cache.changed(payload));
@@ -22,12 +24,12 @@ export function watchChanges(connectionString: string, cache: Cache, log: Logger
     const client = new pg.Client({
       connectionString,
       application_name: 'belfry listener',
-      connectionTimeoutMillis: 5000,
-      query_timeout: 5000,
+      connectionTimeoutMillis: PATIENCE,
     });
     client.on('error', () => cache.trustUntil(0));
     try {
       await client.connect();
+      closeWhenUnanswered(client, PATIENCE);
       await listenForChanges(client, cache);
       cache.clear();
       while (!signal.aborted) {

@@ -3,6 +3,7 @@ import type { Logger } from '../log';
 import { createBatcher, type Batcher } from './batches';
 import { createCache, type Cache } from './cache';
 import { listenForChanges, watchChanges } from './changes';
+import { createPool } from './connections';
 
 type Values = readonly unknown[];
 
@@ -105,23 +106,17 @@ async function transact<Result>(pool: pg.Pool, work: (db: Db) => Promise<Result>
   }
 }
 
-/** Without these two listeners, a connection that PostgreSQL closes would end the process. */
-export function surviveLostConnections(pool: pg.Pool, log: Logger): void {
-  pool.on('error', (err) => log.debug({ err }, 'idle database connection dropped'));
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
-}
-
 export function openDatabase(connectionString: string, log: Logger): Database {
   const cache = createCache();
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-    // A connection hears of its own changes before its commit returns, so a process never serves what it has just outdated.
-    onConnect: (client) => listenForChanges(client, cache),
-  });
-  surviveLostConnections(pool, log);
+  const pool = createPool(
+    {
+      connectionString,
+      types,
+      // A connection hears of its own changes before its commit returns, so a process never serves what it has just outdated.
+      onConnect: (client) => listenForChanges(client, cache),
+    },
+    log,
+  );
   const stopWatching = watchChanges(connectionString, cache, log);
   const batcher = batcherOn(pool);
   return {

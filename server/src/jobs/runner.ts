@@ -1,9 +1,9 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
-import pg from 'pg';
 import { openContext, type Runtime } from '../context';
-import { surviveLostConnections, type Database } from '../db/database';
+import { createPool } from '../db/connections';
+import type { Database } from '../db/database';
 import { startRecovery, type Runner } from './recovery';
 import { workerLogger } from './workerLogger';
 
@@ -33,8 +33,7 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
   events.on('job:complete', () => (self.jobsUnderWay -= 1));
 
   // A pool of graphile-worker's own loses its error listeners before it has closed, and can then end the process.
-  const pgPool = new pg.Pool({ connectionString: settings.DATABASE_URL, max: 4 });
-  surviveLostConnections(pgPool, log);
+  const pgPool = createPool({ connectionString: settings.DATABASE_URL, max: 4 }, log);
 
   const runner = await run({
     pgPool,
@@ -55,6 +54,8 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
   return async () => {
     // The heartbeat goes on until the last job is done, or another process would take that job over.
     await runner.stop().finally(stopRecovery);
+    // The last jobs' ends may still wait for a connection, which an ending pool would never give them.
+    while (pgPool.waitingCount > 0) await sleep(10);
     await pgPool.end();
   };
 }
