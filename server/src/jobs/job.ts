@@ -26,7 +26,7 @@ export const recurringJob = (
   run,
 });
 
-interface Timing {
+export interface Timing {
   /** Lower runs first; mail is at 0. */
   priority?: number;
   runAt?: Date;

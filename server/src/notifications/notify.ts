@@ -19,15 +19,15 @@ export interface Notice {
 /** Records a notice for Updates and queues its push, in the caller's transaction. */
 export async function notify(
   context: Context,
-  { deviceId, topic }: Audience,
+  audience: Audience,
   { id, expiresAt, feature, title, body, link }: Notice & { id: string; expiresAt: Date },
 ): Promise<void> {
   await context.db.run(
     `insert into notifications (id, device_id, topic, feature, title, body, link, created_at)
      values ($1, $2, $3, $4, $5, $6, $7, $8)`,
-    [id, deviceId, topic, feature, title, body, link, context.now],
+    [id, audience.deviceId, audience.topic, feature, title, body, link, context.now],
   );
-  await queuePush(context, id, expiresAt);
+  await queuePush(context, id, audience, expiresAt);
 }
 
 /** Tells one device, in the caller's transaction. */

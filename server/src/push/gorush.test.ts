@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { json } from 'node:stream/consumers';
 import { createAlert, withdrawAlert } from '@belfry/core/alerts/staffApi';
 import { getDeliveryFailures } from '@belfry/core/delivery/staffApi';
@@ -5,6 +6,8 @@ import { townFor } from '@belfry/dev/testing/vitest';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { openContext } from '../context';
+import { enqueue } from '../jobs/job';
+import { sendMail } from '../mail/outbox';
 import { listen } from '../server';
 import { sendPushBatch } from './outbox';
 
@@ -103,4 +106,20 @@ test.for([
   await end(town, alert);
   await runBatch(0);
   expect(await waiting()).toBe(0);
+});
+
+test('an alert does not wait for the mail that is queued before it', async () => {
+  const { town, accepted } = await townWithRelay(1, () => []);
+
+  // Each mail hangs on this lock, and a single worker is then let go.
+  await town.db.transaction(async (db) => {
+    await db.run(`lock outgoing_mail`);
+    for (let count = 0; count < 12; count += 1) await enqueue(town.db, sendMail, { id: randomUUID() });
+    const waiting = `from pg_locks join pg_database on database = pg_database.oid
+      where datname = current_database() and relation = 'outgoing_mail'::regclass and not granted`;
+    await expect.poll(() => db.run(`select ${waiting}`)).toBe(4);
+    await town.staff.call(createAlert, { body });
+    await db.run(`select pg_cancel_backend(min(pid)) ${waiting}`);
+    await expect.poll(() => accepted.length).toBe(2);
+  });
 });

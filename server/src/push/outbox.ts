@@ -3,7 +3,7 @@ import type { Update } from '@belfry/core/notifications/api';
 import { millis } from '@belfry/core/time/days';
 import { availabilityIn, type Context } from '../context';
 import type { Db } from '../db/database';
-import { enqueue, job, type Job } from '../jobs/job';
+import { enqueue, job, type Job, type Timing } from '../jobs/job';
 import { recordSent } from '../jobs/recordSent';
 import { deleteTokens, selectRecipients, type Audience, type Recipient } from './devices';
 import { recordPushHealth } from './health';
@@ -11,7 +11,12 @@ import { PushFailed, type Push, type PushOutcome, type PushRelay } from './relay
 
 /** The most that Google takes in one call. */
 const BATCH_SIZE = 500;
-const AFTER_MAIL = { priority: 1 };
+
+/**
+ * An alert jumps the queue by being due long ago. With a priority for push or for mail, the retries of a server that
+ * hangs would take every worker, and the other would never leave.
+ */
+const timingFor = ({ topic }: Audience): Timing => (topic ? { runAt: new Date(0) } : {});
 
 interface Batch {
   /** The notification's. */
@@ -52,13 +57,13 @@ const handOver = (context: Context, relay: PushRelay, pushes: readonly Push[]): 
   });
 
 /** Moving on and queueing commit together, so a job that runs again finds its batch gone. */
-const queueNextBatch = (db: Db, { id, batch }: Batch, lastDeviceId: string): Promise<void> =>
+const queueNextBatch = (db: Db, { id, batch }: Batch, lastDeviceId: string, timing: Timing): Promise<void> =>
   db.transaction(async (within) => {
     const moved = await within.run(
       `update outgoing_pushes set batch = batch + 1, last_device_id = $3 where id = $1 and batch = $2`,
       [id, batch, lastDeviceId],
     );
-    if (moved) await enqueue(within, sendPushBatch, { id, batch: batch + 1 }, AFTER_MAIL);
+    if (moved) await enqueue(within, sendPushBatch, { id, batch: batch + 1 }, timing);
   });
 
 /** Each batch queues the next, so an alert to a whole city holds one worker and 500 tokens at a time. */
@@ -74,7 +79,7 @@ export const sendPushBatch: Job<Batch> = job('send-push-batch', async (context, 
   const last = recipients[BATCH_SIZE - 1];
   await recordSent(() =>
     last
-      ? queueNextBatch(db, batch, last.id)
+      ? queueNextBatch(db, batch, last.id, timingFor(outgoing))
       : db.run(`delete from outgoing_pushes where id = $1`, [batch.id]),
   );
 
@@ -84,8 +89,13 @@ export const sendPushBatch: Job<Batch> = job('send-push-batch', async (context, 
 });
 
 /** Pushes a recorded notification once the caller's transaction commits. It is tried until it expires. */
-export async function queuePush({ db, push }: Context, id: string, expiresAt: Date): Promise<void> {
+export async function queuePush(
+  { db, push }: Context,
+  id: string,
+  audience: Audience,
+  expiresAt: Date,
+): Promise<void> {
   if (!push) return;
   await db.run(`insert into outgoing_pushes (id, expires_at) values ($1, $2)`, [id, expiresAt]);
-  await enqueue(db, sendPushBatch, { id, batch: 0 }, AFTER_MAIL);
+  await enqueue(db, sendPushBatch, { id, batch: 0 }, timingFor(audience));
 }
