@@ -1,6 +1,7 @@
 import type { Endpoint } from '@belfry/core/api/endpoint';
 import { after, DAY } from '@belfry/core/time/days';
 import type { HonoRequest } from 'hono';
+import pg from 'pg';
 import type { BatchQuery } from '../db/batches';
 import type { Db } from '../db/database';
 import { hash } from '../secrets';
@@ -32,6 +33,9 @@ export const saveResult = (call: Call<Endpoint>, { access }: Endpoint, result: u
     `insert into idempotent_results (request_hash, device_id, result, created_at) values ($1, $2, $3, $4)`,
     [call.requestHash, access === 'device' ? call.deviceId : null, JSON.stringify(result), call.now],
   );
+
+export const lostToTwin = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.constraint === 'idempotent_results_pkey';
 
 /** A phone may stay offline for months with a report whose answer it never got. That answer holds only ids. */
 const KEPT_FOR_DEVICES = 180 * DAY;

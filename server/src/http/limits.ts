@@ -1,7 +1,7 @@
 import { Refusal } from '@belfry/core/api/refusal';
 import { HOUR, MINUTE } from '@belfry/core/time/days';
 import { LRUCache } from 'lru-cache';
-import type { Runtime } from '../context';
+import type { Context } from '../context';
 import type { BatchQuery } from '../db/batches';
 import { keyedHash } from '../secrets';
 
@@ -34,13 +34,24 @@ const COUNT_REQUEST: BatchQuery = {
           with ordinality, count_request(keys, mosts, periods, at)`,
 };
 
-export function createLimiter({ db, settings }: Pick<Runtime, 'db' | 'settings'>): Limiter {
+type Counting = Pick<Context, 'db' | 'settings'>;
+
+const keysOf = (settings: Counting['settings'], limits: readonly Counted[]): string[] =>
+  limits.map(([{ name }, whom]) => `${name}:${keyedHash(settings, whom)}`);
+
+/** Takes back a request that was counted. One row at a time, so that it cannot deadlock with a batch. */
+export async function uncount({ db, settings }: Counting, limits: readonly Counted[]): Promise<void> {
+  for (const key of keysOf(settings, limits))
+    await db.run(`update rate_limits set points = points - 1 where key = $1 and points > 0`, [key]);
+}
+
+export function createLimiter({ db, settings }: Counting): Limiter {
   // Once someone is over a limit, their flood no longer reaches the database.
   const blockedUntil = new LRUCache<string, number>({ max: 10_000 });
   return async (limits) => {
     if (limits.length === 0) return;
     const now = Date.now();
-    const keys = limits.map(([{ name }, whom]) => `${name}:${keyedHash(settings, whom)}`);
+    const keys = keysOf(settings, limits);
     const wait = Math.max(...keys.map((key) => blockedUntil.get(key) ?? 0)) - now;
     if (wait > 0) throw new TooManyRequests(wait);
     const usedUp = await db.batched<{ key: string; expire: number }>(COUNT_REQUEST, {

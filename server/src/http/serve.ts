@@ -7,9 +7,9 @@ import { configurationAtHand, inTransaction, openContext, type Runtime } from '.
 import { prepareSharedAnswer, privateAnswer, sendSharedAnswer, type SharedAnswer } from './answers';
 import { appVersionOf, bearerTokenOf, deviceIdOf, networkOf } from './caller';
 import { languageOf, refuse, toRefusal } from './errors';
-import { findResult, requestHashOf, saveResult } from './idempotency';
+import { findResult, lostToTwin, requestHashOf, saveResult } from './idempotency';
 import { readInput } from './input';
-import type { Limit, Limiter } from './limits';
+import { uncount, type Counted, type Limit, type Limiter } from './limits';
 import type { Call, Route } from './route';
 
 /** For residents' writes that name no limit of their own. */
@@ -87,14 +87,22 @@ async function perform(
   const call = await readCall();
   const writes = endpoint.method !== 'get';
   const usualLimits = writes && endpoint.access !== 'staff' ? [writesPerNetwork] : [];
-  await limiter(route.limits?.(call) ?? usualLimits.map((limit) => [limit, call.network()]));
+  const limits = route.limits?.(call) ?? usualLimits.map((limit): Counted => [limit, call.network()]);
+  await limiter(limits);
 
   const run = async (within: Call<Endpoint>): Promise<unknown> => {
     const result = await resultOf(route, within);
     if (requestHash && !route.savesOwnResult) await saveResult(within, endpoint, result);
     return result;
   };
-  const result = await (writes && route.transaction !== false ? inTransaction(call, run) : run(call));
+  const result = await (writes && route.transaction !== false ? inTransaction(call, run) : run(call)).catch(
+    async (error: unknown) => {
+      // Of two tries that overlap, the one that is rolled back uses up no allowance.
+      if (lostToTwin(error) && (route.transaction !== false || route.savesOwnResult))
+        await uncount(call, limits);
+      throw error;
+    },
+  );
   return endpoint.response === 'download' ? (result as Response) : privateAnswer(result);
 }
 

@@ -11,6 +11,20 @@ test("retries of one message use up neither references nor its sender's allowanc
   expect((await send('second')).ref).toMatch(/-0002$/);
 });
 
+test('tries that overlap count as one message', async ({ town }) => {
+  const [params, resident] = [await addOfficial(town), town.guest()];
+  const send = () => resident.call(sendMessage, { params, body: MESSAGE, idempotencyKey: 'once' });
+  const counts = () => town.db.rows(`select distinct points from rate_limits where key like 'messages-%'`);
+  const tries = await town.db.transaction(async (db) => {
+    await db.run(`select from officials for update`);
+    const underWay = [send(), send(), send()];
+    await expect.poll(counts).toEqual([{ points: 3 }]);
+    return underWay;
+  });
+  expect(new Set((await Promise.all(tries)).map(({ id }) => id)).size).toBe(1);
+  expect(await counts()).toEqual([{ points: 1 }]);
+});
+
 test('in a rush, each sender gets their own receipt or refusal, and staff find each message', async ({
   town,
 }) => {
