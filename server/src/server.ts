@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
+import { MINUTE } from '@belfry/core/time/days';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import { runtimeOf } from './app';
@@ -8,10 +9,12 @@ import { startJobs } from './jobs/runner';
 import { OperatorError } from './settings';
 
 const SHUTDOWN_GRACE = 10_000;
+/** A reader who stalls would otherwise keep a socket, and an export's room on disk, for ever. */
+const LONGEST_STALL = 5 * MINUTE;
 const API_PATHS = /^\/(api\/|healthz)/;
 
 export async function listen(port: number, host: string, setting = 'PORT'): Promise<Server> {
-  const server = createServer({ keepAliveTimeout: 65_000 }).listen(port, host);
+  const server = createServer({ keepAliveTimeout: 65_000 }).setTimeout(LONGEST_STALL).listen(port, host);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(
       error.code === 'EADDRINUSE'

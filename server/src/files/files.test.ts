@@ -14,6 +14,8 @@ import { drawPicture } from '@belfry/dev/demo/pictures';
 import { test } from '@belfry/dev/testing/vitest';
 import sharp from 'sharp';
 import { expect, onTestFinished, vi } from 'vitest';
+import { openContext } from '../context';
+import { storeFile } from './store';
 import { runTool } from './tools/runTool';
 
 test('a photo is turned upright and loses the place where it was taken', async ({ town }) => {
@@ -56,6 +58,21 @@ test('a PDF of many pieces comes back byte for byte', async ({ town }) => {
   const stored = await town.staff.call(uploadPdf, { file: new File([pdf], 'Arrêté.pdf') });
   expect(stored).toMatchObject({ name: 'Arrêté.pdf', size: pdf.length });
   expect(pdf.equals((await town.guest().fetch(stored.url)).body)).toBe(true);
+});
+
+test('a crowd of PDFs leaves connections for everyone else', async ({ town }) => {
+  const context = await openContext(town.runtime);
+  let [underWay, most] = [0, 0];
+  async function* pieces() {
+    most = Math.max(most, (underWay += 1));
+    for (let count = 0; count < 20; count += 1) yield Buffer.from('%');
+    underWay -= 1;
+  }
+  const pdf = { name: 'a.pdf', mediaType: 'application/pdf', size: 20, thumbnail: null };
+  await Promise.all(
+    Array.from({ length: 8 }, () => storeFile(context, { ...pdf, content: pieces() }, { public: true })),
+  );
+  expect(most).toBeLessThanOrEqual(2);
 });
 
 test('an upload leaves nothing on disk, whether it is kept, refused, endless or broken off', async ({

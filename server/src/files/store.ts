@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { found, invalidField } from '@belfry/core/api/refusal';
 import { fileUrlOf, type FileSize, type StoredFile } from '@belfry/core/files/api';
+import pLimit from 'p-limit';
 import { inTransaction, type Context } from '../context';
 import type { Db } from '../db/database';
 import { download } from './download';
@@ -35,7 +36,7 @@ async function fillFile(db: Db, id: string, pieces: AsyncIterable<Buffer>): Prom
   await db.run(`drop table file_pieces`);
 }
 
-export const storeFile = (context: Context, file: PreparedFile, ownership: Ownership): Promise<StoredFile> =>
+const insertFile = (context: Context, file: PreparedFile, ownership: Ownership): Promise<StoredFile> =>
   inTransaction(context, async ({ db, now }) => {
     const { name, mediaType, size, content, thumbnail } = file;
     const { feature, uploaderId } = ownership;
@@ -48,6 +49,14 @@ export const storeFile = (context: Context, file: PreparedFile, ownership: Owner
     if (!isWhole) await fillFile(db, id, content);
     return { id, url: fileUrlOf(id), name, mediaType, size };
   });
+
+/** A file in pieces holds a connection for a while, so a crowd of them would leave none for anyone else. */
+const fewAtATime = pLimit(2);
+
+export const storeFile: typeof insertFile = (context, file, ownership) =>
+  Buffer.isBuffer(file.content)
+    ? insertFile(context, file, ownership)
+    : fewAtATime(insertFile, context, file, ownership);
 
 /** Refuses `field` unless this caller uploaded each file, so that nobody attaches, and then reads, another's. */
 export async function requireOwnUploads(

@@ -1,3 +1,4 @@
+import { Refusal } from '@belfry/core/api/refusal';
 import type { FeatureKey } from '@belfry/core/catalogue/catalogue';
 import type { Language, Localized } from '@belfry/core/i18n/language';
 import { clockTimeOf, dayOf } from '@belfry/core/time/days';
@@ -10,7 +11,7 @@ import { guardText } from './cells/text';
 import { inBatches, type Many } from './turns';
 
 export type Cell = string | number | boolean | readonly string[] | null | undefined;
-export type ExportContext = Context & { language: Language };
+export type ExportContext = Context & { language: Language; request: Pick<Request, 'signal'> };
 
 export interface Exporter {
   feature: FeatureKey;
@@ -57,16 +58,23 @@ interface CsvExport<Key extends string, Item extends object> extends Omit<Export
   cells?(item: Item, context: ExportContext): Cells<NoInfer<Key>>;
 }
 
+const brokenOff = (): Refusal =>
+  new Refusal(400, 'broken_off', {
+    en: 'The download was broken off.',
+    fr: 'Le téléchargement a été interrompu.',
+  });
+
 async function* textOf<Key extends string, Item extends object>(
   { columns, items, cells }: CsvExport<Key, Item>,
   context: ExportContext,
 ): AsyncGenerator<string> {
-  const { language } = context;
+  const { language, request } = context;
   const allKeys = Object.keys(columns) as Key[];
   const headerOf = (keys: Key[]): string =>
     writeCsv([keys.map((key) => columns[key]?.label[language])], language);
   let keys: Key[] = [];
   for await (const batch of inBatches(await items(context))) {
+    if (request.signal.aborted) throw brokenOff();
     const rows = batch.map((item): Cells<Key> => Object.assign({}, item, cells?.(item, context)));
     if (keys.length === 0) {
       keys = allKeys.filter((key) => rows.some((row) => key in row));

@@ -7,7 +7,9 @@ import { staffNumbers } from '@belfry/core/numbers/staffApi';
 import { test } from '@belfry/dev/testing/vitest';
 import fc from 'fast-check';
 import { expect, onTestFinished, vi } from 'vitest';
+import { openContext } from '../context';
 import { importCommand } from './command';
+import { csvExporter } from './exporter';
 import { matched, pairItems } from './identity';
 import { KeyIndex } from './keyIndex';
 import { withSpools } from './spool';
@@ -200,4 +202,17 @@ test('an index gives the places of each key in order, as a search of the list wo
       }
     }),
   );
+});
+
+test('an export that nobody waits for any more gives up its turn', async ({ town }) => {
+  const request = new AbortController();
+  function* items() {
+    for (let number = 0; number < 1000; number += 1) {
+      if (number === 150) request.abort();
+      yield { number };
+    }
+  }
+  const exporter = csvExporter({ feature: 'numbers', columns: { number: { label: { en: 'N' } } }, items });
+  const context = { ...(await openContext(town.runtime)), language: 'en', request };
+  await expect(exporter.csv(context)).rejects.toMatchObject({ code: 'broken_off' });
 });
