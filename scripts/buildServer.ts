@@ -7,8 +7,8 @@ import { fromRoot } from './expo';
 /** Writes the server, its tools and the admin command, with core bundled in, and the migrations into a folder. */
 export async function buildServer(folder: string): Promise<void> {
   await build({
-    entryPoints: ['main.ts', 'admin.ts', 'files/tools/detectEncoding.js', 'files/tools/makeJpegs.js'].map(
-      (path) => fromRoot(`server/src/${path}`),
+    entryPoints: ['main', 'admin', 'files/tools/detectEncoding', 'files/tools/makeJpegs'].map((path) =>
+      fromRoot(`server/src/${path}.ts`),
     ),
     entryNames: '[name]',
     outdir: join(folder, 'bin'),

@@ -1,11 +1,12 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { Socket } from 'node:net';
+import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { MEGABYTE } from '@belfry/core/files/api';
 import pLimit from 'p-limit';
-import type { detectEncoding } from './detectEncoding.js';
-import type { makeJpegs } from './makeJpegs.js';
+import type { detectEncoding } from './detectEncoding';
+import type { makeJpegs } from './makeJpegs';
 
 interface Tools {
   detectEncoding: typeof detectEncoding;
@@ -16,14 +17,17 @@ interface Tools {
 const MOST_MEMORY = 120 * MEGABYTE;
 const LONGEST_IDLE = 1000;
 
+/** The tools stand beside this file, in the source as in a build. */
+const EXTENSION = extname(import.meta.url);
+
 const oneAtATime = pLimit(1);
 let running:
   { name: keyof Tools; child: ChildProcess; exit: Promise<unknown>; complaints: string[] } | undefined;
 let idle: NodeJS.Timeout | undefined;
 
 function start(name: keyof Tools): NonNullable<typeof running> {
-  const child = fork(fileURLToPath(new URL(`${name}.js`, import.meta.url)), {
-    execArgv: [],
+  const child = fork(fileURLToPath(new URL(name + EXTENSION, import.meta.url)), {
+    execArgv: EXTENSION === '.ts' ? ['--import', 'tsx'] : [],
     // It reads what strangers send, and has no use for the server's secrets.
     env: {},
     serialization: 'advanced',

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { chardet } from 'jschardet';
-import { serveTool } from './serveTool.js';
+import { serveTool } from './serveTool';
 
 /** What spreadsheets save in. Among all the world's encodings, a few accents fit too many. */
 const includeEncodings = ['utf-8', 'utf-16', 'windows-1252'];

@@ -1,11 +1,7 @@
-// Tools are programs of their own: see runTool.ts. Plain JavaScript runs alike from the source and from the build.
+type Tool<Result> = (path: string) => Promise<Result>;
 
-/**
- * Answers each path that the server sends.
- * @template Result
- * @param {(path: string) => Promise<Result>} work
- */
-export function serveTool(work) {
+/** Makes this process a tool for `runTool`, which answers each path that the server sends. */
+export function serveTool<Result>(work: Tool<Result>): Tool<Result> {
   // Ctrl-C and service managers signal every process. The server ends this one once its requests are answered.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
   process.on('message', async (path) => {

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
-import sharp from 'sharp';
-import { serveTool } from './serveTool.js';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { serveTool } from './serveTool';
 
 // Each picture is read once, so libvips' cache would only hold memory. So would more threads.
 sharp.cache(false);
@@ -17,9 +17,16 @@ const LINES_KEPT = 1250;
 /**
  * About how much libvips holds of a picture at a time. An ordinary JPEG shrinks as it is read, an ordinary PNG passes
  * through in lines, and the other kinds can be unpacked whole, however small their file.
- * @param {import('sharp').Metadata} picture
  */
-function workingBytes({ format, width, height, channels, depth, isProgressive, chromaSubsampling }) {
+function workingBytes({
+  format,
+  width,
+  height,
+  channels,
+  depth,
+  isProgressive,
+  chromaSubsampling,
+}: Metadata): number {
   const pixels = width * height;
   if (format === 'jpeg')
     return isProgressive ? pixels * (chromaSubsampling === '4:2:0' ? 3 : 2 * channels) : 0;
@@ -28,18 +35,12 @@ function workingBytes({ format, width, height, channels, depth, isProgressive, c
   return lines * width * channels * (depth === 'uchar' ? 1 : 2);
 }
 
-/**
- * Lossy and opaque, which sharp's metadata does not tell.
- * @param {string} path
- */
-const isPlainWebp = async (path) => (await text(createReadStream(path, { start: 12, end: 15 }))) === 'VP8 ';
+/** Lossy and opaque, which sharp's metadata does not tell. */
+const isPlainWebp = async (path: string): Promise<boolean> =>
+  (await text(createReadStream(path, { start: 12, end: 15 }))) === 'VP8 ';
 
-/**
- * sharp writes no metadata unless asked, so the place where a photo was taken does not survive.
- * @param {import('sharp').Sharp} picture
- * @param {number} side
- */
-const reencode = (picture, side) =>
+/** sharp writes no metadata unless asked, so the place where a photo was taken does not survive. */
+const reencode = (picture: Sharp, side: number): Promise<Buffer> =>
   picture
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
