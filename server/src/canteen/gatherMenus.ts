@@ -2,7 +2,7 @@ import type { Dish } from '@belfry/core/canteen/api';
 import { inServingOrder } from '@belfry/core/canteen/menu';
 import { MOST_DISHES } from '@belfry/core/canteen/staffApi';
 import { fold } from '@belfry/core/text/search';
-import { KeyIndex } from '../imports/keyIndex';
+import { indexesByKey } from '../imports/keyIndex';
 import type { Lined } from '../imports/readEach';
 import type { Session } from '../imports/session';
 import type { List, Spool } from '../imports/spool';
@@ -42,10 +42,9 @@ async function menuOf(rows: Spool<Listed>, menu: Listed, indexes: readonly numbe
 /** One menu for each day and school, wherever its rows stand in the file. */
 export async function gatherMenus(rows: Spool<Listed>, session: Session): Promise<List<Listed>> {
   const menus = session.newSpool<Listed>();
-  const alike = await KeyIndex.of(rows, ({ day, school }) => day + (school ?? ''));
-  for await (const index of inTurns(Array(rows.length).keys())) {
-    if (alike.firstLike(index) !== index) continue;
-    const menu = await menuOf(rows, rows.at(index), [...alike.from(index)]);
+  const alike = await indexesByKey(rows, ({ day, school }) => day + (school ?? ''));
+  for await (const indexes of inTurns(alike.values())) {
+    const menu = await menuOf(rows, rows.at(indexes[0]), indexes);
     if (menu.dishes.length <= MOST_DISHES) menus.push(menu);
     else {
       session.leaveOut(menu.line, {

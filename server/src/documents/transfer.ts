@@ -6,7 +6,7 @@ import type { Day } from '@belfry/core/time/days';
 import type { Db } from '../db/database';
 import { csvExporter, type Exporter } from '../imports/exporter';
 import type { Importer } from '../imports/importer';
-import { KeyIndex } from '../imports/keyIndex';
+import { indexesByKey } from '../imports/keyIndex';
 import { mapped, type List } from '../imports/spool';
 import { column, required, type Columns } from '../imports/table/columns';
 import { tableImporter } from '../imports/table/tableImporter';
@@ -55,9 +55,9 @@ const headingOf = ({ day, title }: DocumentInput): string => day + fold(title);
 
 /** The days on which the file lists a stored document again. */
 async function relistedDays(db: Db, feature: DocumentsKey, listed: List<DocumentInput>): Promise<Set<Day>> {
-  const [headings, days] = [await KeyIndex.of(listed, headingOf), new Set<Day>()];
+  const [headings, days] = [await indexesByKey(listed, headingOf), new Set<Day>()];
   for await (const stored of allDocuments(db, feature))
-    if (headings.take(headingOf(stored)) !== undefined) days.add(stored.day);
+    if (headings.has(headingOf(stored))) days.add(stored.day);
   return days;
 }
 

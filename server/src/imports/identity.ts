@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fold } from '@belfry/core/text/search';
-import { KeyIndex } from './keyIndex';
+import { indexesByKey } from './keyIndex';
 import type { Lined } from './readEach';
 import type { Session } from './session';
 import type { List, Spool } from './spool';
@@ -44,13 +44,13 @@ export async function pairItems<Item extends object>(
   const taken = new Uint8Array(stored.length);
   for (const identity of identities) {
     if (pairs.size === Math.min(items.length, stored.length)) break;
-    const waiting = await KeyIndex.of(items, (item, at) =>
+    const waiting = await indexesByKey(items, (item, at) =>
       pairs.has(at) ? undefined : keyOf(identity, item),
     );
     let index = 0;
     for await (const candidate of inTurns(stored)) {
       const key = taken[index] ? undefined : keyOf(identity, candidate as Partial<Item> as Item);
-      const match = key === undefined ? undefined : waiting.take(key);
+      const match = key === undefined ? undefined : waiting.get(key)?.shift();
       if (match !== undefined) {
         pairs.set(match, index);
         taken[index] = 1;
@@ -72,21 +72,17 @@ export async function withoutRepeats<Item>(
   identity: Identity<Item>,
   session: Session,
 ): Promise<Spool<Lined<Item>>> {
-  const lines = new Int32Array(items.length);
-  const alike = await KeyIndex.of(items, (item, index) => {
-    lines[index] = item.line;
-    return keyOf(identity, item);
-  });
+  const firstLines = new Map<string, number>();
   const kept = session.newSpool<Lined<Item>>();
-  let index = 0;
   for await (const item of inTurns(items)) {
-    const first = alike.firstLike(index);
-    if (first === index++) kept.push(item);
-    else
-      session.leaveOut(item.line, {
-        en: `It repeats line ${lines[first]}.`,
-        fr: `Doublon de la ligne ${lines[first]}.`,
-      });
+    const key = keyOf(identity, item);
+    const first = key === undefined ? undefined : firstLines.get(key);
+    if (first !== undefined) {
+      session.leaveOut(item.line, { en: `It repeats line ${first}.`, fr: `Doublon de la ligne ${first}.` });
+    } else {
+      if (key !== undefined) firstLines.set(key, item.line);
+      kept.push(item);
+    }
   }
   return kept;
 }

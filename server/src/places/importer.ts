@@ -4,7 +4,7 @@ import type { PlacesManifest } from '@belfry/core/places/manifest';
 import { fold } from '@belfry/core/text/search';
 import { line, optional } from '@belfry/core/validation/fields';
 import type { Destination, Importer } from '../imports/importer';
-import { KeyIndex } from '../imports/keyIndex';
+import { indexesByKey } from '../imports/keyIndex';
 import { mapped } from '../imports/spool';
 import type { Row } from '../imports/table/row';
 import { streetOf } from '../imports/table/street';
@@ -69,8 +69,9 @@ function fieldsIn(
 }
 
 const markSharedNames: Destination<ImportedPlace>['combine'] = async (places) => {
-  const names = await KeyIndex.of(places, ({ name }) => fold(name ?? ''));
-  return mapped(places, (place, index) => Object.assign(place, { sharesName: !names.isAlone(index) }));
+  const names = await indexesByKey(places, ({ name }) => fold(name ?? ''));
+  const sharing = new Set([...names.values()].filter((alike) => alike.length > 1).flat());
+  return mapped(places, (place, index) => Object.assign(place, { sharesName: sharing.has(index) }));
 };
 
 const identitiesOf = ({ unnamed }: PlacesManifest): Destination<ImportedPlace>['identities'] => [

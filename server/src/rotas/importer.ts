@@ -6,7 +6,7 @@ import { dayOf, type Day } from '@belfry/core/time/days';
 import { calendarImporter } from '../imports/calendar/calendarImporter';
 import type { Occurrence } from '../imports/calendar/occurrences';
 import type { Importer } from '../imports/importer';
-import { KeyIndex } from '../imports/keyIndex';
+import { indexesByKey } from '../imports/keyIndex';
 import { LeftOut } from '../imports/readEach';
 import type { Session } from '../imports/session';
 import type { List } from '../imports/spool';
@@ -58,21 +58,20 @@ async function saveCollections(
 ): Promise<void> {
   const listed = newSpool<Collection>();
   let [first, last] = ['9999', ''];
-  const alike = await KeyIndex.of(collections, (collection) => {
+  const alike = await indexesByKey(collections, (collection) => {
     const { day } = collection;
     [first, last] = [day < first ? day : first, day > last ? day : last];
     listed.push(collection);
     return binOf(collection);
   });
-  const firstOfEachBin = [...Array(listed.length).keys()].filter((index) => alike.firstLike(index) === index);
   const isBeyondFile = (day: Day): boolean => day < first || day > last;
 
   const stored = await newSpool<SourcedRota>().fill(eachRota(db, feature));
-  const storedByBin = await KeyIndex.of(stored, binOf);
-  for await (const firsts of inBatches(firstOfEachBin)) {
-    const batch = firsts.map((index) => ({
-      days: Array.from(alike.from(index), (other) => listed.at(other).day),
-      ...listed.at(index),
+  const storedByBin = await indexesByKey(stored, binOf);
+  for await (const bins of inBatches(alike.values())) {
+    const batch = bins.map((indexes) => ({
+      days: indexes.map((index) => listed.at(index).day),
+      ...listed.at(indexes[0]),
     }));
     const zoneIds = await ensureZones(
       db,
@@ -80,7 +79,7 @@ async function saveCollections(
       batch.flatMap(({ zoneName }) => zoneName ?? []),
     );
     const rotas = batch.map(({ zoneName, sourceName, days }) => {
-      const index = [...storedByBin.get(binOf({ zoneName, sourceName }))].at(-1);
+      const index = storedByBin.get(binOf({ zoneName, sourceName }))?.at(-1);
       const {
         id,
         name,

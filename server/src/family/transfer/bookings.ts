@@ -3,7 +3,7 @@ import { bookingInput, type ChildInput } from '@belfry/core/family/staffApi';
 import { fold } from '@belfry/core/text/search';
 import { inTransaction, type Context } from '../../context';
 import { csvExporter } from '../../imports/exporter';
-import { KeyIndex } from '../../imports/keyIndex';
+import { indexesByKey } from '../../imports/keyIndex';
 import type { Session } from '../../imports/session';
 import { column, required } from '../../imports/table/columns';
 import { tableImporter } from '../../imports/table/tableImporter';
@@ -41,8 +41,12 @@ const childKey = (email: string | null, name: string): string => `${email} ${fol
 /** Makes the function that gives a child's id from its `childKey`. */
 async function childFinder(session: Session): Promise<(key: string) => string | undefined> {
   const children = await session.newSpool<ChildInput & { id: string }>().fill(allChildren(session));
-  const keys = await KeyIndex.of(children, (child) => childKey(child.parentEmail, child.firstName));
-  return (key) => [...keys.get(key)].map((index) => children.at(index).id).at(-1);
+  const keys = await indexesByKey(children, (child) => childKey(child.parentEmail, child.firstName));
+  return (key) =>
+    keys
+      .get(key)
+      ?.map((index) => children.at(index).id)
+      .at(-1);
 }
 
 const unknownChild = {

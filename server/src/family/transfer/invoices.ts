@@ -7,7 +7,7 @@ import { inTransaction, type Context } from '../../context';
 import { cursor } from '../../db/cursor';
 import { readBoolean } from '../../imports/cells/values';
 import { csvExporter } from '../../imports/exporter';
-import { KeyIndex } from '../../imports/keyIndex';
+import { indexesByKey } from '../../imports/keyIndex';
 import type { Session } from '../../imports/session';
 import { column, required } from '../../imports/table/columns';
 import type { Row } from '../../imports/table/row';
@@ -65,8 +65,12 @@ async function invoiceFinder(session: Session): Promise<InvoiceFinder> {
       fr: 'Les factures payées, annulées ou en cours de paiement restent telles quelles, quoi que dise le fichier.',
     });
   }
-  const numbers = await KeyIndex.of(invoices, ({ ref }) => fold(ref));
-  return (ref) => [...numbers.get(fold(ref))].map((index) => invoices.at(index)).at(-1);
+  const numbers = await indexesByKey(invoices, ({ ref }) => fold(ref));
+  return (ref) =>
+    numbers
+      .get(fold(ref))
+      ?.map((index) => invoices.at(index))
+      .at(-1);
 }
 
 function readInvoice(row: Row<keyof typeof columns>, findInvoice: InvoiceFinder, { town }: Session): Listed {
