@@ -76,7 +76,7 @@ async function visitStates({ page, goTo, press, visit }) {
     await visit();
   }
 
-  await page.route('**/api/**/officials', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await page.route('**/api/**/officials*', (route) => route.fulfill({ status: 500 }), { times: 1 });
   await goTo('/officials');
   await page.getByRole('searchbox').fill('zzz');
   await expect(heading(page, 'Aucun résultat')).toBeVisible();
