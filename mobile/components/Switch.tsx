@@ -94,6 +94,7 @@ export function Check({
 const useStyles = themedStyles((colours) => ({
   row: {
     minHeight: TOUCH_TARGET,
+    paddingVertical: 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

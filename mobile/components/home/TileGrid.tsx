@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { radius } from '@/constants/layout';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useIsCramped, useTextScale } from '@/hooks/useWindow';
+import { useIsCramped, useRoom, useTextScale } from '@/hooks/useWindow';
 import { Icon } from '../Icon';
 import { Inline } from '../Layout';
 import { Pill } from '../Pill';
@@ -12,8 +12,8 @@ import { Touchable } from '../Touchable';
 import { homeStrings } from './strings';
 import { openArrange, openTile, type Tile } from './useTiles';
 
-/** From this text size, a third of a phone's width no longer holds a word like "Défibrillateurs". */
-const TWO_COLUMNS_FROM = 1.2;
+/** With less room, a third of the screen no longer holds a word like "Défibrillateurs". */
+const THREE_COLUMNS_FROM = 315;
 
 function TileButton({ tile, asRow }: { tile: Tile; asRow: boolean }): ReactNode {
   const styles = useStyles();
@@ -62,7 +62,7 @@ export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactNode {
   const styles = useStyles();
   const t = useStrings(homeStrings);
   const asRows = useIsCramped();
-  const cell = useTextScale() >= TWO_COLUMNS_FROM ? styles.half : styles.third;
+  const cell = useRoom() >= THREE_COLUMNS_FROM ? styles.third : styles.half;
   return (
     <View role="list" aria-label={t('yourServices')} style={styles.grid}>
       {tiles.map((tile) => (

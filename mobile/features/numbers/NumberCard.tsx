@@ -1,7 +1,7 @@
 import type { UsefulNumber } from '@belfry/core/numbers/api';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
-import { CardIcon } from '@/components/Icon';
+import { CardIcon, IconSquare } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useStrings } from '@/hooks/useStrings';
@@ -19,6 +19,8 @@ export function NumberCard({
   const t = useStrings(numbersStrings);
   const tone = emergency ? 'bad' : 'action';
   const byText = phone === TEXT_ONLY_LINE;
+  // An emergency number is short, so it always has room to show that a tap calls it.
+  const Sign = emergency ? IconSquare : CardIcon;
   return (
     <Card
       aria-label={[t(byText ? 'text' : 'call', { name, phone }), note].filter(Boolean).join('. ')}
@@ -36,7 +38,7 @@ export function NumberCard({
             </Text>
           ) : null}
         </Stack>
-        <CardIcon name={byText ? 'chatbubble' : 'call'} tone={tone} />
+        <Sign name={byText ? 'chatbubble' : 'call'} tone={tone} />
       </Inline>
     </Card>
   );

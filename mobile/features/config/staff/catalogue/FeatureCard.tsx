@@ -72,7 +72,9 @@ export function FeatureCard({
       </Inline>
       <Inline wrap style={styles.status}>
         {cramped && onOff}
-        <Pill {...statusOf(setting)} />
+        <Stack style={styles.pill}>
+          <Pill {...statusOf(setting)} />
+        </Stack>
         {lack ? (
           <Touchable
             aria-label={t('fill', { name, lack })}
@@ -110,6 +112,8 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, paddingBottom: 4 },
   top: { alignItems: 'flex-start' },
   status: { rowGap: 0 },
+  // Its line keeps clear of the others when Settings has moved to the next.
+  pill: { maxWidth: '100%', paddingVertical: 8 },
   lack: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 2 },
   lackText: { flexShrink: 1 },
   settings: { marginLeft: 'auto' },
