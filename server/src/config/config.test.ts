@@ -127,6 +127,14 @@ test('a schedule takes effect with nobody there', async ({ town }) => {
   expect(await statusesAt('2031-10-01T07:00Z')).toEqual([404, 404]);
 });
 
+test('an answer that is still cached is not given once its feature has ended', async ({ town }) => {
+  await town.setTime('2031-05-01T00:00Z');
+  await publish(town.staff, [{ key: 'news', state: 'on', endsAt: '2031-06-01T07:00:00.600Z' }]);
+  const newsAt = (time) => town.setTime(time).then(() => town.guest().fetch('/api/v1/news'));
+  await newsAt('2031-06-01T07:00:00.000Z');
+  expect((await newsAt('2031-06-01T07:00:00.600Z')).body.error.code).toBe('feature_off');
+});
+
 test('residents cannot tell a staff preview from off, whoever asks first', async ({ town }) => {
   const { features } = await town.guest().call(getConfig);
   await publish(town.staff, [

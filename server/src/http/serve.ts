@@ -36,9 +36,8 @@ async function resultOf({ endpoint, handler }: Route, call: Call<Endpoint>): Pro
   return endpoint.response === 'download' ? result : endpoint.response.parse(result);
 }
 
-/** With the time, this is all that a shared answer and a guest's right to it depend on. */
 const sharedKeyOf = (http: HonoContext, revision: number): string =>
-  `${revision} ${languageOf(http)} ${http.req.url} ${appVersionOf(http)}`;
+  `${revision} ${languageOf(http)} ${http.req.url}`;
 
 const secondOf = (now: Date): number => Math.floor(now.getTime() / 1000);
 
@@ -49,14 +48,14 @@ function answerAtOnce(
   http: HonoContext,
 ): Response | undefined {
   if (!cachedFrom || endpoint.access !== 'public' || http.req.header('authorization')) return undefined;
-  const revision = configurationAtHand(runtime)?.revision;
-  if (revision === undefined) return undefined;
-  const shared = runtime.db.cache.ready<SharedAnswer>(
-    sharedKeyOf(http, revision),
-    cachedFrom,
-    secondOf(runtime.clock()),
-  );
-  return shared && sendSharedAnswer(shared, http.req);
+  const configuration = configurationAtHand(runtime);
+  if (!configuration) return undefined;
+  const guest = { now: runtime.clock(), role: null, appVersion: appVersionOf(http) };
+  const key = sharedKeyOf(http, configuration.revision);
+  const shared = runtime.db.cache.ready<SharedAnswer>(key, cachedFrom, secondOf(guest.now));
+  if (!shared) return undefined;
+  requireFeature(endpoint, http.req.param('feature'), configuration.features, guest);
+  return sendSharedAnswer(shared, http.req);
 }
 
 async function perform(
