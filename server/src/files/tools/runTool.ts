@@ -28,8 +28,8 @@ let idle: NodeJS.Timeout | undefined;
 function start(name: keyof Tools): NonNullable<typeof running> {
   const child = fork(fileURLToPath(new URL(name + EXTENSION, import.meta.url)), {
     execArgv: EXTENSION === '.ts' ? ['--import', 'tsx'] : [],
-    // It reads what strangers send, and has no use for the server's secrets.
-    env: {},
+    // It reads what strangers send, and has no use for the server's secrets. With one arena, glibc reuses what libvips frees.
+    env: { MALLOC_ARENA_MAX: '1' },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
   });
