@@ -26,7 +26,6 @@ export interface Db {
 }
 
 export interface Database extends Db {
-  pool: pg.Pool;
   /** Whether callers have to wait for their turn. */
   isCrowded(): boolean;
   cache: Cache;
@@ -121,7 +120,6 @@ export function openDatabase(connectionString: string, log: Logger): Database {
   const batcher = batcherOn(pool);
   return {
     ...queriesOn(pool, (work) => transact(pool, work), batcher),
-    pool,
     isCrowded: () => pool.waitingCount > 0 || batcher.isBusy(),
     cache,
     async close() {
