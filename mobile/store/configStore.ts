@@ -38,7 +38,8 @@ export function keepConfig(latest: Config): void {
 
 /** For code outside components: the queue, reminders, push. */
 export const currentAvailability = (key: string, now = new Date()): Availability =>
-  availabilityOf(
-    useConfigStore.getState().config?.features.find((feature) => feature.key === key),
-    { now, role: useSessionStore.getState().session?.user.role ?? null, appVersion: APP_VERSION },
-  );
+  availabilityOf(settingIn(useConfigStore.getState().config?.features ?? [], key), {
+    now,
+    role: useSessionStore.getState().session?.user.role ?? null,
+    appVersion: APP_VERSION,
+  });

@@ -4,7 +4,7 @@ import type { Language } from '@belfry/core/i18n/language';
 import type { NewReport, Receipt, Report } from '@belfry/core/reports/api';
 import type { InboxQuery, StaffReport } from '@belfry/core/reports/staffApi';
 import { fold } from '@belfry/core/text/search';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import { countRows } from '../db/counts';
 import { cursor } from '../db/cursor';
@@ -40,7 +40,7 @@ export const insertReport = (
      )
      select * from report`,
     [
-      dayOf(now, town.timeZone).slice(0, 4),
+      todayIn({ now, town }).slice(0, 4),
       report.kind,
       report.category,
       report.text,
@@ -109,6 +109,5 @@ export const findPhoto = (
 
 export const countOpenReports = (db: Db): Promise<number> => countRows(db, 'reports where is_open');
 
-/** For a spreadsheet, so its two dates are the town's days. */
 export const allReports = (db: Db): AsyncIterable<Omit<Report, 'photoUrls'>> =>
   cursor(db, `select * from reports order by created_at desc, id desc`);

@@ -1,6 +1,6 @@
 import { rotasManifestOf, type RotasKey } from '@belfry/core/rotas/api';
 import { calendarOf } from '@belfry/core/rotas/recurrence';
-import { addDays, dayOf, FIRST_DAY, LAST_DAY, type Day } from '@belfry/core/time/days';
+import { addDays, todayIn, FIRST_DAY, LAST_DAY, type Day } from '@belfry/core/time/days';
 import type { Context } from '../context';
 import { csvExporter, type Exporter } from '../imports/exporter';
 import { column, usualColumns, type Columns } from '../imports/table/columns';
@@ -22,7 +22,7 @@ const ownColumns = {
 
 /** One row for each day: all those that are listed, and a year of those that repeat. */
 async function* datedRows({ db, now, town }: Context, feature: RotasKey): AsyncGenerator<object> {
-  const today = dayOf(now, town.timeZone);
+  const today = todayIn({ now, town });
   const changes = await changesBetween(db, feature, ...ALL_TIME);
   const byDay = new Map<Day, object[]>();
   for await (const rota of inTurns(eachRota(db, feature))) {

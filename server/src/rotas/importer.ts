@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { binColours, rotaDetails, type BinColour, type RotasKey } from '@belfry/core/rotas/api';
 import { MOST_DATES } from '@belfry/core/rotas/staffApi';
 import { fold } from '@belfry/core/text/search';
-import { dayOf, type Day } from '@belfry/core/time/days';
+import { todayIn, type Day } from '@belfry/core/time/days';
 import { calendarImporter } from '../imports/calendar/calendarImporter';
 import type { Occurrence } from '../imports/calendar/occurrences';
 import type { Importer } from '../imports/importer';
@@ -118,7 +118,7 @@ export const roundsImporter = (feature: RotasKey): Importer =>
   calendarImporter<Collection, ZoneFinder>({
     feature,
     async prepare(occurrences, session, calendarName) {
-      const today = dayOf(session.now, session.town.timeZone);
+      const today = todayIn(session);
       if (!(await some(occurrences, ({ day }) => day >= today))) session.note(allPast);
       return askZone(session, feature, occurrences, calendarName);
     },

@@ -2,7 +2,7 @@ import { invoiceStatusLabels } from '@belfry/core/family/labels';
 import { isPayable } from '@belfry/core/family/rules';
 import { invoiceInput, type InvoiceInput, type StaffInvoice } from '@belfry/core/family/staffApi';
 import { fold } from '@belfry/core/text/search';
-import { dayOf, instantAt } from '@belfry/core/time/days';
+import { dayOf, todayIn, instantAt } from '@belfry/core/time/days';
 import { inTransaction, type Context } from '../../context';
 import { cursor } from '../../db/cursor';
 import { readBoolean } from '../../imports/cells/values';
@@ -120,7 +120,7 @@ const saveInvoices = ({ db, now, town }: Context, invoices: readonly Listed[]): 
          status = coalesce(nullif(excluded.status, 'unpaid'), invoices.status),
          decline_reason = case excluded.status when 'unpaid' then invoices.decline_reason end
        where invoices.status in ('unpaid', 'failed')`,
-    [JSON.stringify(invoices), now, dayOf(now, town.timeZone)],
+    [JSON.stringify(invoices), now, todayIn({ now, town })],
   );
 
 /** A row without a number is known by whom and what it bills. */

@@ -1,5 +1,5 @@
 import { IMPORT_MAX_ROWS } from '@belfry/core/imports/staffApi';
-import { DAY, dayOf, millis, type Day } from '@belfry/core/time/days';
+import { DAY, dayOf, todayIn, millis, type Day } from '@belfry/core/time/days';
 import { instant } from '@belfry/core/validation/fields';
 import { objectionTo } from '../cells/positions';
 import type { Block, Calendar } from '../files/calendar';
@@ -46,8 +46,7 @@ const tooIntricate = {
 };
 
 /** The end of next year: a town plans by calendar years, and imports each new one. */
-const horizonOf = ({ now, town }: Session): Day =>
-  `${Number(dayOf(now, town.timeZone).slice(0, 4)) + 1}-12-31`;
+const horizonOf = (session: Session): Day => `${Number(todayIn(session).slice(0, 4)) + 1}-12-31`;
 
 type ReadMoment = ReturnType<typeof momentReader>;
 

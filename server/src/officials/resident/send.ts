@@ -1,7 +1,7 @@
 import type { ResponseOf } from '@belfry/core/api/endpoint';
 import { Refusal } from '@belfry/core/api/refusal';
 import type { sendMessage } from '@belfry/core/officials/api';
-import { dayOf } from '@belfry/core/time/days';
+import { todayIn } from '@belfry/core/time/days';
 import type { BatchQuery } from '../../db/batches';
 import { requireOwnUploads } from '../../files/store';
 import type { Call } from '../../http/route';
@@ -38,7 +38,7 @@ interface Outcome {
 }
 
 export async function takeMessage(call: Call<typeof sendMessage>): Promise<Receipt> {
-  const { db, body, deviceId, now, town } = call;
+  const { db, body, deviceId, now } = call;
   await requireOwnUploads(db, body.attachmentIds, deviceId, 'attachmentIds');
   const outcome = await db.batched<Outcome>(SEND_MESSAGES, {
     addressee: call.params.id,
@@ -52,7 +52,7 @@ export async function takeMessage(call: Call<typeof sendMessage>): Promise<Recei
     body: body.body,
     file_ids: body.attachmentIds,
     sent_at: now,
-    year: dayOf(now, town.timeZone).slice(0, 4),
+    year: todayIn(call).slice(0, 4),
     due: dueDateFromNow(call),
     request: call.requestHash,
   });
