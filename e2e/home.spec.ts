@@ -45,6 +45,13 @@ test('1. Arrange home', async ({ open }) => {
 
   await page.goto('/');
   await expect.poll(() => tilesOf(page)).toEqual(arranged);
+
+  // An arrow is disabled at the end of the list, and leaves the focus to its row.
+  await button(page, 'Arrange').click();
+  await button(page, 'Move News up').press('Enter');
+  await expect(page.getByRole('group', { name: 'News' })).toBeFocused();
+  await button(page, 'Move Officials down').press('Enter');
+  await expect(page.getByRole('group', { name: 'Officials' })).toBeFocused();
 });
 
 test('a resident’s order and hidden tiles outlast new names, a new order and a new language', async ({

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { radius } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
 import { Touchable } from './Touchable';
 
 export interface CardProps extends Pick<ViewProps, 'style' | 'children' | 'aria-label' | 'role'> {
+  ref?: Ref<View>;
   onPress?(): void;
   /** The item that is open in the other pane. */
   selected?: boolean;

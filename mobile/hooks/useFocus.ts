@@ -50,6 +50,24 @@ export function useStepFocus(step: string): ViewRef {
   return ref;
 }
 
+/** When the control that has the focus disables itself, the view around it takes the focus. */
+export function useFocusFallback(hasDisabledControl: boolean): ViewRef {
+  const ref = useRef<View>(null);
+  const hadFocus = useRef(false);
+  useEffect(() => {
+    const view = elementOf(ref);
+    if (!view) return;
+    if (hasDisabledControl && hadFocus.current && document.activeElement?.matches('body, :disabled')) {
+      view.setAttribute('tabindex', '-1');
+      view.focus({ preventScroll: true });
+    }
+    const remember = (): void => void (hadFocus.current = view.contains(document.activeElement));
+    document.addEventListener('focusin', remember);
+    return () => document.removeEventListener('focusin', remember);
+  }, [hasDisabledControl]);
+  return ref;
+}
+
 /** A screen opens on its title, and is found again on the control by which it was left. */
 export function useScreenFocus(): ViewRef {
   const ref = useRef<View>(null);

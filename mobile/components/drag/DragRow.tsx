@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings';
+import { useFocusFallback } from '@/hooks/useFocus';
 import { useStrings } from '@/hooks/useStrings';
 import { themedStyles } from '@/hooks/useTheme';
 import { useTextScale } from '@/hooks/useWindow';
@@ -35,8 +36,9 @@ export function DragRow({ item, lifted, onGrab, onUp, onDown }: Props): ReactNod
   const t = useStrings(commonStrings);
   const { title: name, subtitle, icon, dimmed, trailing } = item;
   const flexBasis = 130 * useTextScale();
+  const row = useFocusFallback(!onUp || !onDown);
   return (
-    <Card role="group" aria-label={name} style={[styles.row, lifted && styles.lifted]}>
+    <Card ref={row} role="group" aria-label={name} style={[styles.row, lifted && styles.lifted]}>
       <Handle onGrab={onGrab} />
       <Inline grow wrap gap={0}>
         <Inline gap={10} style={[styles.texts, { flexBasis }]}>
