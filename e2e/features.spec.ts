@@ -141,6 +141,7 @@ test('a draft shows in the preview, survives a reload, is published as one revis
   await expect(sheet).toContainText(/Switched off.*Reports still open: 1/);
   await expect(sheet).toContainText(/Renamed “Bins”.*It has no content yet/);
   await publishFrom(sheet);
+  await expect(page.locator('h1:focus')).toBeVisible();
   expect(await town.staff.call(getDraft)).toEqual({ draft: null });
   expect((await enabledIn(town)).join(' ')).toMatch(
     /^events news town-info defibrillators family officials polls waste link-\S+$/,
@@ -154,6 +155,7 @@ test('a draft shows in the preview, survives a reload, is published as one revis
   await button(group(page, `Revision ${before.revision}`), 'Restore').click();
   await button(dialog(page), 'Restore').click();
   await expect(shown(page, `Restored revision ${before.revision}`)).toBeVisible();
+  await expect(heading(page, /^History$/)).toBeFocused();
   expect(await town.guest().call(getConfig)).toEqual({ ...before, revision: before.revision + 2 });
 });
 

@@ -1,5 +1,6 @@
 import { listRevisions, restoreRevision, type HistoryEntry } from '@belfry/core/config/staffApi';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Pill } from '@/components/Pill';
 import { QueryList } from '@/components/QueryList';
@@ -7,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { useSection } from '@/components/staff/section';
 import { useApiPages } from '@/hooks/useApi';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useFocusAfter } from '@/hooks/useFocus';
 import { useStrings } from '@/hooks/useStrings';
 import { RevisionCard } from './RevisionCard';
 import { draftStrings } from './strings';
@@ -33,15 +35,19 @@ export function HistoryScreen(): ReactNode {
   const history = useApiPages(listRevisions);
   const latest = history.data?.[0]?.revision ?? 0;
   return (
-    <Screen title={t('history')} backInPane onBack={useSection().close} scroll={false}>
-      <QueryList<HistoryEntry>
-        query={history}
-        keyOf={({ revision }) => String(revision)}
-        empty={{ title: t('nothingChanged') }}
-        renderItem={(entry) => (
-          <RevisionCard entry={entry} trailing={<Restore entry={entry} latest={latest} />} />
-        )}
-      />
-    </Screen>
+    <View ref={useFocusAfter(latest)} style={styles.fill}>
+      <Screen title={t('history')} backInPane onBack={useSection().close} scroll={false}>
+        <QueryList<HistoryEntry>
+          query={history}
+          keyOf={({ revision }) => String(revision)}
+          empty={{ title: t('nothingChanged') }}
+          renderItem={(entry) => (
+            <RevisionCard entry={entry} trailing={<Restore entry={entry} latest={latest} />} />
+          )}
+        />
+      </Screen>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

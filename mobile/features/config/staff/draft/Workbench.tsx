@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { useSection } from '@/components/staff/section';
 import { Heading } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
+import { useFocusAfter } from '@/hooks/useFocus';
 import { useStrings } from '@/hooks/useStrings';
 import { useTextScale } from '@/hooks/useWindow';
 import { DraftBar } from './DraftBar';
@@ -28,9 +29,11 @@ function Bench({ published, stored, children }: BenchProps): ReactNode {
   const t = useStrings(draftStrings);
   const previewBeside = useWindowDimensions().width >= PREVIEW_BESIDE_FROM * Math.max(1, useTextScale());
   const editor = useEditorOf(published, stored);
+  const hasDraft = editor.differences.length > 0;
+  const panes = useFocusAfter(hasDraft ? null : published.revision);
   return (
     <EditorContext value={editor}>
-      <View style={styles.panes}>
+      <View ref={panes} style={styles.panes}>
         <Stack grow gap={0}>
           {children}
         </Stack>
@@ -41,7 +44,7 @@ function Bench({ published, stored, children }: BenchProps): ReactNode {
           </Stack>
         )}
       </View>
-      {editor.differences.length > 0 && <DraftBar offersPreview={!previewBeside} />}
+      {hasDraft && <DraftBar offersPreview={!previewBeside} />}
     </EditorContext>
   );
 }
