@@ -68,6 +68,16 @@ export function useFocusFallback(hasDisabledControl: boolean): ViewRef {
   return ref;
 }
 
+/** When an action's `outcome` has removed the control that had the focus, the view's heading takes it. */
+export function useFocusAfter(outcome: number | null): ViewRef {
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    const view = elementOf(ref);
+    if (outcome !== null && view && document.activeElement === document.body) focusHeading(view);
+  }, [outcome]);
+  return ref;
+}
+
 /** A screen opens on its title, and is found again on the control by which it was left. */
 export function useScreenFocus(): ViewRef {
   const ref = useRef<View>(null);

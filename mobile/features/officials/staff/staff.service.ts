@@ -2,8 +2,7 @@ import { staffOfficials, type StaffOfficial } from '@belfry/core/officials/staff
 import { useApiWhole } from '@/hooks/useApi';
 
 /** The whole council, those who have left included. Empty until it has loaded. */
-export const useCouncil = (): StaffOfficial[] =>
-  useApiWhole(staffOfficials.list, { query: { limit: 200 } }).data ?? [];
+export const useCouncil = (): StaffOfficial[] => useApiWhole(staffOfficials.list).data ?? [];
 
 /** Those in office, but for this one. */
 export const useOtherOfficials = (id: string | undefined): StaffOfficial[] =>

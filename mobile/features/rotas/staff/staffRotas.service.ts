@@ -12,12 +12,12 @@ export interface ListProps {
 }
 
 export function useZoneOptions(feature: RotasKey): Option<string>[] {
-  const { data = [] } = useApiWhole(staffZones.list, { params: { feature }, query: { limit: 200 } });
+  const { data = [] } = useApiWhole(staffZones.list, { params: { feature } });
   return data.map(({ id, name }) => ({ value: id, label: name }));
 }
 
 export function useRotaOptions(feature: RotasKey): Option<string>[] {
-  const { data = [] } = useApiWhole(staffRotas.list, { params: { feature }, query: { limit: 200 } });
+  const { data = [] } = useApiWhole(staffRotas.list, { params: { feature } });
   const isDuty = rotasManifestOf(feature).shape === 'duty';
   return data.map(({ id, name, zoneName, startTime, endTime }) => ({
     value: id,
